@@ -1,6 +1,8 @@
 export type CallableName =
   | 'requestSignInCode'
   | 'verifySignInCode'
+  | 'prepareSignInLink'
+  | 'exchangeSignInLink'
   | 'sync'
   | 'startUpload'
   | 'finishUpload'
