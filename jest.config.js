@@ -15,6 +15,7 @@ function createNodeProject(displayName, directory) {
   return {
     displayName,
     testEnvironment: 'node',
+    setupFiles: ['<rootDir>/test/support/environment.ts'],
     testMatch: [`<rootDir>/test/${directory}/**/*.test.ts`],
     transform: { '\\.tsx?$': 'babel-jest' },
   };
@@ -24,6 +25,7 @@ function createNativeProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.ts'],
     testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

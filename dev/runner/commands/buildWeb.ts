@@ -1,0 +1,4 @@
+import { runCommand } from '../Supervisor';
+import { buildWebExport } from '../webExport';
+
+void runCommand(buildWebExport);

@@ -1,0 +1,15 @@
+import { waitUntil } from '../client/waitUntil';
+import type { Supervisor } from './Supervisor';
+
+// The Firebase CLI downloads the Firestore emulator on its first run.
+const START_TIMEOUT_MS = 300_000;
+
+/** Waits until `url` answers with a success status. */
+export async function waitForServer({ signal }: Supervisor, url: string, method = 'GET'): Promise<void> {
+  async function isAnswering(): Promise<boolean> {
+    const response = await fetch(url, { method, signal });
+    await response.arrayBuffer();
+    return response.ok;
+  }
+  await waitUntil(() => isAnswering().catch(() => false), { description: url, timeoutMs: START_TIMEOUT_MS, signal });
+}

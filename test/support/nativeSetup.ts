@@ -1,0 +1,46 @@
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+
+// The first render of a file also transforms React Native's lazily required modules.
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+// jest-expo's own mock returns undefined from `randomUUID`.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+}));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+jest.mock('expo-video', () => {
+  const createVideoPlayer = jest.fn(() => ({
+    status: 'readyToPlay',
+    play: jest.fn(),
+    pause: jest.fn(),
+    release: jest.fn(),
+    replaceAsync: jest.fn(async () => undefined),
+    generateThumbnailsAsync: jest.fn(async () => []),
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+  }));
+  return {
+    VideoView: 'VideoView',
+    createVideoPlayer,
+    useVideoPlayer: () => jest.requireActual('react').useState(createVideoPlayer)[0],
+  };
+});
