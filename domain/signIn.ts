@@ -42,4 +42,9 @@ export const verifySignInCodeSchema = emailRequestSchema.extend({ code: codeSche
 
 export const signInReplySchema = z.object({ token: z.string().min(1) });
 
+export const userStatusRequestSchema = z.object({ uid: z.string().regex(/^[\w-]{1,128}$/) });
+
+export const userStatusReplySchema = z.object({ isDeleted: z.boolean() });
+
 export type SignInReply = z.infer<typeof signInReplySchema>;
+export type UserStatusReply = z.infer<typeof userStatusReplySchema>;

@@ -1,7 +1,8 @@
 import { createFunctions } from '../../functions/src/createFunctions';
 import { localInboxMailer, RELAXED_SIGN_IN_LIMITS } from './localSignIn';
 
-export const { requestSignInCode, verifySignInCode, prepareSignInLink, exchangeSignInLink } = createFunctions({
-  mailer: localInboxMailer,
-  signInLimits: RELAXED_SIGN_IN_LIMITS,
-});
+export const { requestSignInCode, verifySignInCode, prepareSignInLink, exchangeSignInLink, getUserStatus } =
+  createFunctions({
+    mailer: localInboxMailer,
+    signInLimits: RELAXED_SIGN_IN_LIMITS,
+  });

@@ -3,6 +3,7 @@ export type CallableName =
   | 'verifySignInCode'
   | 'prepareSignInLink'
   | 'exchangeSignInLink'
+  | 'getUserStatus'
   | 'sync'
   | 'startUpload'
   | 'finishUpload'

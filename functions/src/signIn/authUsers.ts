@@ -26,6 +26,10 @@ export function isServerCreatedUser(uid: string, email: string): boolean {
   return uid.startsWith(getUidPrefix(email));
 }
 
+export function findUserByUid(uid: string): Promise<UserRecord | null> {
+  return ignoreAuthError('auth/user-not-found', getAuth().getUser(uid));
+}
+
 export function findUserByEmail(email: string): Promise<UserRecord | null> {
   return ignoreAuthError('auth/user-not-found', getAuth().getUserByEmail(email));
 }

@@ -1,9 +1,10 @@
-import type { SignInReply } from '../../../domain/signIn';
+import type { SignInReply, UserStatusReply } from '../../../domain/signIn';
 import { createPublicCallable, type Callable } from '../callable';
 import type { Mailer } from '../mail/mailer';
 import { requestSignInCode, verifySignInCode } from './codeSignIn';
 import type { SignInLimits } from './limits';
 import { exchangeSignInLink, prepareSignInLink } from './linkSignIn';
+import { getUserStatus } from './userStatus';
 
 export { deleteSignInData } from './codeStore';
 export { DEFAULT_SIGN_IN_LIMITS, type SignInLimits } from './limits';
@@ -18,6 +19,7 @@ export interface SignInFunctions {
   readonly verifySignInCode: Callable<SignInReply>;
   readonly prepareSignInLink: Callable<object>;
   readonly exchangeSignInLink: Callable<SignInReply>;
+  readonly getUserStatus: Callable<UserStatusReply>;
 }
 
 export function createSignInFunctions({ mailer, signInLimits }: SignInDependencies): SignInFunctions {
@@ -28,5 +30,6 @@ export function createSignInFunctions({ mailer, signInLimits }: SignInDependenci
     verifySignInCode: createPublicCallable((data) => verifySignInCode(data, signInLimits, Date.now())),
     prepareSignInLink: createPublicCallable((data) => prepareSignInLink(data, signInLimits, Date.now())),
     exchangeSignInLink: createPublicCallable((_data, token) => exchangeSignInLink(token, Date.now())),
+    getUserStatus: createPublicCallable(getUserStatus),
   };
 }

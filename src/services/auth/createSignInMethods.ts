@@ -1,0 +1,76 @@
+import {
+  isSignInWithEmailLink,
+  sendSignInLinkToEmail,
+  signInWithCustomToken,
+  signInWithEmailLink,
+  type ActionCodeSettings,
+  type Auth,
+} from 'firebase/auth';
+
+import { signInReplySchema } from '../../../domain/signIn';
+import type { CallFunction } from '../callFunction';
+import { runWithCallTimeout } from '../callTimeout';
+import type { AuthService } from './authService';
+import { SIGNED_OUT, type SessionStore } from './sessionStore';
+
+type SignInMethods = Omit<AuthService, 'getSession' | 'subscribeToSession' | 'signOut'>;
+
+export function createSignInMethods(
+  auth: Auth,
+  callFunction: CallFunction,
+  sessionStore: SessionStore,
+  linkSettings: ActionCodeSettings,
+): SignInMethods {
+  const handledLinks = new Set<string>();
+  // A code or link works once. Its result is kept, even if it arrives after the timeout, so that Retry resumes from it.
+  const redeemedProofs = new Map<string, unknown>();
+
+  async function redeemOnce(email: string, proof: string, redeem: () => Promise<unknown>): Promise<unknown> {
+    const key = `${email} ${proof}`;
+    if (!redeemedProofs.has(key)) redeemedProofs.set(key, await redeem());
+    return redeemedProofs.get(key);
+  }
+
+  async function startSession(email: string, reply: unknown, signal: AbortSignal): Promise<void> {
+    // After a timeout the user may have moved on to another address.
+    if (signal.aborted) return;
+    const { user } = await signInWithCustomToken(auth, signInReplySchema.parse(reply).token);
+    if (signal.aborted) return;
+    redeemedProofs.clear();
+    await sessionStore.setState({ status: 'signedIn', uid: user.uid, email: user.email ?? email });
+  }
+
+  return {
+    async requestCode(email, language) {
+      await callFunction('requestSignInCode', { email, language });
+    },
+
+    signInWithCode: (email, code) =>
+      runWithCallTimeout(async (signal) => {
+        const reply = await redeemOnce(email, code, () => callFunction('verifySignInCode', { email, code }));
+        await startSession(email, reply, signal);
+      }),
+
+    requestLink: (email, language) =>
+      runWithCallTimeout(async () => {
+        // Stored on the device, never in the link: a link that named its address could sign a victim in as its sender.
+        await sessionStore.setState({ ...SIGNED_OUT, email, linkEmail: email });
+        await callFunction('prepareSignInLink', { email });
+        auth.languageCode = language;
+        await sendSignInLinkToEmail(auth, email, linkSettings);
+      }),
+
+    isPendingLink: (url) => !handledLinks.has(url) && isSignInWithEmailLink(auth, url),
+
+    dismissLink(url) {
+      handledLinks.add(url);
+    },
+
+    signInWithLink: (email, url) =>
+      runWithCallTimeout(async (signal) => {
+        await redeemOnce(email, url, () => signInWithEmailLink(auth, email, url));
+        await startSession(email, await callFunction('exchangeSignInLink', {}), signal);
+        if (!signal.aborted) handledLinks.add(url);
+      }),
+  };
+}
