@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import { ACTION_TYPES } from '../actionTypes';
+import { UNSTARTED_CLOCK } from '../clock';
+import { idSchema, timestampSchema } from '../fieldSchemas';
+import {
+  actionFieldsSchema,
+  entryFieldsSchema,
+  gameFieldsSchema,
+  matchFieldsSchema,
+  MEDIA_KINDS,
+  mediaFieldsSchema,
+  playerFieldsSchema,
+  settingsFieldsSchema,
+} from '../schemas';
+
+// Parsing strips every key that is not listed, so no payload can set a field that the server owns.
+
+const player = playerFieldsSchema.shape;
+const game = gameFieldsSchema.shape;
+const match = matchFieldsSchema.shape;
+const entry = entryFieldsSchema.shape;
+const media = mediaFieldsSchema.shape;
+
+/** The editable fields with their defaults, and the fields that are fixed at creation. */
+export const CREATE_SCHEMAS = {
+  player: playerFieldsSchema.extend({
+    shirtNumber: player.shirtNumber.default(null),
+    position: player.position.default('MID'),
+    birthYear: player.birthYear.default(null),
+    teamName: player.teamName.default(null),
+    photoMediaId: player.photoMediaId.default(null),
+  }),
+  game: gameFieldsSchema.extend({
+    scoreFor: game.scoreFor.default(null),
+    scoreAgainst: game.scoreAgainst.default(null),
+    minutesPlayed: game.minutesPlayed.default(0),
+    rating: game.rating.default(null),
+    status: game.status.default('live'),
+    autoFinished: game.autoFinished.default(false),
+    clock: game.clock.default(UNSTARTED_CLOCK),
+    playerId: idSchema,
+    matchId: idSchema.nullable().default(null),
+    importId: idSchema.nullable().default(null),
+    startedAt: timestampSchema.optional(),
+    /** Counts by type for a game that was not logged live; expanded into actions with no minute. */
+    totals: z.partialRecord(z.enum(ACTION_TYPES), z.int().min(0)).default({}),
+  }),
+  match: matchFieldsSchema.extend({
+    benchPlayerIds: match.benchPlayerIds.default([]),
+    clock: match.clock.default(UNSTARTED_CLOCK),
+    isFinished: match.isFinished.default(false),
+  }),
+  action: actionFieldsSchema.extend({ gameId: idSchema, deviceId: idSchema.nullable().default(null) }),
+  entry: entryFieldsSchema.extend({ note: entry.note.default(''), mediaIds: entry.mediaIds.default([]) }),
+  media: mediaFieldsSchema.extend({
+    playerId: media.playerId.default(null),
+    gameId: media.gameId.default(null),
+    minute: media.minute.default(null),
+    caption: media.caption.default(null),
+    kind: z.enum(MEDIA_KINDS),
+    sizeBytes: z.int().min(1),
+    durationSec: z.int().min(0).nullable().default(null),
+    mimeType: z.enum(['image/jpeg', 'video/mp4', 'video/quicktime']).nullable().default(null),
+  }),
+  settings: settingsFieldsSchema,
+};
+
+export const UPDATE_SCHEMAS = {
+  player: playerFieldsSchema.partial(),
+  game: gameFieldsSchema.extend({ autoFinished: z.literal(false) }).partial(),
+  match: matchFieldsSchema.partial(),
+  action: actionFieldsSchema.partial(),
+  entry: entryFieldsSchema.partial(),
+  media: mediaFieldsSchema.partial(),
+  settings: settingsFieldsSchema.partial(),
+};
