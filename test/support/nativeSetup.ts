@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 // The first render of a file also transforms React Native's lazily required modules.
@@ -15,6 +16,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+// FlashList's set-up mocks layout, but also swaps the list for `RecyclerView`, which 2.0.2 does not export.
+jest.dontMock('@shopify/flash-list');
 
 // jest-expo's own mock returns undefined from `randomUUID`.
 jest.mock('expo-crypto', () => ({
