@@ -1,5 +1,5 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { closeSync, openSync, readFileSync } from 'node:fs';
+import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { RunnerError } from './RunnerError';
 import { ROOT_DIRECTORY } from './settings';
@@ -87,6 +87,7 @@ export class Supervisor {
 
   private spawnProcess({ command, args, cwd = ROOT_DIRECTORY, env, logPath }: ProcessOptions): Promise<boolean> {
     this.signal.throwIfAborted();
+    if (logPath) mkdirSync(path.dirname(logPath), { recursive: true });
     const output = logPath ? openSync(logPath, 'w') : 'inherit';
     // A separate process group keeps the terminal's Ctrl-C from reaching the child before `stop` does.
     const child = spawn(command, args, {

@@ -1,0 +1,55 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import { findBundleFaults } from '../bundleSources';
+import { RunnerError } from '../RunnerError';
+import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from '../settings';
+import { getPackageBinary, runCommand, type Supervisor } from '../Supervisor';
+
+const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
+const PLATFORMS = ['ios', 'android'];
+
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const metafileSchema = z.object({ inputs: z.record(z.string(), z.unknown()) });
+
+function readJson(...pathSegments: string[]): unknown {
+  return JSON.parse(readFileSync(path.join(...pathSegments), 'utf8'));
+}
+
+function checkSources(bundleName: string, sources: readonly string[], entryPath: string): void {
+  const faults = findBundleFaults(sources, entryPath);
+  if (faults.length > 0) throw new RunnerError(`The production ${bundleName} bundle ${faults.join(', ')}.`);
+  console.log(`The production ${bundleName} bundle has ${sources.length} sources, none from dev/, test/ or bench/.`);
+}
+
+async function checkFunctionsBundle(supervisor: Supervisor): Promise<void> {
+  const isBuilt = await supervisor.runProcess({ command: 'npm', args: ['run', 'build', '--workspace=functions'] });
+  if (!isBuilt) throw new RunnerError('The functions build failed.');
+  const { inputs } = metafileSchema.parse(readJson(ROOT_DIRECTORY, 'functions/lib/metafile.json'));
+  const sources = Object.keys(inputs).map((input) => `functions/${input}`);
+  checkSources('functions', sources, 'functions/src/index.ts');
+}
+
+async function checkAppBundles(supervisor: Supervisor): Promise<void> {
+  const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  // The Hermes compiler has no build for Linux on Arm.
+  const bytecodeArgs = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  const isBuilt = await supervisor.runProcess({
+    command: getPackageBinary('expo'),
+    args: ['export', ...platformArgs, ...bytecodeArgs, '--source-maps', '--output-dir', EXPORT_DIRECTORY],
+    env: EXPO_ENVIRONMENT,
+  });
+  if (!isBuilt) throw new RunnerError('The iOS and Android export failed.');
+  for (const platform of PLATFORMS) {
+    const directory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
+    const sources = readdirSync(directory)
+      .filter((fileName) => fileName.endsWith('.map'))
+      .flatMap((fileName) => sourceMapSchema.parse(readJson(directory, fileName)).sources);
+    checkSources(platform, sources, 'index.ts');
+  }
+}
+
+void runCommand(async (supervisor) => {
+  await checkFunctionsBundle(supervisor);
+  await checkAppBundles(supervisor);
+});

@@ -1,0 +1,35 @@
+import path from 'node:path';
+import type { Ports } from '../ports';
+import { getRunDirectory } from './backend';
+import { RunnerError } from './RunnerError';
+import { DEV_DIRECTORY, EXPO_ENVIRONMENT, getLocalUrl } from './settings';
+import { getPackageBinary, type Supervisor } from './Supervisor';
+import { waitForServer } from './waitForServer';
+
+/** Requests the scripts of the app's page, so that Metro has compiled them before the address is printed. */
+async function compileWebBundle({ signal }: Supervisor, appUrl: string, logPath: string): Promise<void> {
+  const html = await (await fetch(appUrl, { signal })).text();
+  for (const [scriptPath] of html.matchAll(/(?<=<script src=")[^"]+/g)) {
+    const response = await fetch(new URL(scriptPath, appUrl), { signal });
+    await response.arrayBuffer();
+    if (!response.ok) throw new RunnerError(`The app did not compile: see ${logPath}.`);
+  }
+}
+
+/** Starts Metro on the dev entry, and resolves once it serves the web bundle. */
+export async function startDevServer(supervisor: Supervisor, ports: Ports): Promise<void> {
+  const logPath = path.join(getRunDirectory(ports), 'metro.log');
+  supervisor.startServer('Metro', {
+    command: getPackageBinary('expo'),
+    args: ['start', '--localhost', '--port', String(ports.app)],
+    cwd: DEV_DIRECTORY,
+    env: {
+      ...EXPO_ENVIRONMENT,
+      // `CI` turns off Metro's file watching.
+      CI: undefined,
+    },
+    logPath,
+  });
+  await waitForServer(supervisor, getLocalUrl(ports.app));
+  await compileWebBundle(supervisor, getLocalUrl(ports.app), logPath);
+}
