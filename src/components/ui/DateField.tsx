@@ -1,0 +1,52 @@
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { useTheme } from '../../context/ThemeContext';
+import { useFormat } from '../../hooks/useFormat';
+import { PickerField } from './PickerField';
+import type { DateFieldProps } from './types';
+
+function parseOptionalDate(date: string | undefined): Date | undefined {
+  return date ? parseISO(date) : undefined;
+}
+
+export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldProps }: DateFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const format = useFormat();
+  const [isOpen, setOpen] = useState(false);
+
+  function confirmDate(date: Date): void {
+    // Android reopens the picker if the value changes while it is still visible, so it closes first.
+    setOpen(false);
+    onChange(formatISO(date, { representation: 'date' }));
+  }
+
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        valueLabel={value ? format.longDate(value) : undefined}
+        icon="calendar-outline"
+        expanded={isOpen}
+        onPress={() => setOpen(true)}
+      />
+      <DateTimePickerModal
+        isVisible={isOpen}
+        mode="date"
+        date={parseOptionalDate(value)}
+        minimumDate={parseOptionalDate(minimumDate)}
+        maximumDate={parseOptionalDate(maximumDate)}
+        isDarkModeEnabled={isDark}
+        themeVariant={isDark ? 'dark' : 'light'}
+        buttonTextColorIOS={colors.primary}
+        confirmTextIOS={t('actions.done')}
+        cancelTextIOS={t('actions.cancel')}
+        onConfirm={confirmDate}
+        onCancel={() => setOpen(false)}
+      />
+    </>
+  );
+}

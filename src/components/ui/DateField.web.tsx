@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { FieldFrame } from './FieldFrame';
+import type { DateFieldProps } from './types';
+import { useFieldStyles } from './useFieldStyles';
+
+// Without a maximum, browsers accept six-digit years.
+const LATEST_DATE = '9999-12-31';
+
+/** The phone's date picker has no web implementation, so browsers use their own. */
+export function DateField({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  minimumDate,
+  maximumDate,
+}: DateFieldProps): ReactElement {
+  const { colors, isDark, typography } = useTheme();
+  const fieldStyles = useFieldStyles();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View style={[fieldStyles.box, isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid]}>
+        <input
+          type="date"
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={value}
+          min={minimumDate}
+          max={maximumDate ?? LATEST_DATE}
+          onChange={(event) => onChange(event.target.value)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={{
+            ...typography.input,
+            flex: 1,
+            width: '100%',
+            padding: 0,
+            border: 'none',
+            outline: 'none',
+            background: 'none',
+            color: colors.text,
+            colorScheme: isDark ? 'dark' : 'light',
+          }}
+        />
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,83 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { createStyles } from '../../hooks/createStyles';
+import { Divider } from './Divider';
+import { MonthLabel } from './MonthLabel';
+import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
+
+interface DatedItem {
+  id: string;
+  /** `YYYY-MM-DD` */
+  date: string;
+}
+
+interface DiaryListProps<Item extends DatedItem> {
+  /** Sorted by date. */
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls with the list, and stays when the list is empty. */
+  header?: ReactElement;
+  empty?: ReactElement;
+  onRefresh?: RefreshHandler;
+}
+
+function getYearMonth(item: DatedItem | undefined): string | undefined {
+  return item?.date.slice(0, 'YYYY-MM'.length);
+}
+
+export function DiaryList<Item extends DatedItem>({
+  items,
+  renderItem,
+  header,
+  empty,
+  onRefresh,
+}: DiaryListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  // Each row compares itself with its predecessor, so there is no grouping pass over a long history.
+  function isFirstOfMonth(index: number): boolean {
+    return getYearMonth(items[index]) !== getYearMonth(items[index - 1]);
+  }
+
+  function renderRow({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    return (
+      <>
+        {isFirstOfMonth(index) && <MonthLabel date={item.date} />}
+        {renderItem(item)}
+        <Divider />
+      </>
+    );
+  }
+
+  // FlashList cannot stretch its empty component, which has to be centred in the remaining space.
+  if (items.length === 0) {
+    return (
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={[styles.content, styles.emptyContent]}>
+        {header}
+        {empty}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      getItemType={(_item, index) => (isFirstOfMonth(index) ? 'firstOfMonth' : 'row')}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      refreshControl={refreshControl}
+      // Newest items come first, and must appear rather than be inserted above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={header ? styles.content : styles.contentWithoutHeader}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { padding: spacing.md },
+  contentWithoutHeader: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  emptyContent: { flexGrow: 1 },
+}));

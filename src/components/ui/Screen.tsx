@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../hooks/createStyles';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Drawn behind the status bar, header and content, such as a `HeroBackdrop`. */
+  backdrop?: ReactNode;
+  /** Pass false for a screen that holds its own list or never scrolls. */
+  scroll?: boolean;
+  /** Pads the content and spaces its children. Defaults to the value of `scroll`. */
+  padded?: boolean;
+  onRefresh?: RefreshHandler;
+  scrollRef?: Ref<ScrollView>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  backdrop,
+  scroll = true,
+  padded,
+  onRefresh,
+  scrollRef,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingStyle = (padded ?? scroll) && styles.padded;
+
+  return (
+    // Edge-to-edge Android does not resize the window for the keyboard, so both platforms need the padding.
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {backdrop}
+      <View role="main" style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
+        {header}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.scrollContent, paddingStyle, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, paddingStyle, contentStyle]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ borders, colors, spacing }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  padded: { padding: spacing.md, gap: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.smd,
+    borderTopWidth: borders.thin,
+    borderTopColor: colors.line,
+  },
+}));

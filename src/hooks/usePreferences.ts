@@ -1,0 +1,1 @@
+export { usePreferencesStore as usePreferences, type Appearance } from '../stores/preferencesStore';

@@ -1,0 +1,71 @@
+import { i18n } from '../i18n';
+import { LANGUAGES, type Language } from '../i18n/languages';
+
+const MINUS_SIGN = '\u2212';
+const MISSING_VALUE = '\u2013';
+const BYTE_UNITS = [
+  { name: 'terabyte', size: 1e12 },
+  { name: 'gigabyte', size: 1e9 },
+  { name: 'megabyte', size: 1e6 },
+  { name: 'kilobyte', size: 1e3 },
+] as const;
+
+/** A null `value` is formatted as a dash. */
+export interface NumberFormatters {
+  /** "1,204", "−3" */
+  integer: (value: number | null) => string;
+  /** "7.0": always one decimal. */
+  decimal: (value: number | null) => string;
+  /** "9", "26.6": at most one decimal. */
+  number: (value: number | null) => string;
+  /** "+10", "−1", "0" */
+  signed: (value: number | null) => string;
+  /** "76%" for 0.76. */
+  percent: (ratio: number | null) => string;
+  /** "1.95 GB": powers of ten, to three significant digits. */
+  bytes: (byteCount: number) => string;
+  /** "57:12", "03:05". Minutes do not roll over into hours. */
+  clock: (totalSeconds: number) => string;
+}
+
+function createFormatter(language: Language, options: Intl.NumberFormatOptions): (value: number | null) => string {
+  const numberFormat = new Intl.NumberFormat(LANGUAGES[language].localeTag, options);
+  const zero = numberFormat.format(0);
+  return (value) => {
+    if (value === null) return MISSING_VALUE;
+    const magnitude = numberFormat.format(Math.abs(value));
+    return value < 0 && magnitude !== zero ? MINUS_SIGN + magnitude : magnitude;
+  };
+}
+
+function formatClock(totalSeconds: number): string {
+  const wholeSeconds = Math.max(0, Math.floor(totalSeconds));
+  return [Math.floor(wholeSeconds / 60), wholeSeconds % 60].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+export function createNumberFormatters(language: Language): NumberFormatters {
+  const formatNumber = createFormatter(language, { maximumFractionDigits: 1 });
+  const formatUnitCount = createFormatter(language, { maximumFractionDigits: 2 });
+
+  function formatSigned(value: number | null): string {
+    const text = formatNumber(value);
+    return value !== null && value > 0 && text !== '0' ? `+${text}` : text;
+  }
+
+  function formatBytes(byteCount: number): string {
+    // Rounding comes before the choice of unit, so that 999,999 bytes is "1 MB" and not "1,000 kB".
+    const roundedCount = Number(byteCount.toPrecision(3));
+    const unit = BYTE_UNITS.find(({ size }) => roundedCount >= size) ?? ({ name: 'byte', size: 1 } as const);
+    return i18n.t(`units.${unit.name}`, { lng: language, value: formatUnitCount(roundedCount / unit.size) });
+  }
+
+  return {
+    integer: createFormatter(language, { maximumFractionDigits: 0 }),
+    decimal: createFormatter(language, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
+    number: formatNumber,
+    signed: formatSigned,
+    percent: createFormatter(language, { style: 'percent' }),
+    bytes: formatBytes,
+    clock: formatClock,
+  };
+}
