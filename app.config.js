@@ -1,6 +1,10 @@
 const APP_ID = 'app.bootnotes';
 const PAGE_COLOR = '#14181c';
 
+// Firebase serves sign-in links from the project's own domain, which each platform must associate with the app.
+const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
+const signInLinkHosts = projectId ? [`${projectId}.firebaseapp.com`] : [];
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Bootnotes',
@@ -11,18 +15,35 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: PAGE_COLOR,
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: signInLinkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     // A backup would copy children's records off the phone, and a restore would bring back a stale queue.
     allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PAGE_COLOR,
+    },
+    intentFilters: signInLinkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/__/auth/links' }],
+    })),
   },
-  web: { output: 'single', themeColor: PAGE_COLOR },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: PAGE_COLOR },
   experiments: { reactCompiler: true },
   plugins: [
     'expo-font',
     'expo-localization',
     'expo-video',
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: PAGE_COLOR }],
     '@react-native-community/datetimepicker',
     [
       'expo-image-picker',

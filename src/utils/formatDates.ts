@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { parseISO } from 'date-fns/parseISO';
+import { parseCalendarDate } from '../../domain/calendarDate';
 import { i18n } from '../i18n';
 import { LANGUAGES, type Language } from '../i18n/languages';
 
@@ -34,8 +34,7 @@ export function createDateFormatters(language: Language): DateFormatters {
   const { dateLocale: locale, datePatterns } = LANGUAGES[language];
 
   function createFormatter(pattern: string): (date: string) => string {
-    // parseISO reads a date without a time as local midnight; `new Date(date)` would read it as UTC and shift the day.
-    return (date) => format(parseISO(date), pattern, { locale });
+    return (date) => format(parseCalendarDate(date), pattern, { locale });
   }
 
   return {

@@ -1,15 +1,14 @@
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { parseCalendarDate, toCalendarDate } from '../../../domain/calendarDate';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { PickerField } from './PickerField';
 import type { DateFieldProps } from './types';
 
 function parseOptionalDate(date: string | undefined): Date | undefined {
-  return date ? parseISO(date) : undefined;
+  return date ? parseCalendarDate(date) : undefined;
 }
 
 export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldProps }: DateFieldProps): ReactElement {
@@ -21,7 +20,7 @@ export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldP
   function confirmDate(date: Date): void {
     // Android reopens the picker if the value changes while it is still visible, so it closes first.
     setOpen(false);
-    onChange(formatISO(date, { representation: 'date' }));
+    onChange(toCalendarDate(date));
   }
 
   return (

@@ -1,0 +1,36 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useTheme } from '../context/ThemeContext';
+import type { MainStackParamList } from '../types/navigation';
+import { MainTabs } from './MainTabs';
+import { renderScreenLayout } from './renderScreenLayout';
+import { FEATURE_ROUTES } from './routes';
+
+const Stack = createNativeStackNavigator<MainStackParamList>();
+
+/**
+ * The tabs and whatever covers them. `insideTabs` routes are registered here as well, so that a form can
+ * open one, such as Upgrade, and Back returns to the form with its input intact.
+ */
+export function MainStack(): ReactElement {
+  const { durations } = useTheme();
+  const coverOptions = {
+    animation: useReducedMotion() ? 'fade' : 'slide_from_bottom',
+    animationDuration: durations.transition,
+  } as const;
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      {FEATURE_ROUTES.map(([name, { placement, getComponent, options }]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={getComponent}
+          options={placement === 'aboveTabs' ? { ...coverOptions, ...options } : options}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

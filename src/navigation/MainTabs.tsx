@@ -1,0 +1,26 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
+import type { TabParamList } from '../types/navigation';
+import { TAB_NAMES } from './routes/tabs';
+import { TabBar } from './TabBar';
+import { TabStack } from './TabStack';
+
+// Already the default on phones. In a browser it takes inactive tabs out of the keyboard's focus order.
+enableScreens();
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {TAB_NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} component={TabStack} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

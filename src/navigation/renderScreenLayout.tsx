@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { BackHeader } from '../components/ui';
+import { ErrorBoundary } from '../components/ui/ErrorBoundary';
+import { FEATURE_ROUTES } from './routes';
+
+interface ScreenLayoutArguments {
+  route: { name: string };
+  children: ReactElement;
+}
+
+/** Confines a rendering error to its screen, so that the tabs and Back keep working. */
+export function renderScreenLayout({ route, children }: ScreenLayoutArguments): ReactElement {
+  const canGoBack = FEATURE_ROUTES.some(([name]) => name === route.name);
+  return <ErrorBoundary fallbackHeader={canGoBack && <BackHeader borderless />}>{children}</ErrorBoundary>;
+}

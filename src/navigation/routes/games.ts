@@ -1,0 +1,4 @@
+import type { GamesParamList } from '../../types/navigation/games';
+import type { RouteTable } from './types';
+
+export const gamesRoutes: RouteTable<GamesParamList> = {};

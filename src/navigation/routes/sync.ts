@@ -1,0 +1,4 @@
+import type { SyncParamList } from '../../types/navigation/sync';
+import type { RouteTable } from './types';
+
+export const syncRoutes: RouteTable<SyncParamList> = {};

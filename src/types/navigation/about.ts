@@ -1,0 +1,4 @@
+export type AboutParamList = {
+  AboutPoints: undefined;
+  AboutData: undefined;
+};

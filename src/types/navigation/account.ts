@@ -1,0 +1,3 @@
+export type AccountParamList = {
+  Upgrade: { reason?: 'players' | 'storage' } | undefined;
+};

@@ -1,0 +1,5 @@
+export type GamesParamList = {
+  NewGame: { playerId?: string; afterGameId?: string } | undefined;
+  GameSummary: { gameId: string };
+  PlayerGames: { playerId: string };
+};

@@ -1,0 +1,8 @@
+import type { EntryCategory } from '../../../domain/schemas';
+
+export type JournalParamList = {
+  EntryForm:
+    | { entryId?: string; playerId?: string; date?: string; title?: string; note?: string; category?: EntryCategory }
+    | undefined;
+  PlayerJournal: { playerId: string };
+};

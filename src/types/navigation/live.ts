@@ -1,0 +1,3 @@
+export type LiveParamList = {
+  LiveLog: { gameId: string };
+};

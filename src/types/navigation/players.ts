@@ -1,0 +1,4 @@
+export type PlayersParamList = {
+  PlayerForm: { playerId?: string } | undefined;
+  PlayerDetail: { playerId: string };
+};

@@ -1,0 +1,3 @@
+export type ProgressParamList = {
+  ShareGame: { gameId: string };
+};

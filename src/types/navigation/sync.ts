@@ -1,0 +1,3 @@
+export type SyncParamList = {
+  SyncStatus: undefined;
+};

@@ -1,0 +1,4 @@
+export type TransferParamList = {
+  Export: undefined;
+  ImportGames: undefined;
+};
