@@ -9,6 +9,7 @@ import {
 } from 'firebase-functions/https';
 
 import { CallError, type CallErrorReason } from '../../domain/errorReasons';
+import { refuseUndecodableBodies } from './refuseUndecodableBodies';
 
 export const MAX_PUBLIC_REQUEST_BYTES = 4_000;
 export const MAX_AUTHENTICATED_REQUEST_BYTES = 5_000_000;
@@ -42,7 +43,7 @@ function createCallable<Reply>(
   maxRequestBytes: number,
   options: CallableOptions,
 ): Callable<Reply> {
-  return onCall(options, async (request: CallableRequest<unknown>) => {
+  const callable = onCall(options, async (request: CallableRequest<unknown>) => {
     try {
       if (request.rawRequest.rawBody.length > maxRequestBytes) {
         throw new CallError('requestTooLarge', `Request body exceeds maxRequestBytes=${maxRequestBytes}`);
@@ -53,6 +54,7 @@ function createCallable<Reply>(
       throw new HttpsError(ERROR_CODES[error.reason] ?? 'failed-precondition', error.message, { reason: error.reason });
     }
   });
+  return refuseUndecodableBodies(callable);
 }
 
 /**

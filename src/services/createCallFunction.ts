@@ -1,7 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import type { Auth } from 'firebase/auth';
 import { httpsCallable, type Functions } from 'firebase/functions';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { CallError, SERVER_ERROR_REASONS } from '../../domain/errorReasons';
 import type { CallableName, CallFunction } from './callFunction';

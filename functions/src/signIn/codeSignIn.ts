@@ -1,5 +1,5 @@
 import * as logger from 'firebase-functions/logger';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { CallError } from '../../../domain/errorReasons';
 import { requestSignInCodeSchema, verifySignInCodeSchema, type SignInReply } from '../../../domain/signIn';

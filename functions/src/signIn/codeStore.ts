@@ -4,12 +4,12 @@ import { getFirestore, Timestamp, type DocumentReference, type DocumentSnapshot 
 
 import { CallError } from '../../../domain/errorReasons';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, MAX_ATTEMPTS_PER_CODE } from '../../../domain/signIn';
+import { DAY_MS, MINUTE_MS } from '../../../domain/time';
 import { hashEmail } from './hashEmail';
 import { consumeHourlyQuota } from './hourlyQuota';
 import type { SignInLimits } from './limits';
 
-const DAY_MS = 86_400_000;
-const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * 60_000;
+const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
 const FORMAT_VERSION = 1;
 
 interface StoredCode {

@@ -1,8 +1,8 @@
 import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { CallError } from '../../../domain/errorReasons';
+import { HOUR_MS } from '../../../domain/time';
 
-const HOUR_MS = 3_600_000;
 const FORMAT_VERSION = 1;
 
 /**

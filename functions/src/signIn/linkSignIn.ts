@@ -2,12 +2,13 @@ import type { DecodedIdToken } from 'firebase-admin/auth';
 
 import { CallError } from '../../../domain/errorReasons';
 import { emailRequestSchema, type SignInReply } from '../../../domain/signIn';
+import { MINUTE_MS } from '../../../domain/time';
 import { createSignInToken, ensureServerCreatedUser, findUserByEmail, isServerCreatedUser } from './authUsers';
 import { consumeHourlyQuota } from './hourlyQuota';
 import type { SignInLimits } from './limits';
 import { parseSignInRequest } from './parseSignInRequest';
 
-const MAX_LINK_SESSION_AGE_MS = 600_000;
+const MAX_LINK_SESSION_AGE_MS = 10 * MINUTE_MS;
 
 /** Runs before the app asks Firebase for a link, so that the link signs in to a user that nobody else has a session on. */
 export async function prepareSignInLink(data: unknown, limits: SignInLimits, now: number): Promise<object> {

@@ -8,6 +8,7 @@ import {
 } from 'firebase/auth';
 
 import { signInReplySchema } from '../../../domain/signIn';
+import { MINUTE_MS } from '../../../domain/time';
 import type { CallFunction } from '../callFunction';
 import { runWithCallTimeout } from '../callTimeout';
 import type { AuthService } from './authService';
@@ -15,13 +16,23 @@ import { SIGNED_OUT, type SessionStore } from './sessionStore';
 
 type SignInMethods = Omit<AuthService, 'getSession' | 'subscribeToSession' | 'signOut'>;
 
+function isSignInLink(auth: Auth, url: string): boolean {
+  try {
+    return isSignInWithEmailLink(auth, url);
+  } catch {
+    // The SDK throws a URIError on a malformed percent-encoding.
+    return false;
+  }
+}
+
 export function createSignInMethods(
   auth: Auth,
   callFunction: CallFunction,
   sessionStore: SessionStore,
   linkSettings: ActionCodeSettings,
 ): SignInMethods {
-  const handledLinks = new Set<string>();
+  const claimedLinks = new Set<string>();
+  const codeRequestTimes = new Map<string, number>();
   // A code or link works once. Its result is kept, even if it arrives after the timeout, so that Retry resumes from it.
   const redeemedProofs = new Map<string, unknown>();
 
@@ -37,13 +48,17 @@ export function createSignInMethods(
     const { user } = await signInWithCustomToken(auth, signInReplySchema.parse(reply).token);
     if (signal.aborted) return;
     redeemedProofs.clear();
+    codeRequestTimes.clear();
     await sessionStore.setState({ status: 'signedIn', uid: user.uid, email: user.email ?? email });
   }
 
   return {
     async requestCode(email, language) {
       await callFunction('requestSignInCode', { email, language });
+      codeRequestTimes.set(email, Date.now());
     },
+
+    hasRecentCode: (email) => Date.now() - (codeRequestTimes.get(email) ?? 0) < MINUTE_MS,
 
     signInWithCode: (email, code) =>
       runWithCallTimeout(async (signal) => {
@@ -60,17 +75,16 @@ export function createSignInMethods(
         await sendSignInLinkToEmail(auth, email, linkSettings);
       }),
 
-    isPendingLink: (url) => !handledLinks.has(url) && isSignInWithEmailLink(auth, url),
-
-    dismissLink(url) {
-      handledLinks.add(url);
+    claimLink(url) {
+      if (claimedLinks.has(url) || !isSignInLink(auth, url)) return false;
+      claimedLinks.add(url);
+      return true;
     },
 
     signInWithLink: (email, url) =>
       runWithCallTimeout(async (signal) => {
         await redeemOnce(email, url, () => signInWithEmailLink(auth, email, url));
         await startSession(email, await callFunction('exchangeSignInLink', {}), signal);
-        if (!signal.aborted) handledLinks.add(url);
       }),
   };
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const SESSION_STORAGE_KEY = 'bootnotes:session:v1';
 
