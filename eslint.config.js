@@ -85,6 +85,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/navigation/**'],
+    // React Navigation's `getComponent` loads a screen synchronously on first use.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['domain/**'],
     rules: {
       'no-restricted-imports': [

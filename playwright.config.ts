@@ -3,6 +3,10 @@ import { getChromiumLaunchOptions } from './dev/runner/chromium';
 import { getLocalUrl } from './dev/runner/settings';
 import { ports } from './test/support/environment';
 
+const baseURL = getLocalUrl(ports.app);
+// The "system" appearance lets a test switch themes with `page.emulateMedia`.
+const preferences = JSON.stringify({ state: { appearance: 'system' }, version: 1 });
+
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
@@ -11,11 +15,16 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    baseURL: getLocalUrl(ports.app),
+    baseURL,
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,
     locale: 'en-GB',
+    colorScheme: 'dark',
+    storageState: {
+      cookies: [],
+      origins: [{ origin: baseURL, localStorage: [{ name: 'preferences', value: preferences }] }],
+    },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),

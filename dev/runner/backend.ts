@@ -1,7 +1,6 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { context as createBuildContext } from 'esbuild';
-import { getCallableUrl } from '../client/callables';
 import { LOOPBACK_HOST, type Ports } from '../ports';
 import { DEV_FUNCTIONS_DIRECTORY, startEmulators } from './emulators';
 import { RunnerError } from './RunnerError';
@@ -52,13 +51,7 @@ export async function startBackend(supervisor: Supervisor, ports: Ports, dataDir
   const runDirectory = getRunDirectory(ports);
   mkdirSync(runDirectory, { recursive: true });
   await watchFunctions(supervisor);
-  startEmulators(supervisor, { ports, runDirectory, dataDirectory });
   startInbox(supervisor, ports);
-
-  // A CORS preflight starts a function's worker process without running its handler.
-  await waitForServer(supervisor, getCallableUrl(ports, 'requestSignInCode'), 'OPTIONS');
-  await Promise.all([
-    waitForServer(supervisor, getCallableUrl(ports, 'verifySignInCode'), 'OPTIONS'),
-    ...[ports.auth, ports.firestore, ports.inbox].map((port) => waitForServer(supervisor, getLocalUrl(port))),
-  ]);
+  await startEmulators(supervisor, { ports, runDirectory, dataDirectory });
+  await waitForServer(supervisor, getLocalUrl(ports.inbox));
 }

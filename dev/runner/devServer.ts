@@ -27,6 +27,12 @@ export async function startDevServer(supervisor: Supervisor, ports: Ports): Prom
       ...EXPO_ENVIRONMENT,
       // `CI` turns off Metro's file watching.
       CI: undefined,
+      // A lazy bundle's URL cannot address a file outside dev/, so `import()` of anything in src/ would fail.
+      EXPO_NO_METRO_LAZY: '1',
+      // The root tsconfig.json covers dev/.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // `--localhost` binds the name's first address, which on some systems is ::1.
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
     },
     logPath,
   });

@@ -1,11 +1,15 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { getCallableUrl } from '../client/callables';
 import { LOOPBACK_HOST, PROJECT_ID, type Ports } from '../ports';
 import { DEV_DIRECTORY, getEmulatorEnvironment, getLocalUrl, ROOT_DIRECTORY } from './settings';
 import type { Supervisor } from './Supervisor';
+import { waitForServer } from './waitForServer';
 
 export const DEV_FUNCTIONS_DIRECTORY = path.join(DEV_DIRECTORY, 'functions');
+
+const WARMED_CALLABLES = ['requestSignInCode', 'verifySignInCode'] as const;
 
 interface EmulatorOptions {
   readonly ports: Ports;
@@ -53,24 +57,43 @@ function createCliEnvironment(supervisor: Supervisor): Record<string, string> {
   };
 }
 
-export function startEmulators(supervisor: Supervisor, options: EmulatorOptions): void {
+/**
+ * Returns the CLI arguments that import `dataDirectory` and export at exit. An export made while the emulators are still
+ * starting lacks the data not yet imported, so it goes to a staging directory and is kept only if `isReady()`.
+ */
+function configurePersistence(supervisor: Supervisor, dataDirectory: string, isReady: () => boolean): string[] {
+  const stagingDirectory = `${dataDirectory}-staging`;
+  mkdirSync(dataDirectory, { recursive: true });
+  rmSync(stagingDirectory, { recursive: true, force: true });
+  supervisor.addCleanup(() => {
+    if (!isReady() || !existsSync(path.join(stagingDirectory, 'firebase-export-metadata.json'))) return;
+    rmSync(dataDirectory, { recursive: true, force: true });
+    renameSync(stagingDirectory, dataDirectory);
+  });
+  return ['--import', dataDirectory, '--export-on-exit', stagingDirectory];
+}
+
+/** Starts the Auth, Firestore and Functions emulators, and resolves once they answer. */
+export async function startEmulators(supervisor: Supervisor, options: EmulatorOptions): Promise<void> {
   const { ports, runDirectory, dataDirectory } = options;
+  let isReady = false;
   writeFileSync(path.join(runDirectory, 'firebase.json'), JSON.stringify(createFirebaseConfig(options), null, 2));
-  const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
-  if (dataDirectory) {
-    mkdirSync(dataDirectory, { recursive: true });
-    args.push('--import', dataDirectory, '--export-on-exit');
-  }
+  const persistenceArgs = dataDirectory ? configurePersistence(supervisor, dataDirectory, () => isReady) : [];
   // The CLI detaches the Firestore emulator's JVM, which therefore survives a crash of the CLI.
   supervisor.addCleanup(() => fetch(`${getLocalUrl(ports.firestore)}/shutdown`, { method: 'POST' }).catch(() => null));
   supervisor.startServer('The Firebase CLI', {
     command: 'firebase',
-    args,
+    args: ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID, ...persistenceArgs],
     cwd: runDirectory,
-    env: {
-      ...getEmulatorEnvironment(ports),
-      ...createCliEnvironment(supervisor),
-    },
+    env: { ...getEmulatorEnvironment(ports), ...createCliEnvironment(supervisor) },
     logPath: path.join(runDirectory, 'emulators.log'),
   });
+
+  await Promise.all([
+    waitForServer(supervisor, getLocalUrl(ports.auth)),
+    waitForServer(supervisor, getLocalUrl(ports.firestore)),
+    // A CORS preflight starts a function's worker process without running its handler.
+    ...WARMED_CALLABLES.map((name) => waitForServer(supervisor, getCallableUrl(ports, name), 'OPTIONS')),
+  ]);
+  isReady = true;
 }

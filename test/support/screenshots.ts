@@ -9,7 +9,7 @@ const VIEWPORTS = [
 export async function captureScreenshots(page: Page, pathPrefix: string) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    for (const colorScheme of ['dark', 'light'] as const) {
+    for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       // One frame delivers the media and resize events, and the next paints the render that they cause.
       await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
