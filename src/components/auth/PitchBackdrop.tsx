@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
@@ -19,20 +20,26 @@ const MARKINGS_PATH = [
   'M0 2A2 2 0 0 0 2 0M66 0A2 2 0 0 0 68 2', // corner arcs
   'M0 52.5H68', // halfway line
 ].join('');
-const MOVE_PATH = 'M9 35L27 28C37 25 42 35 50 28S53 16 45 12.5L35.6 -0.9';
+const MOVE_PATH = 'M7 30L21 22C31 21 39 30 49 24S53 15 45 12.5L35.6 -0.9';
 const MOVE_ACTIONS = [
-  { category: 'defending', x: 9, y: 35 },
-  { category: 'passing', x: 27, y: 28 },
-  { category: 'dribbling', x: 50, y: 28 },
+  { category: 'defending', x: 7, y: 30 },
+  { category: 'passing', x: 21, y: 22 },
+  { category: 'dribbling', x: 49, y: 24 },
   { category: 'attacking', x: 45, y: 12.5 },
 ] as const;
 
+interface PitchBackdropProps {
+  /** The distance below the status bar at which the pitch has faded out. */
+  height: number;
+}
+
 /** Pitch markings with one move noted on them, in the four category colours, fading into the page. */
-export function PitchBackdrop(): ReactElement {
+export function PitchBackdrop({ height }: PitchBackdropProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   return (
-    <View aria-hidden style={styles.backdrop}>
+    <View aria-hidden style={[styles.backdrop, { height: top + height }]}>
       <Svg width="100%" height="100%" viewBox={Object.values(VIEW_BOX).join(' ')} preserveAspectRatio="xMidYMin slice">
         <G fill={colors.primary}>
           <Rect {...VIEW_BOX} opacity={0.13} />
@@ -60,7 +67,7 @@ export function PitchBackdrop(): ReactElement {
       </Svg>
       <LinearGradient
         colors={[addAlpha(colors.page, 0), colors.page]}
-        locations={[0.35, 1]}
+        locations={[0.5, 1]}
         style={StyleSheet.absoluteFill}
       />
     </View>
@@ -68,5 +75,5 @@ export function PitchBackdrop(): ReactElement {
 }
 
 const useStyles = createStyles(() => ({
-  backdrop: { position: 'absolute', top: 0, right: 0, left: 0, height: '52%', pointerEvents: 'none' },
+  backdrop: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
 }));

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type ScrollView } from 'react-native';
@@ -16,12 +16,16 @@ import { useSignIn } from '../../hooks/useSignIn';
 import { useSignInLinkListener } from '../../hooks/useSignInLinkListener';
 import type { AuthScreenProps } from '../../types/navigation/auth';
 
+/** How far the fading pitch reaches behind the logo. */
+const PITCH_OVERLAP = 64;
+
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const session = useSession();
   const requests = useSignIn();
   const scrollRef = useRef<ScrollView>(null);
+  const [pitchHeight, setPitchHeight] = useState(0);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailRequestSchema),
     defaultValues: { email: session.email ?? '' },
@@ -45,7 +49,8 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
   });
 
   return (
-    <Screen backdrop={<PitchBackdrop />} scrollRef={scrollRef}>
+    <Screen backdrop={<PitchBackdrop height={pitchHeight + PITCH_OVERLAP} />} scrollRef={scrollRef}>
+      <View style={styles.pitch} onLayout={(event) => setPitchHeight(event.nativeEvent.layout.height)} />
       <View style={styles.brand}>
         <Logo />
         <View role="heading" accessible>
@@ -72,6 +77,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', paddingVertical: spacing.xl },
+  pitch: { flexGrow: 1 },
+  brand: { alignItems: 'center', marginBottom: spacing.lg },
   actions: { gap: spacing.sm, marginBottom: spacing.md },
 }));
