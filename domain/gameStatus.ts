@@ -1,7 +1,7 @@
 import { MAX_MINUTES_PLAYED } from './limits';
 import { compareText } from './ordering';
 import { calculatePoints } from './points';
-import type { Game } from './records';
+import { isActiveRecord, type Game, type StoredRecord } from './records';
 import { DAY_MS, MINUTE_MS } from './time';
 import { getLastActionMinute } from './timeline';
 
@@ -19,6 +19,10 @@ function deriveMinutesPlayed(game: Game): number {
 export function deriveGameTotals(game: Game): Game {
   const minutesPlayed = deriveMinutesPlayed(game);
   return { ...game, minutesPlayed, points: calculatePoints(game.tally, minutesPlayed) };
+}
+
+export function isLiveGame(record: StoredRecord | undefined): record is Game & { status: 'live' } {
+  return isActiveRecord(record, 'game') && record.status === 'live';
 }
 
 /** True until a person finishes the game: an auto-finished game still accepts taps. */

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
-import { isTombstone, type RecordEntity, type RecordLookup } from '../records';
-import type { OperationEntity, PendingOp } from './operations';
+import { isTombstone, type RecordEntity, type RecordLookup, type StoredRecord } from '../records';
+import { applyOperation } from './applyOperation';
+import type { OperationEntity, PendingOp, RefusalReason } from './operations';
 import type { CREATE_SCHEMAS, UPDATE_SCHEMAS } from './payloadSchemas';
 
 type Address<Entity extends OperationEntity> = Entity extends 'action'
@@ -18,25 +19,48 @@ export type ChangeOf<Entity extends OperationEntity> =
 /** A typed edit, before the queue gives it an id, a sequence number and a stamp. */
 export type Change = { [Entity in OperationEntity]: ChangeOf<Entity> }[OperationEntity];
 
-export interface OperationContext {
-  readonly operationId: string;
-  readonly clientSeq: number;
+export interface ChangeContext {
   readonly now: number;
+  readonly firstClientSeq: number;
+  readonly createId: () => string;
 }
 
-export function createOperation(change: Change, context: OperationContext, getRecord: RecordLookup): PendingOp {
+export type PreparedChanges =
+  | { readonly outcome: 'prepared'; readonly operations: PendingOp[]; readonly records: StoredRecord[] }
+  | { readonly outcome: 'refused'; readonly reason: RefusalReason };
+
+/** An edit must outrank the value that it replaces, even on a device whose time is behind. */
+function getUpdateTime(change: Change, now: number, getRecord: RecordLookup): number {
   // A game's `updatedAt` is at least that of each of its actions, so it serves for them too.
   const document = getRecord(change.entity === 'action' ? change.payload.gameId : change.payload.id);
-  // An edit must outrank the value that it replaces, even on a device whose time is behind.
-  const updatedAt = document && !isTombstone(document) ? Math.max(context.now, document.updatedAt + 1) : context.now;
-  return {
-    id: context.operationId,
-    clientSeq: context.clientSeq,
-    createdAt: context.now,
-    entity: change.entity,
-    op: change.op,
-    payload: { ...change.payload, updatedAt },
-  };
+  return document && !isTombstone(document) ? Math.max(now, document.updatedAt + 1) : now;
+}
+
+/** Turns `changes` into operations, with the records that they produce. A change with no effect is left out. */
+export function prepareChanges(
+  changes: readonly Change[],
+  context: ChangeContext,
+  getViewRecord: RecordLookup,
+): PreparedChanges {
+  const operations: PendingOp[] = [];
+  const recordsById = new Map<string, StoredRecord>();
+  const getRecord: RecordLookup = (id) => recordsById.get(id) ?? getViewRecord(id);
+  for (const change of changes) {
+    const operation: PendingOp = {
+      id: context.createId(),
+      clientSeq: context.firstClientSeq + operations.length,
+      createdAt: context.now,
+      entity: change.entity,
+      op: change.op,
+      payload: { ...change.payload, updatedAt: getUpdateTime(change, context.now, getRecord) },
+    };
+    const result = applyOperation(operation, getRecord);
+    if (result.outcome === 'refused') return result;
+    if (result.outcome === 'unchanged') continue;
+    operations.push(operation);
+    recordsById.set(result.record.id, result.record);
+  }
+  return { outcome: 'prepared', operations, records: [...recordsById.values()] };
 }
 
 export function createDeleteChange(entity: RecordEntity, id: string): Change {

@@ -6,12 +6,14 @@ export interface ParkedGroup {
   readonly refusedOperation: PendingOp;
   readonly reason: RefusalReason;
   /** In queue order, starting with `refusedOperation`. */
-  readonly operations: readonly PendingOp[];
+  readonly operations: PendingOp[];
 }
 
 export interface QueuePartition {
   readonly waitingOperations: readonly PendingOp[];
   readonly parkedGroups: readonly ParkedGroup[];
+  /** Groups whose refused record was deleted later, by the id of that delete. They leave the queue with it. */
+  readonly discardedGroups: ReadonlyMap<string, ParkedGroup>;
 }
 
 /** Refusal reasons by operation id. */
@@ -19,25 +21,35 @@ export type Refusals = ReadonlyMap<string, RefusalReason>;
 
 /** Only a refused create parks other operations: updates are independent of each other, field by field. */
 export function partitionQueue(operations: readonly PendingOp[], refusals: Refusals): QueuePartition {
-  if (refusals.size === 0) return { waitingOperations: operations, parkedGroups: [] };
+  const discardedGroups = new Map<string, ParkedGroup>();
+  if (refusals.size === 0) return { waitingOperations: operations, parkedGroups: [], discardedGroups };
 
   const waitingOperations: PendingOp[] = [];
-  const parkedGroups: ParkedGroup[] = [];
-  const groupOperationsByCreatedId = new Map<string, PendingOp[]>();
+  const parkedGroups = new Set<ParkedGroup>();
+  const groupsByCreatedId = new Map<string, ParkedGroup>();
   for (const operation of operations) {
-    let groupOperations = getDependencyIds(operation)
-      .map((id) => groupOperationsByCreatedId.get(id))
-      .find((candidate) => candidate !== undefined);
-    const reason = refusals.get(operation.id);
-    if (!groupOperations && reason) {
-      groupOperations = [];
-      parkedGroups.push({ refusedOperation: operation, reason, operations: groupOperations });
+    const { id: recordId } = operation.payload;
+    const ownGroup = groupsByCreatedId.get(recordId);
+    if (operation.op === 'delete' && ownGroup?.refusedOperation.payload.id === recordId) {
+      parkedGroups.delete(ownGroup);
+      discardedGroups.set(operation.id, ownGroup);
     }
-    (groupOperations ?? waitingOperations).push(operation);
-    if (groupOperations && operation.op === 'create')
-      groupOperationsByCreatedId.set(operation.payload.id, groupOperations);
+
+    const reason = refusals.get(operation.id);
+    const blockingGroup = getDependencyIds(operation)
+      .map((id) => groupsByCreatedId.get(id))
+      .find((candidate) => candidate && parkedGroups.has(candidate));
+    const group: ParkedGroup | undefined =
+      blockingGroup ?? (reason && { refusedOperation: operation, reason, operations: [] });
+    if (group) {
+      parkedGroups.add(group);
+      group.operations.push(operation);
+      if (operation.op === 'create') groupsByCreatedId.set(recordId, group);
+    } else {
+      waitingOperations.push(operation);
+    }
   }
-  return { waitingOperations, parkedGroups };
+  return { waitingOperations, parkedGroups: [...parkedGroups], discardedGroups };
 }
 
 /** The n of "n changes waiting": distinct records, where an action is a record. */

@@ -2,8 +2,15 @@ import { createFunctions } from './createFunctions';
 import { createConfiguredMailer } from './mail/configuredMailer';
 import { DEFAULT_SIGN_IN_LIMITS } from './signIn';
 
-export const { requestSignInCode, verifySignInCode, prepareSignInLink, exchangeSignInLink, getUserStatus } =
-  createFunctions({
-    mailer: createConfiguredMailer(),
-    signInLimits: DEFAULT_SIGN_IN_LIMITS,
-  });
+export const {
+  requestSignInCode,
+  verifySignInCode,
+  prepareSignInLink,
+  exchangeSignInLink,
+  getUserStatus,
+  sync,
+  settle,
+} = createFunctions({
+  mailer: createConfiguredMailer(),
+  signInLimits: DEFAULT_SIGN_IN_LIMITS,
+});

@@ -1,0 +1,41 @@
+import type { StoredRecord } from '../../../domain/records';
+import type { AccountDocument } from './accountDocument';
+
+/** The record fields that are queried. `firestore.indexes.json` exempts all others from indexing. */
+export const QUERY_OPERATORS = {
+  status: 'in',
+  playerId: 'in',
+  gameId: 'in',
+  photoMediaId: 'in',
+  mediaIds: 'array-contains-any',
+  playerIds: 'array-contains-any',
+} as const;
+
+export type QueryField = keyof typeof QUERY_OPERATORS;
+
+export interface AccountSnapshot {
+  readonly account: AccountDocument | null;
+  /** The requested records that exist. */
+  readonly records: readonly StoredRecord[];
+}
+
+/** Every read precedes every write, as Firestore requires. */
+export interface StoreTransaction {
+  /** Reads and locks the user document and the given records in one round trip. */
+  readSnapshot(recordIds: readonly string[]): Promise<AccountSnapshot>;
+  /** Finds the records whose `field` equals, or contains, one of `values`. */
+  findRecords(field: QueryField, values: readonly string[], limit?: number): Promise<StoredRecord[]>;
+  setAccount(account: AccountDocument): void;
+  setRecord(record: StoredRecord): void;
+}
+
+/** All database access of the account handlers. */
+export interface AccountStore {
+  getAccount(uid: string): Promise<AccountDocument | null>;
+  /** Returns records with `version > cursor`, in version order. */
+  listChangedRecords(uid: string, cursor: number, limit: number): Promise<StoredRecord[]>;
+  /** Returns the uids with `dueAt <= now`, the longest overdue first. */
+  listDueUids(now: number, limit: number): Promise<string[]>;
+  /** `update` may run several times, so it must have no effect outside the transaction. */
+  runTransaction<Result>(uid: string, update: (transaction: StoreTransaction) => Promise<Result>): Promise<Result>;
+}

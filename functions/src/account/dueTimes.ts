@@ -1,0 +1,19 @@
+import { getAutoFinishTime } from '../../../domain/gameStatus';
+import { isActiveRecord, type StoredRecord } from '../../../domain/records';
+import { DAY_MS } from '../../../domain/time';
+
+export const UPLOAD_RESERVATION_TIMEOUT_MS = DAY_MS;
+
+/** When `record` times out: a live game is auto-finished, and an upload's reservation is released. */
+export function getRecordDueTime(record: StoredRecord): number | null {
+  if (isActiveRecord(record, 'game') && record.status === 'live') return getAutoFinishTime(record);
+  if (isActiveRecord(record, 'media') && record.reservedAt !== null) {
+    return record.reservedAt + UPLOAD_RESERVATION_TIMEOUT_MS;
+  }
+  return null;
+}
+
+export function getEarliestTime(times: readonly (number | null)[]): number | null {
+  const knownTimes = times.filter((time) => time !== null);
+  return knownTimes.length === 0 ? null : knownTimes.reduce((earliest, time) => Math.min(earliest, time));
+}
