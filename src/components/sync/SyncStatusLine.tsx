@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { createStyles } from '../../hooks/createStyles';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { AppText, Icon, Row } from '../ui';
+import { STATUS_APPEARANCE } from './statusAppearance';
+
+/** One line of constant height in every state, so that nothing moves when the state changes. */
+export function SyncStatusLine(): ReactElement {
+  const styles = useStyles();
+  const { kind, label } = useSyncStatus();
+  const { icon, color } = STATUS_APPEARANCE[kind];
+  return (
+    <Row gap="xs" style={styles.shrink}>
+      <Icon name={icon} size="sm" color={color} />
+      <AppText variant="caption" color={color} numberOfLines={1} style={styles.shrink}>
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(() => ({ shrink: { flexShrink: 1 } }));

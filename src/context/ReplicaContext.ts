@@ -1,0 +1,16 @@
+import { createContext, use } from 'react';
+import type { Replica } from '../stores/replica';
+
+export interface ReplicaSession {
+  readonly replica: Replica;
+  /** Syncs now, and retries with backoff until it succeeds. */
+  readonly requestSync: () => void;
+}
+
+export const ReplicaContext = createContext<ReplicaSession | null>(null);
+
+export function useReplicaSession(): ReplicaSession {
+  const session = use(ReplicaContext);
+  if (!session) throw new Error('useReplicaSession must be called inside ReplicaProvider');
+  return session;
+}

@@ -1,0 +1,14 @@
+export const DEVICE_FORMAT_VERSION = 1;
+
+/** Every key that belongs to an account starts with this prefix; deleting the account removes them all. */
+export function getAccountPrefix(uid: string): string {
+  return `bootnotes/v${DEVICE_FORMAT_VERSION}/${uid}/`;
+}
+
+export function getQueuePrefix(uid: string): string {
+  return `${getAccountPrefix(uid)}queue/`;
+}
+
+export function getCachePrefix(uid: string): string {
+  return `${getAccountPrefix(uid)}cache/`;
+}

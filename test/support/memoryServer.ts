@@ -1,0 +1,43 @@
+import type { Plan } from '../../domain/plans';
+import { createAccountDocument } from '../../functions/src/account/accountDocument';
+import { handleSync } from '../../functions/src/sync/handleSync';
+import type { PullLimits } from '../../functions/src/sync/pullRecords';
+import type { CallableName, CallFunction } from '../../src/services/callFunction';
+import { MemoryAccountStore } from './memoryAccountStore';
+
+interface MemoryServerOptions {
+  plan?: Plan;
+  uid?: string;
+  getTime?: () => number;
+  pullLimits?: PullLimits;
+}
+
+function copyOverWire(value: unknown) {
+  return JSON.parse(JSON.stringify(value));
+}
+
+/** The real handlers on an in-memory store, with one signed-in account. Pass it to `openNodeReplica`. */
+export function createMemoryServer({
+  plan = 'gold',
+  uid = 'parent',
+  getTime = () => Date.now(),
+  pullLimits,
+}: MemoryServerOptions = {}) {
+  const store = new MemoryAccountStore();
+  const dependencies = { store, getTime };
+  const caller = { uid, email: `${uid}@example.com` };
+  store.accounts.set(uid, { ...createAccountDocument(caller.email, getTime()), plan });
+
+  const handlers: Partial<Record<CallableName, (data: unknown) => Promise<unknown>>> = {
+    sync: (data) => handleSync(dependencies, caller, data, pullLimits),
+  };
+  const callFunction: CallFunction = async (name, request) => {
+    const handler = handlers[name];
+    if (!handler) throw new Error(`The memory server has no handler for name=${name}`);
+    return copyOverWire(await handler(copyOverWire(request)));
+  };
+
+  return { uid, caller, store, dependencies, handlers, callFunction, getTime, records: store.getRecords(uid) };
+}
+
+export type MemoryServer = ReturnType<typeof createMemoryServer>;
