@@ -34,12 +34,11 @@ export function createSignInMethods(
   const claimedLinks = new Set<string>();
   const codeRequestTimes = new Map<string, number>();
   // A code or link works once. Its result is kept, even if it arrives after the timeout, so that Retry resumes from it.
-  const redeemedProofs = new Map<string, unknown>();
+  const redemptionResults = new Map<string, unknown>();
 
-  async function redeemOnce(email: string, proof: string, redeem: () => Promise<unknown>): Promise<unknown> {
-    const key = `${email} ${proof}`;
-    if (!redeemedProofs.has(key)) redeemedProofs.set(key, await redeem());
-    return redeemedProofs.get(key);
+  async function redeemOnce(key: string, redeem: () => Promise<unknown>): Promise<unknown> {
+    if (!redemptionResults.has(key)) redemptionResults.set(key, await redeem());
+    return redemptionResults.get(key);
   }
 
   async function startSession(email: string, reply: unknown, signal: AbortSignal): Promise<void> {
@@ -47,7 +46,7 @@ export function createSignInMethods(
     if (signal.aborted) return;
     const { user } = await signInWithCustomToken(auth, signInReplySchema.parse(reply).token);
     if (signal.aborted) return;
-    redeemedProofs.clear();
+    redemptionResults.clear();
     codeRequestTimes.clear();
     await sessionStore.setState({ status: 'signedIn', uid: user.uid, email: user.email ?? email });
   }
@@ -62,7 +61,9 @@ export function createSignInMethods(
 
     signInWithCode: (email, code) =>
       runWithCallTimeout(async (signal) => {
-        const reply = await redeemOnce(email, code, () => callFunction('verifySignInCode', { email, code }));
+        const reply = await redeemOnce(`code ${email} ${code}`, () =>
+          callFunction('verifySignInCode', { email, code }),
+        );
         await startSession(email, reply, signal);
       }),
 
@@ -83,8 +84,9 @@ export function createSignInMethods(
 
     signInWithLink: (email, url) =>
       runWithCallTimeout(async (signal) => {
-        await redeemOnce(email, url, () => signInWithEmailLink(auth, email, url));
-        await startSession(email, await callFunction('exchangeSignInLink', {}), signal);
+        await redeemOnce(`link ${email} ${url}`, () => signInWithEmailLink(auth, email, url));
+        const reply = await redeemOnce(`exchange ${email} ${url}`, () => callFunction('exchangeSignInLink', {}));
+        await startSession(email, reply, signal);
       }),
   };
 }

@@ -27,6 +27,7 @@ const REASON_BY_CALL_REASON: Partial<Record<CallErrorReason, SignInErrorReason>>
 };
 
 const REASON_BY_AUTH_CODE: Partial<Record<string, SignInErrorReason>> = {
+  'auth/invalid-custom-token': 'invalidCode',
   'auth/invalid-action-code': 'invalidLink',
   'auth/expired-action-code': 'invalidLink',
   // The form has already validated the address, so Firebase means that the link was sent to another one.
