@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { InlineAction } from './InlineAction';
 import { TONES, type Tone } from './tones';
 import type { LabelledAction } from './types';
 
@@ -14,12 +15,21 @@ interface NoticeProps {
   title?: string;
   tone?: Tone;
   icon?: IconName;
+  iconColor?: ColorName;
   /** One short action, at the right. Pass longer or several buttons as `children`. */
   action?: LabelledAction;
   children?: ReactNode;
 }
 
-export function Notice({ message, title, tone = 'info', icon, action, children }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon,
+  iconColor,
+  action,
+  children,
+}: NoticeProps): ReactElement {
   const styles = useStyles();
   const { icon: toneIcon, color } = TONES[tone];
   const isUrgent = tone === 'error' || tone === 'warning';
@@ -32,7 +42,7 @@ export function Notice({ message, title, tone = 'info', icon, action, children }
       padded={false}
       style={styles.card}
     >
-      <Icon name={icon ?? toneIcon} color={color} />
+      <Icon name={icon ?? toneIcon} color={iconColor ?? color} />
       <View style={styles.body}>
         {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
         <AppText variant={title ? 'caption' : 'body'} color={title ? 'muted' : 'text'}>
@@ -40,7 +50,7 @@ export function Notice({ message, title, tone = 'info', icon, action, children }
         </AppText>
         {children ? <View style={styles.children}>{children}</View> : null}
       </View>
-      {action && <Button variant="text" {...action} style={styles.action} />}
+      {action && <InlineAction {...action} style={styles.action} />}
     </Card>
   );
 }
@@ -49,5 +59,5 @@ const useStyles = createStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.smd },
   body: { flex: 1, padding: spacing.smd },
   children: { gap: spacing.sm, marginTop: spacing.sm },
-  action: { maxWidth: '40%' },
+  action: { maxWidth: '40%', paddingRight: spacing.smd },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../hooks/createStyles';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -9,12 +10,14 @@ interface ScreenProps {
   header?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
-  /** Drawn behind the status bar, header and content, such as a `HeroBackdrop`. */
+  /** Drawn behind the status bar, header and content, such as a `HeroBackdrop`. It scrolls with the content. */
   backdrop?: ReactNode;
   /** Pass false for a screen that holds its own list or never scrolls. */
   scroll?: boolean;
   /** Pads the content and spaces its children. Defaults to the value of `scroll`. */
   padded?: boolean;
+  /** Lets a keyboard focus and scroll content that has no control of its own. */
+  textOnly?: boolean;
   onRefresh?: RefreshHandler;
   scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
@@ -27,6 +30,7 @@ export function Screen({
   backdrop,
   scroll = true,
   padded,
+  textOnly = false,
   onRefresh,
   scrollRef,
   contentStyle,
@@ -37,22 +41,29 @@ export function Screen({
   const bottom = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const paddingStyle = (padded ?? scroll) && styles.padded;
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler((event) => {
+    scrollOffset.set(Math.max(0, event.contentOffset.y));
+  });
+  const backdropStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollOffset.get() }] }));
 
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms need the padding.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      {backdrop}
+      {backdrop ? <Animated.View style={[styles.backdrop, backdropStyle]}>{backdrop}</Animated.View> : null}
       <View role="main" style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}>
         {header}
         {scroll ? (
-          <ScrollView
+          <Animated.ScrollView
+            onScroll={backdrop ? trackScroll : undefined}
+            tabIndex={textOnly ? 0 : undefined}
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.scrollContent, paddingStyle, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </Animated.ScrollView>
         ) : (
           <View style={[styles.fill, paddingStyle, contentStyle]}>{children}</View>
         )}
@@ -64,6 +75,7 @@ export function Screen({
 
 const useStyles = createStyles(({ borders, colors, spacing }) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  backdrop: { position: 'absolute', inset: 0 },
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   padded: { padding: spacing.md, gap: spacing.md },

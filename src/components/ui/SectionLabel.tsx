@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { InlineAction } from './InlineAction';
 import type { LabelledAction } from './types';
 
 interface SectionLabelProps {
@@ -17,18 +17,12 @@ interface SectionLabelProps {
 export function SectionLabel({ label, color = 'muted', action, right, style }: SectionLabelProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, action && styles.rowWithAction, style]}>
       <AppText role="heading" aria-level={2} variant="label" color={color} style={styles.label}>
         {label}
       </AppText>
       {right}
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="captionStrong" color="primary" align="right">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {action && <InlineAction {...action} />}
     </View>
   );
 }
@@ -36,5 +30,6 @@ export function SectionLabel({ label, color = 'muted', action, right, style }: S
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flexGrow: 1, flexShrink: 1 },
-  action: { justifyContent: 'center' },
+  // Offsets the height of the action's touch target.
+  rowWithAction: { marginVertical: -spacing.sm },
 }));

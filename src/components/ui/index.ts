@@ -20,6 +20,7 @@ export { HeroBackdrop } from './HeroBackdrop';
 export { HueGradient } from './HueGradient';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
+export { InlineAction } from './InlineAction';
 export { LoadingState } from './LoadingState';
 export { MonthLabel } from './MonthLabel';
 export { Notice } from './Notice';
