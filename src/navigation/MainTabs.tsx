@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import type { TabParamList } from '../types/navigation';
 import { TAB_NAMES } from './routes/tabs';
@@ -7,7 +8,7 @@ import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 
 // Already the default on phones. In a browser it takes inactive tabs out of the keyboard's focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
