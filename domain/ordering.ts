@@ -19,5 +19,7 @@ export function compareNewestFirst(left: DatedRecord, right: DatedRecord): numbe
 }
 
 export function comparePlayers(left: Player, right: Player): number {
-  return left.createdAt - right.createdAt || compareText(left.id, right.id);
+  return (
+    left.createdAt - right.createdAt || compareText(left.firstName, right.firstName) || compareText(left.id, right.id)
+  );
 }

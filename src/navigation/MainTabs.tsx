@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { SyncBanner } from '../components/sync/SyncBanner';
 import type { TabParamList } from '../types/navigation';
 import { TAB_NAMES } from './routes/tabs';
 import { TabBar } from './TabBar';
@@ -13,7 +14,12 @@ if (Platform.OS === 'web') enableScreens();
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} />;
+  return (
+    <>
+      <SyncBanner />
+      <TabBar {...props} />
+    </>
+  );
 }
 
 export function MainTabs(): ReactElement {

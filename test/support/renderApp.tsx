@@ -1,0 +1,42 @@
+import { render, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { Linking } from 'react-native';
+import { App } from '../../App';
+import { sendChanges } from '../../dev/client/nodeReplica';
+import type { Plan } from '../../domain/plans';
+import type { Change } from '../../domain/sync/changes';
+import type { AppServices } from '../../src/services/appServices';
+import type { AuthService } from '../../src/services/auth/authService';
+import { createMemoryServer } from './memoryServer';
+
+interface RenderAppOptions {
+  /** What the account already holds on the server. */
+  changes?: readonly Change[];
+  plan?: Plan;
+  /** A link path, such as `games/game/ID`. */
+  path?: string;
+  services?: Partial<AppServices>;
+}
+
+function createSignedInAuth(uid: string, email: string) {
+  const session = { status: 'signedIn', uid, email };
+  const auth = {
+    getSession: () => session,
+    subscribeToSession: () => () => undefined,
+    claimLink: () => false,
+    signOut: jest.fn(),
+  };
+  return auth as unknown as AuthService;
+}
+
+/** Renders the whole app under a native Jest preset, signed in to the real handlers on an in-memory store. */
+export async function renderApp({ changes = [], plan, path = '', services }: RenderAppOptions = {}) {
+  const server = createMemoryServer({ plan, uid: randomUUID() });
+  await sendChanges(server, changes);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`bootnotes://${path}`);
+
+  const auth = createSignedInAuth(server.uid, server.caller.email);
+  render(<App services={{ auth, callFunction: server.callFunction, ...services }} />);
+  await screen.findAllByRole('heading');
+  return server;
+}
