@@ -1,5 +1,12 @@
+import type { FixtureFields } from '../../../domain/schemas';
+
+/** What was typed on New game before "Already played" was chosen. It need not be valid yet. */
+export type PastGameParams = Partial<FixtureFields> & { playerId?: string; scoreFor?: number; scoreAgainst?: number };
+
 export type GamesParamList = {
   NewGame: { playerId?: string; afterGameId?: string } | undefined;
+  PastGame: PastGameParams | undefined;
   GameSummary: { gameId: string };
+  EditGame: { gameId: string };
   PlayerGames: { playerId: string };
 };
