@@ -20,7 +20,8 @@ export async function prepareSignInLink(data: unknown, limits: SignInLimits, now
 
 /**
  * The ID tokens of link and password sessions are identical, so the user is examined instead: a server-created user
- * with no password can only have been entered through its mailbox.
+ * starts with no password, so every session on it derives from its mailbox. The `passwordHash` check also refuses a
+ * password added later, except where Firebase redacts the hash.
  */
 async function isFreshLinkSession(token: DecodedIdToken, email: string, now: number): Promise<boolean> {
   if (token.firebase?.sign_in_provider !== 'password' || token.email_verified !== true) return false;
