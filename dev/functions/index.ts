@@ -1,4 +1,5 @@
 import { createFunctions } from '../../functions/src/createFunctions';
+import { createLocalReceiptVerifier } from '../billing/localReceiptVerifier';
 import { localInboxMailer, RELAXED_SIGN_IN_LIMITS } from './localSignIn';
 
 export const {
@@ -9,7 +10,10 @@ export const {
   getUserStatus,
   sync,
   settle,
+  redeemReceipt,
+  deleteAccount,
 } = createFunctions({
   mailer: localInboxMailer,
   signInLimits: RELAXED_SIGN_IN_LIMITS,
+  receiptVerifier: createLocalReceiptVerifier(),
 });

@@ -10,6 +10,8 @@ export const {
   getUserStatus,
   sync,
   settle,
+  redeemReceipt,
+  deleteAccount,
 } = createFunctions({
   mailer: createConfiguredMailer(),
   signInLimits: DEFAULT_SIGN_IN_LIMITS,

@@ -19,6 +19,8 @@ function matchesField(record: StoredRecord, field: QueryField, values: readonly 
 /** An `AccountStore` with serialisable transactions. It counts reads and writes as Firestore bills them. */
 export class MemoryAccountStore implements AccountStore {
   readonly accounts = new Map<string, AccountDocument>();
+  readonly purchaseOwners = new Map<string, string>();
+  readonly deletedUserUids = new Set<string>();
   readCount = 0;
   writeCount = 0;
   private readonly recordsByUid = new Map<string, Map<string, StoredRecord>>();
@@ -60,6 +62,11 @@ export class MemoryAccountStore implements AccountStore {
             [...records.values()].filter((record) => matchesField(record, field, values)).slice(0, limit),
           );
         },
+        readPurchaseOwner: async (reference) => {
+          this.readCount += 1;
+          return this.purchaseOwners.get(reference) ?? null;
+        },
+        claimPurchase: (reference) => writes.push(() => this.purchaseOwners.set(reference, uid)),
         setAccount: (account) => writes.push(() => this.accounts.set(uid, copyDocument(account))),
         setRecord: (record) => writes.push(() => records.set(record.id, copyDocument(record))),
       });
@@ -67,6 +74,28 @@ export class MemoryAccountStore implements AccountStore {
       this.writeCount += writes.length;
       return result;
     });
+  }
+
+  async releasePurchases(uid: string) {
+    for (const [reference, ownerUid] of this.purchaseOwners) {
+      if (ownerUid === uid) this.purchaseOwners.delete(reference);
+    }
+  }
+
+  async deleteUser(uid: string) {
+    this.deletedUserUids.add(uid);
+  }
+
+  async deleteRecords(uid: string, limit: number) {
+    const records = this.getRecords(uid);
+    const ids = this.countQuery([...records.keys()].slice(0, limit));
+    for (const id of ids) records.delete(id);
+    this.writeCount += ids.length;
+    return ids.length;
+  }
+
+  async deleteAccount(uid: string) {
+    this.accounts.delete(uid);
   }
 
   private countQuery<Item>(results: Item[]) {

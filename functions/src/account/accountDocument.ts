@@ -1,11 +1,12 @@
 import { CallError } from '../../../domain/errorReasons';
 import type { Account } from '../../../domain/sync/protocol';
+import { FREE_PLAN_FIELDS, type PlanFields } from '../billing/planFields';
 
 /** Covers the user document and every record under it. */
 export const SERVER_FORMAT_VERSION = 1;
 
 /** The document `users/{uid}`. */
-export interface AccountDocument extends Account {
+export interface AccountDocument extends Account, PlanFields {
   readonly formatVersion: number;
   readonly createdAt: number;
   /** Documents under `records`, tombstones included. */
@@ -16,6 +17,8 @@ export interface AccountDocument extends Account {
   readonly cascadingPlayerIds: readonly string[];
   /** The deletion marker. It outlives the Auth user, whose ID tokens stay valid for an hour. */
   readonly deletedAt: number | null;
+  /** True once the marker is all that is left of a deleted account. */
+  readonly isPurged: boolean;
 }
 
 export function createAccountDocument(email: string, now: number): AccountDocument {
@@ -23,8 +26,7 @@ export function createAccountDocument(email: string, now: number): AccountDocume
     formatVersion: SERVER_FORMAT_VERSION,
     email,
     createdAt: now,
-    plan: 'bronze',
-    planExpiresAt: null,
+    ...FREE_PLAN_FIELDS,
     storageUsedBytes: 0,
     playerCount: 0,
     recordCount: 0,
@@ -32,7 +34,13 @@ export function createAccountDocument(email: string, now: number): AccountDocume
     dueAt: null,
     cascadingPlayerIds: [],
     deletedAt: null,
+    isPurged: false,
   };
+}
+
+/** Replaces the user document, and keeps none of its content. */
+export function createDeletionMarker(now: number): AccountDocument {
+  return { ...createAccountDocument('', now), deletedAt: now, dueAt: now };
 }
 
 export function toAccount(document: AccountDocument): Account {

@@ -25,11 +25,14 @@ export interface StoreTransaction {
   readSnapshot(recordIds: readonly string[]): Promise<AccountSnapshot>;
   /** Finds the records whose `field` equals, or contains, one of `values`. */
   findRecords(field: QueryField, values: readonly string[], limit?: number): Promise<StoredRecord[]>;
+  /** Returns the uid of the account that has claimed the purchase, if any has. */
+  readPurchaseOwner(reference: string): Promise<string | null>;
+  claimPurchase(reference: string): void;
   setAccount(account: AccountDocument): void;
   setRecord(record: StoredRecord): void;
 }
 
-/** All database access of the account handlers. */
+/** All database and Auth access of the account handlers. */
 export interface AccountStore {
   getAccount(uid: string): Promise<AccountDocument | null>;
   /** Returns records with `version > cursor`, in version order. */
@@ -38,4 +41,11 @@ export interface AccountStore {
   listDueUids(now: number, limit: number): Promise<string[]>;
   /** `update` may run several times, so it must have no effect outside the transaction. */
   runTransaction<Result>(uid: string, update: (transaction: StoreTransaction) => Promise<Result>): Promise<Result>;
+  releasePurchases(uid: string): Promise<void>;
+  /** Deletes the Auth user and its sign-in code, if the user exists. */
+  deleteUser(uid: string): Promise<void>;
+  /** Deletes up to `limit` records, leaving no tombstones. Returns how many it deleted. */
+  deleteRecords(uid: string, limit: number): Promise<number>;
+  /** Deletes the user document alone. */
+  deleteAccount(uid: string): Promise<void>;
 }

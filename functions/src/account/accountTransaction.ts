@@ -3,7 +3,7 @@ import type { Caller } from '../callable';
 import type { AccountDependencies } from './accountDependencies';
 import { assertNotDeleted, createAccountDocument, type AccountDocument } from './accountDocument';
 import type { QueryField, StoreTransaction } from './accountStore';
-import { getEarliestTime, getRecordDueTime } from './dueTimes';
+import { getEarliestTime, getPlanDueTime, getRecordDueTime } from './dueTimes';
 
 function countPlayers(record: StoredRecord | undefined): number {
   return isActiveRecord(record, 'player') ? 1 : 0;
@@ -40,6 +40,14 @@ export class AccountTransaction {
     const records = storedRecords.map((record) => this.recordsById.get(record.id) ?? record);
     for (const record of records) this.recordsById.set(record.id, record);
     return records;
+  }
+
+  readPurchaseOwner(reference: string): Promise<string | null> {
+    return this.storeTransaction.readPurchaseOwner(reference);
+  }
+
+  claimPurchase(reference: string): void {
+    this.storeTransaction.claimPurchase(reference);
   }
 
   updateAccount(fields: Partial<AccountDocument>): void {
@@ -89,7 +97,11 @@ export function runAccountTransaction<Value>(
     const value = await update(transaction);
 
     const changedRecords = transaction.getChangedRecords();
-    const dueAt = getEarliestTime([transaction.account.dueAt, ...changedRecords.map(getRecordDueTime)]);
+    const dueAt = getEarliestTime([
+      transaction.account.dueAt,
+      getPlanDueTime(transaction.account),
+      ...changedRecords.map(getRecordDueTime),
+    ]);
     if (dueAt !== transaction.account.dueAt) transaction.updateAccount({ dueAt });
     for (const record of changedRecords) storeTransaction.setRecord(record);
     if (transaction.account !== snapshot.account) storeTransaction.setAccount(transaction.account);

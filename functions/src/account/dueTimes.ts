@@ -1,6 +1,7 @@
 import { getAutoFinishTime } from '../../../domain/gameStatus';
 import { isActiveRecord, type StoredRecord } from '../../../domain/records';
 import { DAY_MS } from '../../../domain/time';
+import type { PlanFields } from '../billing/planFields';
 
 export const UPLOAD_RESERVATION_TIMEOUT_MS = DAY_MS;
 
@@ -11,6 +12,11 @@ export function getRecordDueTime(record: StoredRecord): number | null {
     return record.reservedAt + UPLOAD_RESERVATION_TIMEOUT_MS;
   }
   return null;
+}
+
+/** When the verifier is next queried about the plan's purchase. */
+export function getPlanDueTime({ planRetryAt, planExpiresAt }: PlanFields): number | null {
+  return planRetryAt ?? planExpiresAt;
 }
 
 export function getEarliestTime(times: readonly (number | null)[]): number | null {

@@ -1,11 +1,14 @@
-import type { DocumentReference, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { createHash } from 'node:crypto';
 import type { StoredRecord } from '../../../domain/records';
 import { splitIntoChunks } from '../../../domain/splitIntoChunks';
+import { deleteUser } from '../signIn/deleteUser';
 import type { AccountDocument } from './accountDocument';
 import { QUERY_OPERATORS, type AccountStore, type StoreTransaction } from './accountStore';
 
 export const USERS_COLLECTION = 'users';
 export const RECORDS_COLLECTION = 'records';
+export const PURCHASES_COLLECTION = 'purchases';
 /** Firestore's limit on the values of an `in` or `array-contains-any` filter. */
 const MAX_FILTER_VALUES = 30;
 
@@ -16,6 +19,19 @@ function readAccount(snapshot: DocumentSnapshot | undefined): AccountDocument | 
 function readRecord(snapshot: DocumentSnapshot): StoredRecord {
   const { userId: _userId, ...record } = snapshot.data() as StoredRecord & { userId: string };
   return record;
+}
+
+/** A store's reference can be long and contain slashes, so the document id is its hash. */
+function getPurchaseDocument(firestore: Firestore, reference: string): DocumentReference {
+  return firestore.collection(PURCHASES_COLLECTION).doc(createHash('sha256').update(reference).digest('hex'));
+}
+
+async function deleteMatches(query: Query): Promise<number> {
+  const { docs } = await query.select().get();
+  const batch = query.firestore.batch();
+  for (const document of docs) batch.delete(document.ref);
+  await batch.commit();
+  return docs.length;
 }
 
 function wrapTransaction(transaction: Transaction, user: DocumentReference): StoreTransaction {
@@ -43,6 +59,13 @@ function wrapTransaction(transaction: Transaction, user: DocumentReference): Sto
         .slice(0, limit)
         .map(readRecord);
     },
+    async readPurchaseOwner(reference) {
+      const snapshot = await transaction.get(getPurchaseDocument(user.firestore, reference));
+      return (snapshot.get('userId') as string | undefined) ?? null;
+    },
+    claimPurchase(reference) {
+      transaction.set(getPurchaseDocument(user.firestore, reference), { userId: user.id });
+    },
     setAccount(account) {
       transaction.set(user, account);
     },
@@ -69,6 +92,16 @@ export function createFirestoreAccountStore(firestore: Firestore): AccountStore 
     },
     runTransaction(uid, update) {
       return firestore.runTransaction((transaction) => update(wrapTransaction(transaction, users.doc(uid))));
+    },
+    async releasePurchases(uid) {
+      await deleteMatches(firestore.collection(PURCHASES_COLLECTION).where('userId', '==', uid));
+    },
+    deleteUser,
+    deleteRecords(uid, limit) {
+      return deleteMatches(users.doc(uid).collection(RECORDS_COLLECTION).limit(limit));
+    },
+    async deleteAccount(uid) {
+      await users.doc(uid).delete();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { error as logError } from 'firebase-functions/logger';
 import type { AccountDependencies } from '../account/accountDependencies';
-import { settleAccount } from './settleAccount';
+import { settleStoredAccount } from './settleAccount';
 
 const CONCURRENT_ACCOUNT_COUNT = 50;
 
@@ -12,8 +12,7 @@ export async function settleDueAccounts(dependencies: AccountDependencies, timeB
 
   async function settleUid(uid: string): Promise<void> {
     try {
-      const account = await store.getAccount(uid);
-      if (account) await settleAccount(dependencies, uid, account);
+      await settleStoredAccount(dependencies, uid);
     } catch (error) {
       failedUids.add(uid);
       logError(`settleAccount failed for uid=${uid}`, error);
