@@ -10,6 +10,8 @@ export const {
   getUserStatus,
   sync,
   settle,
+  startUpload,
+  finishUpload,
   redeemReceipt,
   deleteAccount,
 } = createFunctions({

@@ -2,6 +2,7 @@ import { restoreReplica, sendChanges } from '../client/nodeReplica';
 import { buildReceipt } from '../client/receipts';
 import { signInByEmail } from '../client/signIn';
 import type { Ports } from '../ports';
+import { buildSampleEntries } from './sampleEntries';
 import { buildSampleSeason } from './sampleSeason';
 
 export const SAMPLE_EMAIL = 'parent@example.com';
@@ -13,6 +14,11 @@ export async function seedSampleAccount(ports: Ports, email: string = SAMPLE_EMA
   if (replica.getConfirmed().cursor === 0) {
     await client.callFunction('redeemReceipt', { receipt: buildReceipt('silver') });
     await sendChanges(client, buildSampleSeason(new Date()));
+    const { view } = await restoreReplica(client);
+    await sendChanges(
+      client,
+      buildSampleEntries(view.finishedGames.getAll(), view.players.getAll(), view.mediaItems.getAll()),
+    );
   }
   return email;
 }

@@ -6,9 +6,10 @@ import type { AccountDependencies } from './account/accountDependencies';
 import { createFirestoreAccountStore } from './account/firestoreAccountStore';
 import { createSignInFunctions, type SignInDependencies, type SignInFunctions } from './signIn';
 import { createSyncFunctions, type SyncFunctions } from './sync';
+import { createUploadFunctions, type UploadFunctions } from './uploads';
 
 export type FunctionDependencies = SignInDependencies & Pick<AccountDependencies, 'receiptVerifier'>;
-export type Functions = SignInFunctions & SyncFunctions & AccountFunctions;
+export type Functions = SignInFunctions & SyncFunctions & UploadFunctions & AccountFunctions;
 
 /** Builds every Cloud Function from the services that an entry point hands in. */
 export function createFunctions(dependencies: FunctionDependencies): Functions {
@@ -21,6 +22,7 @@ export function createFunctions(dependencies: FunctionDependencies): Functions {
   return {
     ...createSignInFunctions(dependencies),
     ...createSyncFunctions(accountDependencies),
+    ...createUploadFunctions(accountDependencies),
     ...createAccountFunctions(accountDependencies),
   };
 }
