@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Player } from '../../../domain/records';
+import type { TextVariant } from '../../config/theme';
+import { createStyles } from '../../hooks/createStyles';
+import { getPlayerMonogram } from '../../utils/playerText';
+import { AppText, HueGradient } from '../ui';
+
+type PortraitSize = 'small' | 'large' | 'poster';
+
+const SIZES: Record<PortraitSize, { width: number; height: number; textVariant: TextVariant }> = {
+  small: { width: 36, height: 36, textVariant: 'figureSm' },
+  large: { width: 72, height: 72, textVariant: 'figureXl' },
+  poster: { width: 84, height: 126, textVariant: 'figureXxl' },
+};
+
+interface PlayerPortraitProps {
+  player: Player;
+  /** `small` and `large` are discs, and `poster` is a 2:3 rectangle. */
+  size?: PortraitSize;
+}
+
+/** Decorative: the player's name is always beside it. */
+export function PlayerPortrait({ player, size = 'small' }: PlayerPortraitProps): ReactElement {
+  const styles = useStyles();
+  const { width, height, textVariant } = SIZES[size];
+  return (
+    <View aria-hidden style={[size === 'poster' ? styles.poster : styles.disc, { width, height }]}>
+      <HueGradient seed={player.id} style={styles.gradient}>
+        <AppText variant={textVariant} color="onMedia" allowFontScaling={false}>
+          {getPlayerMonogram(player)}
+        </AppText>
+      </HueGradient>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii }) => ({
+  poster: { borderRadius: radii.picture, overflow: 'hidden' },
+  disc: { borderRadius: radii.full, overflow: 'hidden' },
+  gradient: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+}));

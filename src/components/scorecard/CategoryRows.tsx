@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getActionTypes, type ActionCategory } from '../../../domain/actionTypes';
+import { calculateActionPoints } from '../../../domain/points';
+import type { Scorecard } from '../../../domain/scorecard';
+import { createStyles } from '../../hooks/createStyles';
+import { useFormat } from '../../hooks/useFormat';
+import { describeCategory, type SuccessRateName } from '../../utils/scorecardText';
+import { Divider } from '../ui';
+import { ScorecardRow } from './ScorecardRow';
+
+const RATE_NAMES: Partial<Record<ActionCategory, SuccessRateName>> = {
+  attacking: 'shooting',
+  passing: 'passing',
+  dribbling: 'dribbling',
+};
+
+interface CategoryRowsProps {
+  category: ActionCategory;
+  scorecard: Scorecard;
+  /** Scales counts and Points: 1 for totals. */
+  multiplier: number;
+}
+
+/** A category's total, which expands to its action types and success rate. */
+export function CategoryRows({ category, scorecard, multiplier }: CategoryRowsProps): ReactElement {
+  const { t } = useTranslation('progress');
+  const { t: tGames } = useTranslation('games');
+  const format = useFormat();
+  const styles = useStyles();
+  const [isExpanded, setExpanded] = useState(false);
+  const total = scorecard.categories[category];
+  const rateName = RATE_NAMES[category];
+
+  return (
+    <>
+      <ScorecardRow
+        label={tGames(`category.${category}`)}
+        summary={describeCategory(t, format, scorecard, category)}
+        value={format.number(total.actionCount * multiplier)}
+        points={total.points * multiplier}
+        accent={category}
+        isExpanded={isExpanded}
+        onToggle={() => setExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <View style={styles.details}>
+          {getActionTypes(category).map((type) => (
+            <ScorecardRow
+              key={type}
+              label={tGames(`action.${type}`)}
+              value={format.number((scorecard.tally[type] ?? 0) * multiplier)}
+              points={calculateActionPoints(scorecard.tally, [type]) * multiplier}
+            />
+          ))}
+          {rateName && (
+            <ScorecardRow
+              label={t(`scorecard.rate.${rateName}`)}
+              summary={t(`scorecard.rateHint.${rateName}`, { ...scorecard[rateName] })}
+              value={format.percent(scorecard[rateName].ratio)}
+            />
+          )}
+        </View>
+      )}
+      <Divider />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  details: { paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ColorName } from '../../config/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { createStyles } from '../../hooks/createStyles';
+import { useFormat } from '../../hooks/useFormat';
+import { AppText, Icon, Touchable } from '../ui';
+
+const POINTS_COLUMN_WIDTH = 60;
+
+interface ScorecardRowProps {
+  label: string;
+  summary?: string;
+  /** The formatted figure. */
+  value: string;
+  points?: number;
+  /** Marks a top-level row. A row without it is a detail of the row above. */
+  accent?: ColorName;
+  isExpanded?: boolean;
+  onToggle?: () => void;
+}
+
+export function ScorecardRow({
+  label,
+  summary,
+  value,
+  points,
+  accent,
+  isExpanded,
+  onToggle,
+}: ScorecardRowProps): ReactElement {
+  const { t } = useTranslation(['progress', 'games', 'common']);
+  const { colors } = useTheme();
+  const format = useFormat();
+  const styles = useStyles();
+
+  const pointsValues = points === undefined ? null : { count: Math.abs(points), points: format.signed(points) };
+  const accessibleName = pointsValues
+    ? t('scorecard.rowLabel', { label, value, points: t('games:pointsCount', pointsValues) })
+    : t('common:fields.labelWithValue', { label, value });
+  const containerProps = {
+    'aria-label': accessibleName,
+    accessibilityHint: summary,
+    style: [styles.row, accent ? styles.topLevelRow : styles.detailRow],
+  };
+
+  const content = (
+    <>
+      <View style={[styles.accent, accent && { backgroundColor: colors[accent] }]} />
+      <View style={styles.text}>
+        <AppText variant={accent ? 'bodyStrong' : 'body'}>{label}</AppText>
+        {summary ? (
+          <AppText variant="caption" color="muted">
+            {summary}
+          </AppText>
+        ) : null}
+      </View>
+      <AppText variant={accent ? 'figureMd' : 'figureSm'}>{value}</AppText>
+      <AppText variant="caption" color="muted" align="right" style={styles.points}>
+        {pointsValues && t('scorecard.shortPoints', pointsValues)}
+      </AppText>
+      <View style={styles.chevron}>
+        {onToggle && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="xs" color="muted" />}
+      </View>
+    </>
+  );
+
+  return onToggle ? (
+    <Touchable aria-expanded={isExpanded} onPress={onToggle} {...containerProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" {...containerProps}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ borders, iconSizes, radii, sizes, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  topLevelRow: { minHeight: sizes.header, paddingVertical: spacing.sm },
+  detailRow: { paddingVertical: spacing.xs },
+  accent: { alignSelf: 'stretch', width: borders.accent, marginRight: spacing.xs, borderRadius: radii.full },
+  text: { flex: 1 },
+  points: { minWidth: POINTS_COLUMN_WIDTH },
+  chevron: { width: iconSizes.xs },
+}));

@@ -1,0 +1,14 @@
+import type { TFunction } from 'i18next';
+import type { Player } from '../../domain/records';
+import { joinFacts } from './format';
+
+/** Returns "FWD · Riverside U12". */
+export function describePlayer(t: TFunction<'players'>, player: Player): string {
+  return joinFacts([t(`position.${player.position}`), player.teamName]);
+}
+
+/** Returns the shirt number, or the first code point of the name when there is none. */
+export function getPlayerMonogram({ shirtNumber, firstName }: Pick<Player, 'shirtNumber' | 'firstName'>): string {
+  const [initial = ''] = firstName.normalize();
+  return shirtNumber === null ? initial.toUpperCase() : String(shirtNumber);
+}
