@@ -7,6 +7,7 @@ const summarySchema = z.object({
   id: z.string(),
   subject: z.string(),
   read: z.boolean(),
+  time: z.coerce.date(),
   to: z.array(z.object({ address: z.string() })),
 });
 const messageSchema = summarySchema.extend({ text: z.string(), html: z.string().optional() });
@@ -26,7 +27,9 @@ export async function listMessages(ports: Ports, email: string): Promise<Message
   const page = await requestInbox(ports, `summary?search=${encodeURIComponent(recipient)}`);
   const { items } = z.object({ items: z.array(summarySchema) }).parse(page);
   // maildev's search also matches substrings and bodies.
-  return items.filter(({ to }) => to.some(({ address }) => address.toLowerCase() === recipient));
+  const messages = items.filter(({ to }) => to.some(({ address }) => address.toLowerCase() === recipient));
+  // `time` has whole seconds, and maildev lists ties oldest first. Reversing before a stable sort corrects that.
+  return messages.reverse().sort((first, second) => second.time.getTime() - first.time.getTime());
 }
 
 /** Waits until the newest message to `email` is unread, then marks it read, so that no message is returned twice. */

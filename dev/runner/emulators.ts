@@ -9,7 +9,7 @@ import { waitForServer } from './waitForServer';
 
 export const DEV_FUNCTIONS_DIRECTORY = path.join(DEV_DIRECTORY, 'functions');
 
-const WARMED_CALLABLES = ['requestSignInCode', 'verifySignInCode'] as const;
+const WARMED_CALLABLES = ['requestSignInCode', 'verifySignInCode', 'sync'] as const;
 
 interface EmulatorOptions {
   readonly ports: Ports;

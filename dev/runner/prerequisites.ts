@@ -7,7 +7,7 @@ import { LOOPBACK_HOST, type Ports } from '../ports';
 import { RunnerError } from './RunnerError';
 
 function findExecutable(names: readonly string[]): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return names.flatMap((name) => directories.map((directory) => path.join(directory, name))).find(existsSync);
 }
 

@@ -20,6 +20,9 @@ jest.mock('@react-native-community/netinfo', () =>
 // FlashList's set-up mocks layout, but also swaps the list for `RecyclerView`, which 2.0.2 does not export.
 jest.dontMock('@shopify/flash-list');
 
+// `enableScreens` logs an error when it finds no native view manager.
+jest.mock('react-native-screens', () => ({ ...jest.requireActual('react-native-screens'), enableScreens: jest.fn() }));
+
 // jest-expo's own mock returns undefined from `randomUUID`.
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
