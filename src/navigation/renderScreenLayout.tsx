@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { BackHeader } from '../components/ui';
-import { ErrorBoundary } from '../components/ui/ErrorBoundary';
+import { ScreenErrorBoundary } from '../components/sync/ScreenErrorBoundary';
 import { FEATURE_ROUTES } from './routes';
 
 interface ScreenLayoutArguments {
@@ -11,5 +11,5 @@ interface ScreenLayoutArguments {
 /** Confines a rendering error to its screen, so that the tabs and Back keep working. */
 export function renderScreenLayout({ route, children }: ScreenLayoutArguments): ReactElement {
   const canGoBack = FEATURE_ROUTES.some(([name]) => name === route.name);
-  return <ErrorBoundary fallbackHeader={canGoBack && <BackHeader borderless />}>{children}</ErrorBoundary>;
+  return <ScreenErrorBoundary fallbackHeader={canGoBack && <BackHeader borderless />}>{children}</ScreenErrorBoundary>;
 }

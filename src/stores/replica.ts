@@ -6,7 +6,7 @@ import { createDiscardChanges, isRetryDue } from '../../domain/sync/parkedGroups
 import type { Account, SyncReply } from '../../domain/sync/protocol';
 import { selectPushBatch, type ParkedGroup } from '../../domain/sync/queuePartition';
 import type { CallFunction } from '../services/callFunction';
-import { mergeSyncReply, type ConfirmedState } from '../services/sync/confirmedState';
+import { EMPTY_CONFIRMED_STATE, mergeSyncReply, type ConfirmedState } from '../services/sync/confirmedState';
 import { RecordView } from '../services/sync/recordView';
 import { ReplicaStorage, type DeviceStorage, type GetReplicaSnapshot } from '../services/sync/replicaStorage';
 import { runSync, type SyncTarget } from '../services/sync/runSync';
@@ -39,6 +39,7 @@ export class Replica {
   readonly queryKey: QueryKey;
   private activeSync: Promise<void> | null = null;
   private isSyncRequested = false;
+  private isFullPullRequested = false;
   private isViewStale = true;
   private isClosed = false;
 
@@ -61,7 +62,13 @@ export class Replica {
   static async open(options: ReplicaOptions): Promise<Replica> {
     const storage = new ReplicaStorage(options.storage, options.uid);
     const [storedQueue, confirmed] = await Promise.all([storage.queue.load(), storage.loadCache()]);
-    return new Replica(options, storage, new OperationQueue(storage.queue, storedQueue, options.createId), confirmed);
+    const queue = new OperationQueue(storage.queue, storedQueue, options.createId);
+    try {
+      return new Replica(options, storage, queue, confirmed);
+    } catch {
+      // Building the view throws on a cached record that is valid JSON with damaged fields.
+      return new Replica(options, storage, queue, EMPTY_CONFIRMED_STATE);
+    }
   }
 
   getConfirmed(): ConfirmedState {
@@ -89,6 +96,11 @@ export class Replica {
     this.isSyncRequested = true;
     this.activeSync ??= this.runRequestedSyncs();
     return this.activeSync;
+  }
+
+  /** Makes the next sync replace every cached record with the server's. The queue is kept. */
+  requestFullPull(): void {
+    this.isFullPullRequested = true;
   }
 
   /** Shows the account that another callable returned. */
@@ -146,6 +158,8 @@ export class Replica {
   private readonly syncTarget: SyncTarget = {
     getCursor: () => {
       this.assertOpen();
+      if (this.isFullPullRequested) this.setConfirmed({ ...this.confirmed, cursor: 0 });
+      this.isFullPullRequested = false;
       return this.confirmed.cursor;
     },
     getWaitingOperations: () => this.store.getState().waitingOperations,

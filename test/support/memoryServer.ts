@@ -12,7 +12,7 @@ interface MemoryServerOptions {
   pullLimits?: PullLimits;
 }
 
-function copyOverWire(value: unknown) {
+export function copyOverWire(value: unknown) {
   return JSON.parse(JSON.stringify(value));
 }
 

@@ -20,6 +20,7 @@ function CrashScreen({ header, onRetry }: CrashScreenProps): ReactElement {
 interface ErrorBoundaryProps {
   /** Shown above the error, so that a screen which keeps failing can still be left. */
   fallbackHeader?: ReactNode;
+  onError?: () => void;
   children: ReactNode;
 }
 
@@ -32,6 +33,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    this.props.onError?.();
   }
 
   override render(): ReactNode {

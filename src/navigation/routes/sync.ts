@@ -1,4 +1,10 @@
 import type { SyncParamList } from '../../types/navigation/sync';
 import type { RouteTable } from './types';
 
-export const syncRoutes: RouteTable<SyncParamList> = {};
+export const syncRoutes: RouteTable<SyncParamList> = {
+  SyncStatus: {
+    path: 'sync',
+    placement: 'insideTabs',
+    getComponent: () => require('../../screens/sync/SyncStatusScreen').SyncStatusScreen,
+  },
+};

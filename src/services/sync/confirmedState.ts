@@ -11,6 +11,8 @@ export interface ConfirmedState {
   readonly syncedAt: number | null;
 }
 
+export const EMPTY_CONFIRMED_STATE: ConfirmedState = { records: new Map(), cursor: 0, account: null, syncedAt: null };
+
 export function mergeSyncReply(state: ConfirmedState, reply: SyncReply, now: number): ConfirmedState {
   // An unchanged account keeps its identity, so an idle poll renders nothing.
   const account = replaceEqualDeep(state.account, reply.account);

@@ -1,6 +1,6 @@
 import type { PendingOp } from '../../../domain/sync/operations';
 import { CacheStorage } from './cacheStorage';
-import type { ConfirmedState } from './confirmedState';
+import { EMPTY_CONFIRMED_STATE, type ConfirmedState } from './confirmedState';
 import { selectEssentialRecords } from './essentialRecords';
 import { removePrefix, type KeyValueStorage } from './keyValueStorage';
 import { createMutex } from './mutex';
@@ -13,8 +13,6 @@ export interface DeviceStorage {
 }
 
 export type GetReplicaSnapshot = () => { confirmed: ConfirmedState; operations: readonly PendingOp[] };
-
-const EMPTY_CONFIRMED_STATE: ConfirmedState = { records: new Map(), cursor: 0, account: null, syncedAt: null };
 
 function hasSucceeded(write: Promise<void>): Promise<boolean> {
   return write.then(
