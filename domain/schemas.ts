@@ -62,6 +62,8 @@ export const gameFieldsSchema = fixtureFieldsSchema.extend({
 });
 
 export const matchFieldsSchema = fixtureFieldsSchema.extend({
+  scoreFor: scoreSchema,
+  scoreAgainst: scoreSchema,
   playerIds: lineupSchema,
   benchPlayerIds: lineupSchema,
   clock: clockSchema,

@@ -36,7 +36,7 @@ function getUpdateTime(change: Change, now: number, getRecord: RecordLookup): nu
   return document && !isTombstone(document) ? Math.max(now, document.updatedAt + 1) : now;
 }
 
-/** Turns `changes` into operations, with the records that they produce. A change with no effect is left out. */
+/** Turns `changes` into operations, with the records that they produce. An edit with no effect is left out. */
 export function prepareChanges(
   changes: readonly Change[],
   context: ChangeContext,
@@ -56,9 +56,9 @@ export function prepareChanges(
     };
     const result = applyOperation(operation, getRecord);
     if (result.outcome === 'refused') return result;
-    if (result.outcome === 'unchanged') continue;
-    operations.push(operation);
-    recordsById.set(result.record.id, result.record);
+    if (result.outcome === 'changed') recordsById.set(result.record.id, result.record);
+    // A create is queued even when its id is in view, because the earlier create may be parked.
+    if (result.outcome === 'changed' || change.op === 'create') operations.push(operation);
   }
   return { outcome: 'prepared', operations, records: [...recordsById.values()] };
 }

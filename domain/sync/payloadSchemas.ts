@@ -46,6 +46,8 @@ export const CREATE_SCHEMAS = {
     totals: z.partialRecord(z.enum(ACTION_TYPES), z.int().min(0)).default({}),
   }),
   match: matchFieldsSchema.extend({
+    scoreFor: match.scoreFor.default(null),
+    scoreAgainst: match.scoreAgainst.default(null),
     benchPlayerIds: match.benchPlayerIds.default([]),
     clock: match.clock.default(UNSTARTED_CLOCK),
     isFinished: match.isFinished.default(false),

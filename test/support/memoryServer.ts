@@ -2,6 +2,7 @@ import type { Plan } from '../../domain/plans';
 import { createAccountDocument } from '../../functions/src/account/accountDocument';
 import { handleSync } from '../../functions/src/sync/handleSync';
 import type { PullLimits } from '../../functions/src/sync/pullRecords';
+import { handleFinishUpload, handleStartUpload } from '../../functions/src/uploads/uploadHandlers';
 import type { CallableName, CallFunction } from '../../src/services/callFunction';
 import { MemoryAccountStore } from './memoryAccountStore';
 
@@ -30,6 +31,8 @@ export function createMemoryServer({
 
   const handlers: Partial<Record<CallableName, (data: unknown) => Promise<unknown>>> = {
     sync: (data) => handleSync(dependencies, caller, data, pullLimits),
+    startUpload: (data) => handleStartUpload(dependencies, caller, data),
+    finishUpload: (data) => handleFinishUpload(dependencies, caller, data),
   };
   const callFunction: CallFunction = async (name, request) => {
     const handler = handlers[name];
