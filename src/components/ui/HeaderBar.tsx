@@ -34,6 +34,7 @@ export function HeaderBar({
         {title ? (
           <AppText
             role="heading"
+            aria-level={1}
             variant={titleVariant}
             align="center"
             numberOfLines={1}
