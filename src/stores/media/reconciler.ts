@@ -1,0 +1,84 @@
+import { canStoreBytes } from '../../../domain/plans';
+import { isActiveRecord, isTombstone, type StoredRecord } from '../../../domain/records';
+import { mediaFieldsSchema } from '../../../domain/schemas';
+import type { Account } from '../../../domain/sync/protocol';
+import type { LocalFile } from '../../services/media/localFileStorage';
+import { getAccountPrefix } from '../../services/sync/storageKeys';
+import type { LocalFiles } from './localFiles';
+import type { MediaDependencies } from './mediaState';
+
+function isSettled(record: StoredRecord | undefined): boolean {
+  return isTombstone(record) || (isActiveRecord(record, 'media') && record.status === 'ready');
+}
+
+/** Brings local and stored files in line with the records. */
+export class Reconciler {
+  /** Files whose item the view has shown. If such an item disappears, the user discarded its refused create. */
+  private readonly shownIds = new Set<string>();
+  private lastAccount: Account | null = null;
+  /** Every tombstone up to this version is on the removal list. */
+  private removalCursor: number | null = null;
+  private isStopped = false;
+
+  constructor(
+    private readonly dependencies: MediaDependencies,
+    private readonly localFiles: LocalFiles,
+  ) {}
+
+  async reconcileFiles(): Promise<void> {
+    for (const { id } of this.localFiles.listFiles()) {
+      const file = this.localFiles.getFile(id);
+      if (file && !this.isStopped) await this.reconcileFile(file);
+    }
+    await this.retryFilesThatFit();
+    await this.listDeletedFiles();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  /** Only the server's word removes a file: a queued delete of its player can still turn out not to reach it. */
+  private async reconcileFile({ id, stored, recoveryFields }: LocalFile): Promise<void> {
+    const { replica, removalList } = this.dependencies;
+    const shown = replica.view.getRecord(id);
+    const confirmed = replica.getConfirmed().records.get(id);
+    if (isSettled(confirmed) || (!shown && this.shownIds.has(id))) {
+      const isStoredFileUsed = isActiveRecord(confirmed, 'media') && confirmed.remoteId === stored?.remoteId;
+      if (stored && !isStoredFileUsed) await removalList.addIds([stored.remoteId]);
+      await this.localFiles.removeFile(id);
+      this.shownIds.delete(id);
+    } else if (shown) {
+      this.shownIds.add(id);
+      if (recoveryFields || isTombstone(shown)) return;
+      await this.localFiles.updateFile(id, { recoveryFields: mediaFieldsSchema.parse(shown) });
+    }
+  }
+
+  private async retryFilesThatFit(): Promise<void> {
+    const { account } = this.dependencies.replica.getConfirmed();
+    if (!account || account === this.lastAccount) return;
+    this.lastAccount = account;
+    for (const { id, failure, sizeBytes } of this.localFiles.listFiles()) {
+      if (failure === 'storageFull' && canStoreBytes(account.plan, account.storageUsedBytes, sizeBytes)) {
+        await this.localFiles.updateFile(id, { failure: null });
+      }
+    }
+  }
+
+  private async listDeletedFiles(): Promise<void> {
+    const { replica, removalList, storage } = this.dependencies;
+    const cursorKey = `${getAccountPrefix(replica.uid)}media/removalCursor`;
+    const lastCursor = (this.removalCursor ??= Number((await storage.multiGet([cursorKey]))[0]?.[1]) || 0);
+    const { records, cursor } = replica.getConfirmed();
+    if (cursor <= lastCursor) return;
+
+    const remoteIds: string[] = [];
+    for (const record of records.values()) {
+      if (record.version > lastCursor && isTombstone(record) && record.remoteId) remoteIds.push(record.remoteId);
+    }
+    await removalList.addIds(remoteIds);
+    if (remoteIds.length > 0 && !this.isStopped) await storage.setItem(cursorKey, String(cursor));
+    this.removalCursor = cursor;
+  }
+}
