@@ -1,3 +1,7 @@
 export type LiveParamList = {
+  /** A game of an open match opens that match, with the game's player selected. */
   LiveLog: { gameId: string };
+  LiveMatch: { matchId: string; playerId?: string };
+  /** `fixtureId` is the id of a game or a match. */
+  FinishGame: { fixtureId: string };
 };
