@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader, EmptyState, Screen } from '../ui';
+import { RestoreGate } from './RestoreGate';
+
+const ENTITY_ICONS = { player: 'people-outline', game: 'football-outline', entry: 'book-outline' } as const;
+
+interface RecordNotFoundProps {
+  entity: keyof typeof ENTITY_ICONS;
+}
+
+/** The whole screen for a link or reload whose record is deleted, or is still being restored. */
+export function RecordNotFound({ entity }: RecordNotFoundProps): ReactElement {
+  const { t } = useTranslation('games');
+  return (
+    <Screen header={<BackHeader />}>
+      <RestoreGate>
+        <EmptyState icon={ENTITY_ICONS[entity]} title={t(`notFound.${entity}`)} message={t('notFound.message')} />
+      </RestoreGate>
+    </Screen>
+  );
+}

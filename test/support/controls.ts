@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Opens the filter or select field named `buttonName`, and chooses `optionName` in its sheet. */
+export async function chooseOption(page: Page, buttonName: RegExp, optionName: string) {
+  await getButton(page, buttonName).click();
+  await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
+}
