@@ -23,6 +23,10 @@ export function getUntimedTotals(game: Game): Totals {
   return createTotals(createTally(getTimeline(game).filter((action) => action.minute === null)));
 }
 
+export function getTimedTally(game: Game): Tally {
+  return createTally(getTimeline(game).filter((action) => action.minute !== null));
+}
+
 /** Adds or deletes actions with no minute until each type in `totals` has that many. Other types are untouched. */
 export function createTotalsChanges(game: Game, totals: Tally, createId: () => string): Change[] {
   const gameId = game.id;
