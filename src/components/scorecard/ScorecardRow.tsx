@@ -7,7 +7,7 @@ import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { AppText, Icon, Touchable } from '../ui';
 
-const POINTS_COLUMN_WIDTH = 60;
+const POINTS_COLUMN_WIDTH = 66;
 
 interface ScorecardRowProps {
   label: string;

@@ -1,0 +1,131 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MAX_NAME_LENGTH } from '../../../domain/limits';
+import type { Player } from '../../../domain/records';
+import { playerFieldsSchema, POSITIONS, type PlayerFields } from '../../../domain/schemas';
+import { getChangedFields, type Change } from '../../../domain/sync/changes';
+import { createStyles } from '../../hooks/createStyles';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCommit } from '../../hooks/useCommit';
+import { useDeletePlayer } from '../../hooks/useDeletePlayer';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useOpenPlayers } from '../../hooks/useOpenPlayers';
+import { usePlayerLimit } from '../../hooks/usePlayerLimit';
+import { createId } from '../../utils/createId';
+import { Button, FormHeader, Row, Screen } from '../ui';
+import { FormNumberField, FormSegmentedControl, FormTextField } from '../ui/FormFields';
+
+const NEW_PLAYER_FIELDS: PlayerFields = {
+  firstName: '',
+  shirtNumber: null,
+  position: 'MID',
+  birthYear: null,
+  teamName: null,
+  photoMediaId: null,
+};
+
+interface PlayerFormProps {
+  /** The player as they were when the form opened. Omitted for a new player. */
+  player?: Player;
+}
+
+export function PlayerForm({ player }: PlayerFormProps): ReactElement {
+  const { t } = useTranslation('players');
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const openPlayers = useOpenPlayers();
+  const commit = useCommit();
+  const deletePlayer = useDeletePlayer();
+  const { isAtLimit, promptUpgrade } = usePlayerLimit();
+  // One id for the form's lifetime makes a repeated Save idempotent.
+  const [playerId] = useState(() => player?.id ?? createId());
+
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(playerFieldsSchema),
+    defaultValues: player ?? NEW_PLAYER_FIELDS,
+  });
+  const { isDirty } = useFormState({ control });
+  const { allowLeave } = useDiscardGuard(isDirty);
+
+  const submitForm = handleSubmit(async (fields) => {
+    if (!player && isAtLimit) {
+      await promptUpgrade();
+      return;
+    }
+    const change: Change = player
+      ? { entity: 'player', op: 'update', payload: { id: playerId, ...getChangedFields(player, fields) } }
+      : { entity: 'player', op: 'create', payload: { id: playerId, ...fields } };
+    if (!commit([change])) return;
+    allowLeave();
+    navigation.goBack();
+  });
+
+  async function deleteAndClose(deletedPlayer: Player): Promise<void> {
+    if (!(await deletePlayer(deletedPlayer))) return;
+    allowLeave();
+    openPlayers();
+  }
+
+  return (
+    <Screen header={<FormHeader title={t(player ? 'form.editTitle' : 'form.addTitle')} onSave={submitForm} />}>
+      <FormTextField
+        control={control}
+        name="firstName"
+        label={t('form.firstName')}
+        characterLimit={MAX_NAME_LENGTH}
+        autoFocus={!player}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FormSegmentedControl
+        control={control}
+        name="position"
+        label={t('form.position')}
+        options={POSITIONS.map((position) => ({ value: position, label: t(`position.${position}`) }))}
+      />
+      <Row gap="md" align="flex-start">
+        <FormNumberField
+          control={control}
+          name="shirtNumber"
+          label={t('form.shirtNumber')}
+          placeholder={t('form.optional')}
+          containerStyle={styles.column}
+        />
+        <FormNumberField
+          control={control}
+          name="birthYear"
+          label={t('form.birthYear')}
+          placeholder={t('form.optional')}
+          containerStyle={styles.column}
+        />
+      </Row>
+      <FormTextField
+        control={control}
+        name="teamName"
+        label={t('form.teamName')}
+        placeholder={t('form.optional')}
+        characterLimit={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {player && (
+        <Button
+          variant="outline"
+          icon="trash-outline"
+          color="error"
+          label={t('delete.action')}
+          onPress={() => deleteAndClose(player)}
+          style={styles.delete}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  column: { flex: 1 },
+  delete: { marginTop: spacing.md },
+}));

@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { filterGames, groupGamesByPlayerId } from '../../../domain/progress/filters';
+import type { Player } from '../../../domain/records';
+import { formatSeasonYear } from '../../../domain/seasons';
+import { createStyles } from '../../hooks/createStyles';
+import { useCurrentSeasonYear } from '../../hooks/useCurrentSeasonYear';
+import { useFinishedGames, useSettings } from '../../hooks/useRecords';
+import { useRefresh } from '../../hooks/useSyncStatus';
+import { useRefreshControl } from '../ui';
+import { AddPlayerRow } from './AddPlayerRow';
+import { PlayerCard } from './PlayerCard';
+
+interface PlayerListProps {
+  players: readonly Player[];
+  onAddPlayer: () => void;
+}
+
+export function PlayerList({ players, onAddPlayer }: PlayerListProps): ReactElement {
+  const styles = useStyles();
+  const refreshControl = useRefreshControl(useRefresh());
+  const { seasonStartMonth } = useSettings();
+  const seasonYear = useCurrentSeasonYear();
+  const games = useFinishedGames();
+  const seasonGamesByPlayerId = groupGamesByPlayerId(filterGames(games, { seasonYear }, seasonStartMonth));
+  const seasonLabel = formatSeasonYear(seasonYear, seasonStartMonth);
+
+  return (
+    <FlashList
+      data={players}
+      keyExtractor={(player) => player.id}
+      renderItem={({ item: player }) => (
+        <View style={styles.item}>
+          <PlayerCard
+            player={player}
+            seasonGames={seasonGamesByPlayerId.get(player.id) ?? []}
+            seasonLabel={seasonLabel}
+          />
+        </View>
+      )}
+      ListFooterComponent={<AddPlayerRow onPress={onAddPlayer} />}
+      refreshControl={refreshControl}
+      // A Resume card must appear at the top rather than be inserted above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { padding: spacing.md },
+  item: { paddingBottom: spacing.smd },
+}));

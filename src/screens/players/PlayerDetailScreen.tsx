@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PlayerBackdrop } from '../../components/players/PlayerBackdrop';
+import { PlayerLinks } from '../../components/players/PlayerLinks';
+import { PlayerNotFound } from '../../components/players/PlayerNotFound';
+import { PlayerPortrait } from '../../components/players/PlayerPortrait';
+import { PlayerProgress } from '../../components/progress/PlayerProgress';
+import { AppText, BackHeader, IconButton, Screen } from '../../components/ui';
+import { createStyles } from '../../hooks/createStyles';
+import { useRecord } from '../../hooks/useRecords';
+import { useRefresh } from '../../hooks/useSyncStatus';
+import type { ScreenProps } from '../../types/navigation';
+import { joinFacts } from '../../utils/format';
+import { describePlayer } from '../../utils/playerText';
+
+export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDetail'>): ReactElement {
+  const { t } = useTranslation(['players', 'common']);
+  const styles = useStyles();
+  const refresh = useRefresh();
+  const { playerId } = route.params;
+  const player = useRecord('player', playerId);
+  if (!player) return <PlayerNotFound />;
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('detail.edit')}
+        onPress={() => navigation.navigate('PlayerForm', { playerId })}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<BackHeader title={player.firstName} right={headerActions} borderless />}
+      backdrop={<PlayerBackdrop player={player} />}
+      footer={<PlayerLinks playerId={playerId} />}
+      onRefresh={refresh}
+      contentStyle={styles.content}
+    >
+      <View style={styles.hero}>
+        <PlayerPortrait player={player} size="large" />
+        <AppText variant="caption" color="muted" align="center">
+          {joinFacts([
+            describePlayer(t, player),
+            player.birthYear !== null && t('detail.born', { year: player.birthYear }),
+          ])}
+        </AppText>
+      </View>
+      <PlayerProgress key={playerId} player={player} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { paddingTop: 0, gap: spacing.smd },
+  hero: { alignItems: 'center', gap: spacing.sm },
+}));
