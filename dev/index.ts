@@ -1,8 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '../App';
+import { createId } from '../src/utils/createId';
+import { createLocalBilling } from './billing/localBilling';
 import { createEmulatorServices } from './emulatorServices';
+import { getLocalLegalLinks } from './localLegalLinks';
+import { DevPanel } from './panel/DevPanel';
+import { DevPanelTrigger } from './panel/DevPanelTrigger';
 
-const services = createEmulatorServices();
+const billing = createLocalBilling({ storage: AsyncStorage, createId });
+const services = { ...createEmulatorServices(), billing, legalLinks: getLocalLegalLinks() };
+const overlay = createElement(DevPanel, { billing });
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(DevPanelTrigger, null, createElement(App, { services, overlay })));

@@ -17,9 +17,11 @@ export function isHigherPlan(plan: Plan, otherPlan: Plan): boolean {
   return PLANS.indexOf(plan) > PLANS.indexOf(otherPlan);
 }
 
-export function exceedsPlan(plan: Plan, usage: Usage): boolean {
-  const limits = PLAN_LIMITS[plan];
-  return usage.playerCount > limits.playerCount || usage.storageUsedBytes > limits.storageBytes;
+/** Which of the plan's limits `usage` is over, as it can be after a downgrade. */
+export function getExceededLimit(plan: Plan, usage: Usage): 'players' | 'storage' | 'both' | null {
+  const isOverStorage = usage.storageUsedBytes > PLAN_LIMITS[plan].storageBytes;
+  if (usage.playerCount > PLAN_LIMITS[plan].playerCount) return isOverStorage ? 'both' : 'players';
+  return isOverStorage ? 'storage' : null;
 }
 
 /** The lowest plan above `currentPlan` with room for another player and more media; otherwise the highest plan. */

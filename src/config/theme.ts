@@ -15,6 +15,7 @@ const darkColors = {
   dribbling: '#ffb020',
   defending: '#b9a0ff',
   rating: '#facc15',
+  bronze: '#e0a070',
   warning: '#ffb020',
   error: '#ff7b7b',
   scrim: 'rgba(0, 0, 0, 0.64)',
@@ -41,6 +42,7 @@ const lightColors: Record<ColorName, string> = {
   dribbling: '#8a5200',
   defending: '#6236c9',
   rating: '#7a5f00',
+  bronze: '#8c4a1a',
   warning: '#8a5200',
   error: '#b81432',
 };

@@ -10,6 +10,7 @@ const TEXT_COLORS = [
   'dribbling',
   'defending',
   'rating',
+  'bronze',
   'warning',
   'error',
 ] as const;

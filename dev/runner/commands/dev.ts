@@ -24,6 +24,7 @@ Bootnotes is running. Press Ctrl-C to stop it.
   App             ${getLocalUrl(ports.app)}
   Inbox           ${getLocalUrl(ports.inbox)} (sign-in codes arrive here)
   Sample account  ${sampleEmail}
+  Dev panel       triple-tap any screen's title (makes purchases and uploads fail)
   Logs            ${path.relative(ROOT_DIRECTORY, getRunDirectory(ports))}`);
   await waitForInterrupt(supervisor);
   console.log('\nSaving data and stopping…');

@@ -1,8 +1,9 @@
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import type { SyncReply } from '../../../domain/sync/protocol';
 import { MINUTE_MS } from '../../../domain/time';
+import { createAccountCallable } from '../account/accountCallable';
 import type { AccountDependencies } from '../account/accountDependencies';
-import { createAuthenticatedCallable, type Callable } from '../callable';
+import type { Callable } from '../callable';
 import { settleDueAccounts } from '../settle/settleDueAccounts';
 import { handleSync } from './handleSync';
 
@@ -16,9 +17,15 @@ export interface SyncFunctions {
 
 export function createSyncFunctions(dependencies: AccountDependencies): SyncFunctions {
   return {
-    sync: createAuthenticatedCallable((caller, data) => handleSync(dependencies, caller, data), { memory: '1GiB' }),
-    settle: onSchedule({ schedule: 'every 60 minutes', timeoutSeconds: SETTLE_TIMEOUT_SECONDS, memory: '1GiB' }, () =>
-      settleDueAccounts(dependencies, SETTLE_TIME_BUDGET_MS),
+    sync: createAccountCallable(dependencies, handleSync, { memory: '1GiB' }),
+    settle: onSchedule(
+      {
+        schedule: 'every 60 minutes',
+        timeoutSeconds: SETTLE_TIMEOUT_SECONDS,
+        memory: '1GiB',
+        secrets: dependencies.receiptVerifier?.secrets ?? [],
+      },
+      () => settleDueAccounts(dependencies, SETTLE_TIME_BUDGET_MS),
     ),
   };
 }

@@ -48,7 +48,9 @@ export function createSessionServices(
       await sessionStore.loaded;
       const session = sessionStore.getState();
       try {
-        return await sendCall(name, request);
+        const reply = await sendCall(name, request);
+        if (name === 'deleteAccount') deletedUid = session.uid;
+        return reply;
       } catch (error) {
         if (session.status !== 'signedIn') throw error;
         const diagnosis =

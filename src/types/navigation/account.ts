@@ -1,3 +1,4 @@
 export type AccountParamList = {
   Upgrade: { reason?: 'players' | 'storage' } | undefined;
+  DeleteAccount: undefined;
 };

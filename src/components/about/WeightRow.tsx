@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ColorName } from '../../config/theme';
+import { createStyles } from '../../hooks/createStyles';
+import { useFormat } from '../../hooks/useFormat';
+import { AppText, Row } from '../ui';
+
+interface WeightRowProps {
+  label: string;
+  description: string;
+  weight: number;
+  color: ColorName;
+}
+
+export function WeightRow({ label, description, weight, color }: WeightRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const value = useFormat().signed(weight);
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={t('fields.labelWithValue', { label, value })}
+      accessibilityHint={description}
+      gap="md"
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{label}</AppText>
+        <AppText variant="caption" color="muted">
+          {description}
+        </AppText>
+      </View>
+      <AppText variant="figureMd" color={weight < 0 ? 'error' : color}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { paddingHorizontal: spacing.smd, paddingVertical: spacing.sm },
+  text: { flex: 1 },
+}));

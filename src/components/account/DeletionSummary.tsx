@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useEntries, useFinishedGames, useLiveGames, useMediaItems, usePlayers } from '../../hooks/useRecords';
+import { Row, StatTile } from '../ui';
+
+/** Counts what deleting the account removes. */
+export function DeletionSummary(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const counts = [
+    ['players', usePlayers().length],
+    ['games', useFinishedGames().length + useLiveGames().length],
+    ['journal', useEntries().length],
+    ['media', useMediaItems().length],
+  ] as const;
+
+  return (
+    <Row align="stretch">
+      {counts.map(([name, count]) => (
+        <StatTile key={name} label={t(`tabs.${name}`)} value={format.integer(count)} color="text" />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PLAN_LIMITS } from '../../../domain/plans';
+import { createStyles } from '../../hooks/createStyles';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
+import type { Membership } from '../../hooks/useMembership';
+import { AppText, Button, Card, Row } from '../ui';
+import { PlanMedal } from './PlanMedal';
+import { UsageMeter } from './UsageMeter';
+
+const STORAGE_WARNING_RATIO = 0.9;
+
+interface PlanCardProps {
+  membership: Membership;
+}
+
+export function PlanCard({ membership }: PlanCardProps): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { plan, planExpiresAt } = membership;
+  const isHighestPlan = plan === 'gold';
+
+  function getPlanStatus(): string {
+    if (plan === 'bronze') return t('planStatus.free');
+    if (planExpiresAt === null) return t('planStatus.active');
+    if (membership.isRenewalUnconfirmed) return t('planStatus.checkingRenewal');
+    return t('planStatus.paidUntil', { date: format.timestampDate(planExpiresAt) });
+  }
+
+  return (
+    <Card>
+      <Row style={styles.header}>
+        <PlanMedal plan={plan} />
+        <View style={styles.title}>
+          <AppText role="heading" aria-level={2} variant="title">
+            {t(`plan.${plan}`)}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {getPlanStatus()}
+          </AppText>
+        </View>
+        <Button
+          variant={isHighestPlan ? 'secondary' : 'primary'}
+          label={isHighestPlan ? t('upgrade.plans') : t('common:actions.upgrade')}
+          onPress={() => navigation.navigate('Upgrade')}
+          style={styles.button}
+        />
+      </Row>
+      <UsageMeter
+        label={t('usage.storage')}
+        used={membership.storageUsedBytes}
+        limit={PLAN_LIMITS[plan].storageBytes}
+        formatValue={format.bytes}
+        warningRatio={STORAGE_WARNING_RATIO}
+        onPress={() => navigation.navigate('MediaBySize')}
+      />
+      <UsageMeter
+        label={t('usage.players')}
+        used={membership.playerCount}
+        limit={PLAN_LIMITS[plan].playerCount}
+        formatValue={format.integer}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { marginBottom: spacing.sm },
+  title: { flex: 1 },
+  button: { maxWidth: '45%' },
+}));

@@ -1,0 +1,71 @@
+import { userStatusReplySchema } from '../../domain/signIn';
+import type { CallFunction } from '../services/callFunction';
+import { saveRemovalList, wipeAccountMedia } from '../services/media/accountMedia';
+import { ReplicaStorage, type DeviceStorage } from '../services/sync/replicaStorage';
+import { getQueuePrefix } from '../services/sync/storageKeys';
+import { hasSucceeded } from '../utils/hasSucceeded';
+import type { Replica } from './replica';
+
+/** Holds the uid whose data is being wiped. It lies outside the account's prefix, so it outlives that data. */
+export const WIPE_MARKER_KEY = 'bootnotes:wipe:v1';
+
+/** `notSent`: the server was not asked. `unconfirmed`: it was asked, and no reply arrived. */
+export type DeletionOutcome = 'deleted' | 'notSent' | 'unconfirmed';
+
+/** Deletes the account on the server. The device's copy is wiped as on any other device: see `useAccountWipe`. */
+export async function deleteAccount(replica: Replica, callFunction: CallFunction): Promise<DeletionOutcome> {
+  try {
+    // The purge destroys the only other record of where the files are stored.
+    await replica.sync();
+    await saveRemovalList(replica.uid, replica.getConfirmed().records.values());
+  } catch {
+    return 'notSent';
+  }
+  if (!(await hasSucceeded(callFunction('deleteAccount', {})))) return 'unconfirmed';
+  replica.store.setState({ syncErrorReason: 'accountDeleted' });
+  return 'deleted';
+}
+
+export async function isWipeInterrupted(storage: DeviceStorage, uid: string): Promise<boolean> {
+  const [entry] = await storage.queue.multiGet([WIPE_MARKER_KEY]).catch(() => []);
+  return entry?.[1] === uid;
+}
+
+/** Removes this device's copy of a deleted account, then signs out. Safe to repeat. */
+export async function wipeAccount(
+  replica: Replica,
+  storage: DeviceStorage,
+  signOut: () => Promise<void>,
+): Promise<void> {
+  replica.close();
+  // Full storage must not block the wipe. Without the marker, the next refused sync resumes it,
+  // and the device that deleted the account has already saved the removal list.
+  await hasSucceeded(storage.queue.setItem(WIPE_MARKER_KEY, replica.uid));
+  await hasSucceeded(saveRemovalList(replica.uid, replica.getConfirmed().records.values()));
+  await wipeAccountMedia(replica.uid);
+  await replica.removeAll();
+  await signOut();
+  await storage.queue.multiRemove([WIPE_MARKER_KEY]);
+}
+
+async function listQueueUids(storage: DeviceStorage): Promise<string[]> {
+  const keys = await storage.queue.getAllKeys();
+  const uids = keys.flatMap((key) => key.split('/').filter((segment) => key.startsWith(getQueuePrefix(segment))));
+  return [...new Set(uids)];
+}
+
+/** Signing out keeps an account's unsent work. This removes it once that account has been deleted elsewhere. */
+export async function wipeSignedOutAccounts(
+  storage: DeviceStorage,
+  callFunction: CallFunction,
+  signedInUid: string,
+): Promise<void> {
+  for (const uid of await listQueueUids(storage)) {
+    if (uid === signedInUid) continue;
+    const { isDeleted } = userStatusReplySchema.parse(await callFunction('getUserStatus', { uid }));
+    if (!isDeleted) continue;
+    await saveRemovalList(uid, []);
+    await wipeAccountMedia(uid);
+    await new ReplicaStorage(storage, uid).removeAll();
+  }
+}
