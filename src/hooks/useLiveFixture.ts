@@ -2,11 +2,15 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Clock } from '../../domain/clock';
+import { findUndoTarget, listFixtureActions, type FixtureAction } from '../../domain/fixtureActions';
 import { listResumableFixtures, readLiveFixture, type LiveFixture, type Participant } from '../../domain/liveFixture';
 import { isActiveRecord, type RecordLookup } from '../../domain/records';
+import { useReplicaSession } from '../context/ReplicaContext';
 import type { RecordView } from '../services/sync/recordView';
 import { usePlayers } from './useRecords';
 import { useReplicaSelector } from './useReplicaSelector';
+
+const LATEST_ACTION_COUNT = 20;
 
 export interface LineupPlayer extends Omit<Participant, 'game'> {
   readonly name: string;
@@ -61,6 +65,27 @@ export function useFixtureOutline(id: string): FixtureOutline | undefined {
       lineup: participants.map((participant) => toLineupPlayer(participant, view.getRecord)),
     };
   });
+}
+
+function selectUndoTarget(view: RecordView, fixtureId: string, deviceId: string): FixtureAction | undefined {
+  const fixture = readLiveFixture(fixtureId, view.getRecord);
+  return fixture && findUndoTarget(fixture, deviceId);
+}
+
+export function useUndoTarget(fixtureId: string): FixtureAction | undefined {
+  const { deviceId } = useReplicaSession().replica;
+  return useDerivedSelector((view) => selectUndoTarget(view, fixtureId, deviceId));
+}
+
+export function useCanUndo(fixtureId: string): boolean {
+  const { deviceId } = useReplicaSession().replica;
+  return useReplicaSelector((view) => selectUndoTarget(view, fixtureId, deviceId) !== undefined);
+}
+
+/** The newest actions of all players and devices, newest first. */
+export function useLatestActions(fixtureId: string): readonly FixtureAction[] {
+  const fixture = useLiveFixture(fixtureId);
+  return fixture ? listFixtureActions(fixture).slice(0, LATEST_ACTION_COUNT) : [];
 }
 
 export function useResumableFixtures(): readonly LiveFixture[] {

@@ -1,4 +1,20 @@
 import type { LiveParamList } from '../../types/navigation/live';
 import type { RouteTable } from './types';
 
-export const liveRoutes: RouteTable<LiveParamList> = {};
+export const liveRoutes: RouteTable<LiveParamList> = {
+  LiveLog: {
+    path: 'live/:gameId',
+    placement: 'aboveTabs',
+    getComponent: () => require('../../screens/live/LiveLogScreen').LiveLogScreen,
+  },
+  LiveMatch: {
+    path: 'live-match/:matchId',
+    placement: 'aboveTabs',
+    getComponent: () => require('../../screens/live/LiveLogScreen').LiveLogScreen,
+  },
+  FinishGame: {
+    path: 'finish/:fixtureId',
+    placement: 'aboveTabs',
+    getComponent: () => require('../../screens/live/FinishGameScreen').FinishGameScreen,
+  },
+};

@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { hasClockStarted, isClockRunning, type Clock } from '../../../domain/clock';
+import { SECOND_MS } from '../../../domain/time';
+import { createStyles } from '../../hooks/createStyles';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useClockReading } from '../../hooks/useClockReading';
+import { useFormat } from '../../hooks/useFormat';
+import { useGamePoints } from '../../hooks/useGameFigures';
+import type { FixtureOutline, LineupPlayer } from '../../hooks/useLiveFixture';
+import { AppText, Icon, Row, Touchable } from '../ui';
+import { ClockControls } from './ClockControls';
+import { ClockSheet } from './ClockSheet';
+import { MAX_CHROME_FONT_SCALE } from './layoutLimits';
+
+const CAPTION_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE } as const;
+
+interface ClockButtonProps {
+  clock: Clock;
+  isMatch: boolean;
+  onPress: () => void;
+}
+
+function ClockButton({ clock, isMatch, onPress }: ClockButtonProps): ReactElement {
+  const { t } = useTranslation('live');
+  const format = useFormat();
+  const styles = useStyles();
+  const time = format.clock(useClockReading(clock, SECOND_MS));
+  const isRunning = isClockRunning(clock);
+  const runningCaption = t(isMatch ? 'clock.matchRunning' : 'clock.playerRunning');
+  const stoppedCaption = t(hasClockStarted(clock) ? 'clock.paused' : 'clock.notStarted');
+  const caption = isRunning ? runningCaption : stoppedCaption;
+  return (
+    <Touchable
+      aria-label={t('clock.label', { time })}
+      accessibilityValue={{ text: caption }}
+      accessibilityHint={t('clock.correct')}
+      onPress={onPress}
+      style={styles.side}
+    >
+      <AppText variant="figureXxl" maxFontSizeMultiplier={1}>
+        {time}
+      </AppText>
+      <Row gap="xs" style={styles.caption}>
+        <AppText {...CAPTION_PROPS} color={isRunning ? 'muted' : 'warning'} style={styles.shrink}>
+          {caption}
+        </AppText>
+        <Icon name="pencil" size="xs" color="muted" />
+      </Row>
+    </Touchable>
+  );
+}
+
+interface PointsFigureProps {
+  gameId: string;
+}
+
+function PointsFigure({ gameId }: PointsFigureProps): ReactElement {
+  const { t } = useTranslation('games');
+  const format = useFormat();
+  const points = useGamePoints(gameId);
+  const text = format.integer(points);
+  const label = t('pointsCount', { count: Math.abs(points), points: text });
+  useAnnouncement(label);
+  return (
+    <AppText
+      role="status"
+      aria-live="polite"
+      aria-label={label}
+      variant="figureXxl"
+      color={points < 0 ? 'error' : 'primary'}
+      align="right"
+      maxFontSizeMultiplier={1}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+interface ClockBarProps {
+  fixture: FixtureOutline;
+  player: LineupPlayer;
+  hasControls: boolean;
+}
+
+export function ClockBar({ fixture, player, hasControls }: ClockBarProps): ReactElement {
+  const { t } = useTranslation(['live', 'games']);
+  const styles = useStyles();
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  return (
+    <View style={styles.bar}>
+      <ClockButton clock={fixture.clock} isMatch={fixture.isMatch} onPress={() => setIsCorrecting(true)} />
+      {hasControls && <ClockControls fixtureId={fixture.id} clock={fixture.clock} />}
+      <View style={styles.side}>
+        <PointsFigure gameId={player.gameId} />
+        <AppText {...CAPTION_PROPS} color="muted" align="right" style={styles.caption}>
+          {fixture.isMatch ? t('log.playerPoints', { name: player.name }) : t('games:points')}
+        </AppText>
+      </View>
+      {isCorrecting && <ClockSheet fixture={fixture} player={player} onClose={() => setIsCorrecting(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.smd,
+    paddingBottom: spacing.xs,
+  },
+  side: { flex: 1 },
+  caption: { marginTop: -spacing.xs },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,142 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { splitIntoChunks } from '../../../domain/splitIntoChunks';
+import { MINUTE_MS } from '../../../domain/time';
+import { createStyles } from '../../hooks/createStyles';
+import { useClockReading } from '../../hooks/useClockReading';
+import type { FixtureOutline, LineupPlayer } from '../../hooks/useLiveFixture';
+import { playHaptic } from '../../services/haptics';
+import { joinFacts } from '../../utils/format';
+import { AppText, IconButton, Row, Touchable } from '../ui';
+import { MAX_CHROME_FONT_SCALE } from './layoutLimits';
+import { SubstitutionSheet } from './SubstitutionSheet';
+
+const MAX_UNSCROLLED_PLAYER_COUNT = 3;
+const SCROLLED_TAB_WIDTH = 76;
+const MIN_TWO_ROW_WINDOW_HEIGHT = 780;
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE };
+
+interface PlayerTabProps {
+  player: LineupPlayer;
+  isSelected: boolean;
+  onSelect: (playerId: string) => void;
+}
+
+function PlayerTab({ player, isSelected, onSelect }: PlayerTabProps): ReactElement {
+  const { t } = useTranslation('live');
+  const styles = useStyles();
+  const { playerId, name, shirtNumber, clock, isOnBench } = player;
+  const minute = useClockReading(clock, MINUTE_MS);
+  const detailColor = isSelected ? 'onPrimary' : 'muted';
+
+  function selectPlayer(): void {
+    onSelect(playerId);
+    playHaptic('selection');
+  }
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={t(isOnBench ? 'lineup.benchLabel' : 'lineup.pitchLabel', { name, count: minute })}
+      onPress={selectPlayer}
+      style={[styles.tab, isOnBench && styles.benchTab, isSelected && styles.selectedTab]}
+    >
+      <Row gap="xs">
+        {shirtNumber !== null && (
+          <AppText {...TEXT_PROPS} variant="figureXs" color={detailColor}>
+            {shirtNumber}
+          </AppText>
+        )}
+        <AppText {...TEXT_PROPS} variant="condensed" color={isSelected ? 'onPrimary' : 'text'} style={styles.fill}>
+          {name}
+        </AppText>
+      </Row>
+      <AppText {...TEXT_PROPS} variant="figureXs" color={detailColor}>
+        {joinFacts([t('minute', { minute }), isOnBench && t('lineup.bench')])}
+      </AppText>
+    </Touchable>
+  );
+}
+
+interface PlayerStripProps {
+  fixture: FixtureOutline;
+  selectedPlayerId: string;
+  onSelect: (playerId: string) => void;
+  canSubstitute: boolean;
+}
+
+/** Siblings keep fixed positions. A squad scrolls sideways, with the players on the pitch first. */
+export function PlayerStrip({ fixture, selectedPlayerId, onSelect, canSubstitute }: PlayerStripProps): ReactElement {
+  const { t } = useTranslation('live');
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const [isSubstituting, setIsSubstituting] = useState(false);
+
+  const { lineup } = fixture;
+  const isScrolled = lineup.length > MAX_UNSCROLLED_PLAYER_COUNT;
+  const hasTwoRows = lineup.length > 2 * MAX_UNSCROLLED_PLAYER_COUNT && height >= MIN_TWO_ROW_WINDOW_HEIGHT;
+  const orderedLineup = isScrolled
+    ? [...lineup.filter((player) => !player.isOnBench), ...lineup.filter((player) => player.isOnBench)]
+    : lineup;
+  const tabs = (
+    <View role="radiogroup" aria-label={t('lineup.players')} style={styles.tabs}>
+      {splitIntoChunks(orderedLineup, hasTwoRows ? 2 : 1).map((column, columnIndex) => (
+        <View key={columnIndex} style={isScrolled ? styles.scrolledColumn : styles.fill}>
+          {column.map((player) => (
+            <PlayerTab
+              key={player.playerId}
+              player={player}
+              isSelected={player.playerId === selectedPlayerId}
+              onSelect={onSelect}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <View style={styles.strip}>
+      <View style={styles.fill}>
+        {isScrolled ? (
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            {tabs}
+          </ScrollView>
+        ) : (
+          tabs
+        )}
+      </View>
+      {canSubstitute && (
+        <IconButton
+          filled
+          icon="swap-vertical"
+          label={t('lineup.substitutions')}
+          onPress={() => setIsSubstituting(true)}
+          style={styles.substituteButton}
+        />
+      )}
+      {isSubstituting && <SubstitutionSheet fixture={fixture} onClose={() => setIsSubstituting(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ borders, colors, radii, spacing }) => ({
+  strip: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.smd, paddingVertical: spacing.xxs },
+  fill: { flex: 1 },
+  tabs: { flexDirection: 'row', gap: spacing.xs },
+  scrolledColumn: { width: SCROLLED_TAB_WIDTH, gap: spacing.xs },
+  tab: {
+    justifyContent: 'center',
+    paddingLeft: spacing.xs + spacing.xxs,
+    paddingRight: spacing.xxs,
+    borderRadius: radii.control,
+    borderWidth: borders.thin,
+    borderColor: colors.fill,
+    backgroundColor: colors.fill,
+  },
+  benchTab: { borderStyle: 'dashed', borderColor: colors.lineStrong, backgroundColor: colors.page },
+  selectedTab: { borderColor: colors.primary, backgroundColor: colors.primary, outlineColor: colors.onPrimary },
+  substituteButton: { borderRadius: radii.control },
+}));

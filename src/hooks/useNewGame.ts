@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { toCalendarDate } from '../../domain/calendarDate';
+import { createNewGameChange, getNewGameDefaults, type NewGameRequest, type NewGameValues } from '../../domain/newGame';
+import type { Game, Match } from '../../domain/records';
+import { createId } from '../utils/createId';
+import { useCommit } from './useCommit';
+import { useFinishedGames, useMatches, usePlayers } from './useRecords';
+
+interface NewGame {
+  defaultValues: NewGameValues;
+  /** Returns the created game or match, or null if it was refused. */
+  createFixture: (values: NewGameValues) => Pick<Game | Match, 'entity' | 'id'> | null;
+}
+
+export function useNewGame(request: NewGameRequest): NewGame {
+  const history = { players: usePlayers(), games: useFinishedGames(), matches: useMatches() };
+  const commit = useCommit();
+  const [defaultValues] = useState(() => getNewGameDefaults(request, history, toCalendarDate(new Date())));
+  // One id for the form's lifetime makes a double submit create one record.
+  const [id] = useState(createId);
+
+  return {
+    defaultValues,
+    createFixture(values) {
+      const change = createNewGameChange(values, id);
+      return commit([change]) ? { entity: change.entity, id } : null;
+    },
+  };
+}
