@@ -1,4 +1,4 @@
-import { isTombstone, type RecordEntity, type StoredRecord } from '../../../domain/records';
+import { isTombstone, type RecordEntity, type StoredRecord, type Tombstone } from '../../../domain/records';
 import { cascadeDeletions } from '../../../domain/sync/references';
 import type { AccountTransaction } from '../account/accountTransaction';
 
@@ -11,22 +11,36 @@ function putCascadedRecords(transaction: AccountTransaction, records: readonly S
   }
 }
 
-/** Removes every optional reference to a record that `transaction` has deleted. */
-export async function unlinkDeletedRecords(transaction: AccountTransaction): Promise<void> {
-  // Queries match stored values, so they miss the references that this transaction wrote.
-  putCascadedRecords(transaction, transaction.getChangedRecords());
-  const tombstones = transaction.getChangedRecords().filter(isTombstone);
-  if (tombstones.length === 0) return;
-
+async function findReferringRecords(
+  transaction: AccountTransaction,
+  tombstones: readonly Tombstone[],
+): Promise<StoredRecord[]> {
   const getDeletedIds = (entity: RecordEntity): string[] =>
     tombstones.filter((tombstone) => tombstone.entity === entity).map((tombstone) => tombstone.id);
-  const referringRecords = await Promise.all([
+  const recordsByField = await Promise.all([
     transaction.findRecords('playerIds', getDeletedIds('player')),
     transaction.findRecords('gameId', getDeletedIds('game')),
     transaction.findRecords('photoMediaId', getDeletedIds('media')),
     transaction.findRecords('mediaIds', getDeletedIds('media')),
   ]);
-  putCascadedRecords(transaction, [...referringRecords.flat(), ...transaction.getChangedRecords()]);
+  return recordsByField.flat();
+}
+
+/** Removes every optional reference to a record that `transaction` has deleted. */
+export async function unlinkDeletedRecords(transaction: AccountTransaction): Promise<void> {
+  const unlinkedIds = new Set<string>();
+  // Repeats because a referring record is itself deleted when its player is.
+  for (;;) {
+    // Queries match stored values, so they miss the references that this transaction wrote.
+    putCascadedRecords(transaction, transaction.getChangedRecords());
+    const tombstones = transaction
+      .getChangedRecords()
+      .filter(isTombstone)
+      .filter((tombstone) => !unlinkedIds.has(tombstone.id));
+    if (tombstones.length === 0) return;
+    for (const tombstone of tombstones) unlinkedIds.add(tombstone.id);
+    putCascadedRecords(transaction, await findReferringRecords(transaction, tombstones));
+  }
 }
 
 /** Deletes one chunk of the records of `playerId`, whose tombstone `transaction` has read. */
