@@ -3,9 +3,8 @@ import type { MediaKind } from '../schemas';
 import type { FileType } from './fileTypes';
 
 export type FileRefusal =
-  | { readonly reason: 'unsupportedType' | 'unreadable' | 'saveFailed' }
-  | { readonly reason: 'tooLarge'; readonly kind: MediaKind; readonly sizeBytes: number }
-  | { readonly reason: 'tooLong'; readonly durationSec: number }
+  | { readonly reason: 'unsupportedType' | 'unreadable' | 'tooLong' | 'tooMany' | 'saveFailed' }
+  | { readonly reason: 'tooLarge'; readonly kind: MediaKind }
   | { readonly reason: 'undecodable'; readonly format: FileType['format'] }
   | { readonly reason: 'storageFull'; readonly sizeBytes: number; readonly freeBytes: number };
 
@@ -18,7 +17,7 @@ export class FileRefusedError extends Error {
 export const MAX_FILE_BYTES: Readonly<Record<MediaKind, number>> = { photo: MAX_PHOTO_BYTES, video: MAX_VIDEO_BYTES };
 
 export function assertFileSize(kind: MediaKind, sizeBytes: number): void {
-  if (sizeBytes > MAX_FILE_BYTES[kind]) throw new FileRefusedError({ reason: 'tooLarge', kind, sizeBytes });
+  if (sizeBytes > MAX_FILE_BYTES[kind]) throw new FileRefusedError({ reason: 'tooLarge', kind });
 }
 
 export function assertFreeBytes(sizeBytes: number, freeBytes: number): void {
@@ -29,6 +28,6 @@ export function assertFreeBytes(sizeBytes: number, freeBytes: number): void {
 /** Returns whole seconds, at least 1. A camera that stops at the limit overshoots it by a few frames, so this rounds. */
 export function checkVideoDuration(exactDurationSec: number): number {
   const durationSec = Math.max(1, Math.round(exactDurationSec));
-  if (durationSec > MAX_VIDEO_SECONDS) throw new FileRefusedError({ reason: 'tooLong', durationSec });
+  if (durationSec > MAX_VIDEO_SECONDS) throw new FileRefusedError({ reason: 'tooLong' });
   return durationSec;
 }

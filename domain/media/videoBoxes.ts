@@ -29,7 +29,7 @@ export class BoxReader {
     const end = parent?.end ?? this.source.sizeBytes;
     const boxes: Box[] = [];
     // QuickTime may end a container with a four-byte terminator, so a short remainder is not an error.
-    for (let offset = parent?.payloadStart ?? 0; offset + HEADER_BYTES <= end; ) {
+    for (let offset = parent?.payloadStart ?? 0; offset + HEADER_BYTES <= end;) {
       const box = await this.readBox(offset, end);
       boxes.push(box);
       offset = box.end;

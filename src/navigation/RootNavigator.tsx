@@ -5,6 +5,7 @@ import { LaunchScreen } from '../components/app/LaunchScreen';
 import type { Theme } from '../config/theme';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
+import { useMediaRemovals } from '../hooks/useMediaRemovals';
 import type { RootStackParamList } from '../types/navigation';
 import { linking } from './linking';
 import { MainStack } from './MainStack';
@@ -28,6 +29,7 @@ function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const { status, uid } = useSession();
+  useMediaRemovals();
   if (status === 'loading') return <LaunchScreen />;
 
   return (

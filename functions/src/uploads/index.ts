@@ -1,6 +1,7 @@
 import type { AccountReply } from '../../../domain/sync/protocol';
+import { createAccountCallable, withSettle } from '../account/accountCallable';
 import type { AccountDependencies } from '../account/accountDependencies';
-import { createAuthenticatedCallable, type Callable } from '../callable';
+import type { Callable } from '../callable';
 import { handleFinishUpload, handleStartUpload } from './uploadHandlers';
 
 export interface UploadFunctions {
@@ -10,7 +11,7 @@ export interface UploadFunctions {
 
 export function createUploadFunctions(dependencies: AccountDependencies): UploadFunctions {
   return {
-    startUpload: createAuthenticatedCallable((caller, data) => handleStartUpload(dependencies, caller, data)),
-    finishUpload: createAuthenticatedCallable((caller, data) => handleFinishUpload(dependencies, caller, data)),
+    startUpload: createAccountCallable(dependencies, withSettle(handleStartUpload)),
+    finishUpload: createAccountCallable(dependencies, withSettle(handleFinishUpload)),
   };
 }

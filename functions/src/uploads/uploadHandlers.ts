@@ -5,10 +5,9 @@ import { canStoreBytes } from '../../../domain/plans';
 import { isActiveRecord, type MediaItem } from '../../../domain/records';
 import type { AccountReply } from '../../../domain/sync/protocol';
 import type { AccountDependencies } from '../account/accountDependencies';
-import { assertNotDeleted, toAccount, type AccountDocument } from '../account/accountDocument';
+import { toAccount, type AccountDocument } from '../account/accountDocument';
 import { runAccountTransaction } from '../account/accountTransaction';
 import type { Caller } from '../callable';
-import { settleAccount } from '../settle/settleAccount';
 
 function parseRequest<Request>(schema: z.ZodType<Request>, data: unknown): Request {
   const result = schema.safeParse(data);
@@ -28,13 +27,6 @@ async function updateMediaItem(
   mediaId: string,
   update: (item: MediaItem, account: AccountDocument) => MediaItem,
 ): Promise<AccountReply> {
-  // Settling first releases abandoned reservations and ends an expired plan, which both change what fits.
-  const storedAccount = await dependencies.store.getAccount(caller.uid);
-  if (storedAccount) {
-    assertNotDeleted(storedAccount);
-    await settleAccount(dependencies, caller.uid, storedAccount);
-  }
-
   const { account } = await runAccountTransaction(dependencies, caller, [mediaId], (transaction) => {
     const item = transaction.getRecord(mediaId);
     if (!isActiveRecord(item, 'media')) throw new CallError('gone', `No media item has mediaId=${mediaId}`);

@@ -29,7 +29,10 @@ export const mediaPicker: MediaPicker = {
       return { files: getPickedFiles(result) };
     } catch (error) {
       const { status } = await ImagePicker.getMediaLibraryPermissionsAsync();
-      return { files: [], failure: isPermissionError(error) || status === 'denied' ? 'galleryDenied' : 'galleryFailed' };
+      return {
+        files: [],
+        failure: isPermissionError(error) || status === 'denied' ? 'galleryDenied' : 'galleryFailed',
+      };
     }
   },
   async capture(kind) {

@@ -5,7 +5,9 @@ import type { MediaPicker, PickResult } from './pickerTypes';
 
 function createPickResult(assets: readonly { uri: string; file?: File }[] | null): PickResult {
   return {
-    files: (assets ?? []).flatMap(({ uri, file }) => (file ? { uri: registerObjectUrl(file, uri), name: file.name } : [])),
+    files: (assets ?? []).flatMap(({ uri, file }) =>
+      file ? { uri: registerObjectUrl(file, uri), name: file.name } : [],
+    ),
   };
 }
 

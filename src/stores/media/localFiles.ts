@@ -16,6 +16,8 @@ import { prepareFile, type PreparedFile } from '../../services/media/prepareFile
 import { createMutex } from '../../services/sync/mutex';
 import type { MediaDependencies, MediaStateStore } from './mediaState';
 
+const DELETION_DELAY_MS = 500;
+
 export type AddResult = { readonly file: LocalFile } | { readonly refusal: FileRefusal };
 
 export function createItemChange(file: LocalFile, fields: MediaFields): Change {
@@ -118,12 +120,14 @@ export class LocalFiles {
   }
 
   async removeFile(id: string): Promise<void> {
-    const file = this.getFile(id);
-    if (!file) return;
-    const localFiles = new Map(this.store.getState().localFiles);
-    localFiles.delete(id);
-    this.store.setState({ localFiles });
-    await this.deleteFromDevice(file);
+    const file = this.hideFile(id);
+    if (file) await this.deleteFromDevice(file);
+  }
+
+  /** Lets images that are still loading the file finish first. A deletion that fails is repeated at the next start. */
+  removeUploadedFile(id: string): void {
+    const file = this.hideFile(id);
+    if (file) setTimeout(() => this.deleteFromDevice(file).catch(() => undefined), DELETION_DELAY_MS);
   }
 
   /** The description is written first and the original is moved last, so a recording is never untracked. */
@@ -149,6 +153,13 @@ export class LocalFiles {
 
   private showFile(file: LocalFile): void {
     this.store.setState(({ localFiles }) => ({ localFiles: new Map(localFiles).set(file.id, file) }));
+  }
+
+  private hideFile(id: string): LocalFile | undefined {
+    const file = this.getFile(id);
+    const localFiles = new Map(this.store.getState().localFiles);
+    if (localFiles.delete(id)) this.store.setState({ localFiles });
+    return file;
   }
 
   private getPath(file: LocalFile, variant: FileVariant): string {

@@ -46,7 +46,8 @@ export class Reconciler {
     if (isSettled(confirmed) || (!shown && this.shownIds.has(id))) {
       const isStoredFileUsed = isActiveRecord(confirmed, 'media') && confirmed.remoteId === stored?.remoteId;
       if (stored && !isStoredFileUsed) await removalList.addIds([stored.remoteId]);
-      await this.localFiles.removeFile(id);
+      if (isStoredFileUsed) this.localFiles.removeUploadedFile(id);
+      else await this.localFiles.removeFile(id);
       this.shownIds.delete(id);
     } else if (shown) {
       this.shownIds.add(id);

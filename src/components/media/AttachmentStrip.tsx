@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { MediaQuery } from '../../../domain/media/mediaQuery';
+import { splitIntoChunks } from '../../../domain/splitIntoChunks';
+import { createStyles } from '../../hooks/createStyles';
+import { useExistingMediaIds } from '../../hooks/useExistingMediaIds';
+import { useMediaText } from '../../hooks/useMediaText';
+import { useRecord } from '../../hooks/useRecords';
+import { MediaThumbnail } from './MediaThumbnail';
+import { MediaTile } from './MediaTile';
+import { TileBadge } from './TileBadge';
+import { TILES_PER_ROW, TileRow } from './TileRow';
+
+interface PreviewTileProps {
+  mediaId: string;
+  hiddenCount: number;
+}
+
+function PreviewTile({ mediaId, hiddenCount }: PreviewTileProps): ReactElement | null {
+  const { t } = useTranslation('media');
+  const { getItemName } = useMediaText();
+  const item = useRecord('media', mediaId);
+  if (!item) return null;
+  const badge = hiddenCount > 0 && <TileBadge label={t('item.moreCount', { count: hiddenCount })} />;
+  return (
+    <View accessible role="img" aria-label={getItemName(item)}>
+      <MediaThumbnail item={item} corner={badge} />
+    </View>
+  );
+}
+
+interface AttachmentTileProps {
+  mediaId: string;
+  query: MediaQuery;
+}
+
+function AttachmentTile({ mediaId, query }: AttachmentTileProps): ReactElement | null {
+  const item = useRecord('media', mediaId);
+  return item ? <MediaTile item={item} query={query} /> : null;
+}
+
+interface AttachmentStripProps {
+  mediaIds: readonly string[];
+  /** One row of plain images, for use inside another control. */
+  preview?: boolean;
+}
+
+/** Attachments, three squares across. A tap opens the viewer on them. */
+export function AttachmentStrip({ mediaIds, preview = false }: AttachmentStripProps): ReactElement | null {
+  const styles = useStyles();
+  const ids = useExistingMediaIds(mediaIds);
+  if (ids.length === 0) return null;
+
+  if (preview) {
+    return (
+      <TileRow
+        values={ids}
+        renderTile={(id, index) => (
+          <PreviewTile mediaId={id} hiddenCount={index === TILES_PER_ROW - 1 ? ids.length - TILES_PER_ROW : 0} />
+        )}
+      />
+    );
+  }
+
+  const query = { mediaIds: ids.join(',') };
+  return (
+    <View style={styles.rows}>
+      {splitIntoChunks(ids, TILES_PER_ROW).map((rowIds, rowIndex) => (
+        <TileRow key={rowIndex} values={rowIds} renderTile={(id) => <AttachmentTile mediaId={id} query={query} />} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ rows: { gap: spacing.xs } }));

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Game } from '../../../domain/records';
+import { createStyles } from '../../hooks/createStyles';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useGameMedia } from '../../hooks/useGameMedia';
+import { useCanUpload } from '../../hooks/useUploads';
+import { AppText, SectionLabel } from '../ui';
+import { AttachmentStrip } from './AttachmentStrip';
+
+interface GameMediaSectionProps {
+  game: Game;
+}
+
+export function GameMediaSection({ game }: GameMediaSectionProps): ReactElement {
+  const { t } = useTranslation('media');
+  const navigation = useAppNavigation();
+  const styles = useStyles();
+  const items = useGameMedia(game.id);
+  const canUpload = useCanUpload();
+  const addAction = { label: t('add'), onPress: () => navigation.navigate('MediaUpload', { gameId: game.id }) };
+
+  return (
+    <View style={styles.section}>
+      <SectionLabel label={t('attachments.label')} action={canUpload ? addAction : undefined} />
+      <AttachmentStrip mediaIds={items.map((item) => item.id)} />
+      {(items.length === 0 || !canUpload) && (
+        <AppText color="muted">{t(canUpload ? 'game.empty' : 'unavailable.title')}</AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ section: { gap: spacing.sm } }));

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { MediaQuery } from '../../../domain/media/mediaQuery';
+import type { MediaItem } from '../../../domain/records';
+import { createStyles } from '../../hooks/createStyles';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
+import { useMediaActions } from '../../hooks/useMediaActions';
+import { useMediaText } from '../../hooks/useMediaText';
+import { useUploadState } from '../../hooks/useUploads';
+import { Button, ProgressBar, Touchable } from '../ui';
+import { MediaThumbnail } from './MediaThumbnail';
+import { STATUS_APPEARANCES } from './statusAppearance';
+import { TileBadge } from './TileBadge';
+
+interface MediaTileProps {
+  item: MediaItem;
+  /** The list through which the viewer pages. */
+  query: MediaQuery;
+}
+
+function RetryButton({ item }: Pick<MediaTileProps, 'item'>): ReactElement {
+  const { t } = useTranslation(['media', 'common']);
+  const { retryUpload } = useMediaActions();
+  const { getItemName } = useMediaText();
+  const styles = useStyles();
+  return (
+    <Button
+      variant="secondary"
+      label={t('common:actions.retry')}
+      aria-label={t('upload.retry', { name: getItemName(item) })}
+      onPress={() => retryUpload(item)}
+      style={styles.retry}
+    />
+  );
+}
+
+export function MediaTile({ item, query }: MediaTileProps): ReactElement {
+  const { t } = useTranslation('media');
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const styles = useStyles();
+  const name = useMediaText().getItemName(item);
+  const { status, progress, hasFailed } = useUploadState(item);
+  const progressLabel = status === 'uploading' ? format.percent(progress) : undefined;
+
+  return (
+    <View>
+      <Touchable
+        aria-label={status === 'ready' ? name : t('item.nameWithStatus', { name, status: t(`status.${status}`) })}
+        onPress={() => navigation.navigate('MediaViewer', { ...query, mediaId: item.id })}
+        style={styles.target}
+      >
+        <MediaThumbnail
+          item={item}
+          corner={status !== 'ready' && <TileBadge icon={STATUS_APPEARANCES[status].icon} label={progressLabel} />}
+        />
+      </Touchable>
+      {hasFailed && (
+        <View style={styles.overlay}>
+          <RetryButton item={item} />
+        </View>
+      )}
+      {status === 'uploading' && (
+        <View style={[styles.overlay, styles.passive]}>
+          <ProgressBar label={t('upload.progress', { name })} progress={progress} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  // The picture would cover an inset focus ring.
+  target: { outlineOffset: 0 },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    padding: spacing.smd,
+    pointerEvents: 'box-none',
+  },
+  passive: { pointerEvents: 'none' },
+  retry: { paddingHorizontal: spacing.xs },
+}));

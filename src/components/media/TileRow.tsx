@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Row } from '../ui';
+
+export const TILES_PER_ROW = 3;
+
+interface TileRowProps<Value> {
+  /** The first three are shown. */
+  values: readonly Value[];
+  renderTile: (value: Value, index: number) => ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Three equal columns. They are keyed by index, so that a recycled row reuses its tiles. */
+export function TileRow<Value>({ values, renderTile, style }: TileRowProps<Value>): ReactElement {
+  return (
+    <Row gap="xs" align="flex-start" style={style}>
+      {Array.from({ length: TILES_PER_ROW }, (_, index) => {
+        const value = values[index];
+        return (
+          <View key={index} style={styles.column}>
+            {value !== undefined && renderTile(value, index)}
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ column: { flex: 1 } });
