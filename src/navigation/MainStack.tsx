@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AccountGate } from '../components/account/AccountGate';
+import { MediaProvider } from '../components/media/MediaProvider';
 import { ReplicaProvider } from '../components/sync/ReplicaProvider';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
@@ -29,17 +30,19 @@ export function MainStack(): ReactElement | null {
   return (
     <ReplicaProvider key={uid} uid={uid}>
       <AccountGate>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
-          <Stack.Screen name="Tabs" component={MainTabs} />
-          {FEATURE_ROUTES.map(([name, { placement, getComponent, options }]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              getComponent={getComponent}
-              options={placement === 'aboveTabs' ? { ...coverOptions, ...options } : options}
-            />
-          ))}
-        </Stack.Navigator>
+        <MediaProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            {FEATURE_ROUTES.map(([name, { placement, getComponent, options }]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={getComponent}
+                options={placement === 'aboveTabs' ? { ...coverOptions, ...options } : options}
+              />
+            ))}
+          </Stack.Navigator>
+        </MediaProvider>
       </AccountGate>
     </ReplicaProvider>
   );

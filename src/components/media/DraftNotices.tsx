@@ -17,7 +17,11 @@ export function DraftNotices({ drafts }: DraftNoticesProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const upgradeButton = (
-    <Button variant="secondary" label={t('common:actions.upgrade')} onPress={() => navigation.navigate('Upgrade')} />
+    <Button
+      variant="secondary"
+      label={t('common:actions.upgrade')}
+      onPress={() => navigation.navigate('Upgrade', { reason: 'storage' })}
+    />
   );
   const firstStorageRefusal = drafts.refusedFiles.find(({ refusal }) => refusal.reason === 'storageFull');
 
