@@ -47,6 +47,7 @@ export function containsAction(log: string, actionId: string): boolean {
 
 /** Returns the action that `deviceId` logged last, parsing from the end of `log`. */
 export function findLastDeviceAction(log: string, deviceId: string): GameAction | undefined {
+  if (!log.includes(`"${deviceId}"`)) return undefined;
   let remainingTuples = log.slice(1, -1);
   while (remainingTuples !== '') {
     const lineStart = remainingTuples.lastIndexOf('\n') + 1;

@@ -6,7 +6,7 @@ import type { Change, UpdateFields } from './sync/changes';
 export type FinishFields = Pick<GameFields, 'minutesPlayed' | 'rating'> & UpdateFields<'game'>;
 
 /** A person's finish always carries status, minutes, rating and `autoFinished`, so it replaces an auto-finish. */
-export function createFinishChange(game: Game, fields: FinishFields, now: number): Change {
+export function createFinishChange(game: Pick<Game, 'id' | 'clock'>, fields: FinishFields, now: number): Change {
   const clock = pauseClock(game.clock, now);
   return {
     entity: 'game',
