@@ -7,4 +7,25 @@ export const gamesRoutes: RouteTable<GamesParamList> = {
     placement: 'aboveTabs',
     getComponent: () => require('../../screens/live/NewGameScreen').NewGameScreen,
   },
+  PastGame: {
+    path: 'past-game',
+    parse: { scoreFor: Number, scoreAgainst: Number },
+    placement: 'aboveTabs',
+    getComponent: () => require('../../screens/games/PastGameScreen').PastGameScreen,
+  },
+  GameSummary: {
+    path: 'game/:gameId',
+    placement: 'insideTabs',
+    getComponent: () => require('../../screens/games/GameSummaryScreen').GameSummaryScreen,
+  },
+  EditGame: {
+    path: 'game/:gameId/edit',
+    placement: 'aboveTabs',
+    getComponent: () => require('../../screens/games/EditGameScreen').EditGameScreen,
+  },
+  PlayerGames: {
+    path: 'player/:playerId/games',
+    placement: 'insideTabs',
+    getComponent: () => require('../../screens/games/PlayerGamesScreen').PlayerGamesScreen,
+  },
 };

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getGameResult } from '../../../domain/gameResult';
+import type { Game } from '../../../domain/records';
+import { createStyles } from '../../hooks/createStyles';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
+import { joinFacts } from '../../utils/format';
+import { AppText, Chip, Row, StatTile } from '../ui';
+
+interface GameHeroProps {
+  game: Game;
+}
+
+export function GameHero({ game }: GameHeroProps): ReactElement {
+  const { t } = useTranslation('games');
+  const format = useFormat();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const result = getGameResult(game);
+
+  return (
+    <View style={styles.hero}>
+      <View style={styles.fixture}>
+        {result ? (
+          <View accessible role="group" aria-label={t(`result.long.${result.outcome}`, { ...result })}>
+            <AppText variant="figureXxl">{t('result.score', { ...result })}</AppText>
+          </View>
+        ) : (
+          <Chip
+            icon="add"
+            label={t('summary.addScore')}
+            onPress={() => navigation.navigate('EditGame', { gameId: game.id })}
+          />
+        )}
+        <AppText variant="caption" color="muted" align="center">
+          {joinFacts([
+            t(`status.${game.status}`),
+            t(`competition.${game.competition}`),
+            t(`venue.${game.homeAway}`),
+            format.mediumDate(game.date),
+          ])}
+        </AppText>
+      </View>
+      <Row align="stretch">
+        <StatTile
+          label={t('points')}
+          value={format.integer(game.points)}
+          color={game.points < 0 ? 'error' : 'primary'}
+        />
+        <StatTile
+          label={t('summary.rating')}
+          value={format.decimal(game.rating)}
+          color={game.rating === null ? 'muted' : 'rating'}
+        />
+        <StatTile
+          label={t('summary.minutes')}
+          value={format.integer(game.status === 'live' ? null : game.minutesPlayed)}
+          color={game.status === 'live' ? 'muted' : 'text'}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  hero: { gap: spacing.smd },
+  fixture: { alignItems: 'center' },
+}));

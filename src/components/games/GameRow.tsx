@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getGameResult } from '../../../domain/gameResult';
+import type { Game } from '../../../domain/records';
+import { createStyles } from '../../hooks/createStyles';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecord } from '../../hooks/useRecords';
+import { joinFacts } from '../../utils/format';
+import { AppText, DiaryRow, Icon, PulsingDot, Row } from '../ui';
+
+interface GameRowProps {
+  game: Game;
+}
+
+export function GameRow({ game }: GameRowProps): ReactElement {
+  const { t } = useTranslation('games');
+  const format = useFormat();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const playerName = useRecord('player', game.playerId)?.firstName ?? '';
+  const result = getGameResult(game);
+  const isLive = game.status === 'live';
+  const accessibleName = joinFacts([
+    t('versus', { name: playerName, opponent: game.opponent }),
+    format.longDate(game.date),
+    t(`competition.${game.competition}`),
+    isLive ? t('status.live') : result && t(`result.long.${result.outcome}`, { ...result }),
+    t('pointsCount', { count: Math.abs(game.points), points: format.integer(game.points) }),
+    game.rating !== null && t('list.rating', { rating: format.decimal(game.rating) }),
+  ]);
+
+  return (
+    <DiaryRow
+      date={game.date}
+      aria-label={accessibleName}
+      onPress={() => navigation.navigate('GameSummary', { gameId: game.id })}
+    >
+      {isLive && <View style={styles.liveEdge} />}
+      <View style={styles.text}>
+        <Row>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.truncated}>
+            {game.opponent}
+          </AppText>
+          {isLive && (
+            <Row gap="xs">
+              <PulsingDot />
+              <AppText variant="captionStrong" color="primary">
+                {t('status.live')}
+              </AppText>
+            </Row>
+          )}
+          {!isLive && result && (
+            <AppText variant="figureSm" color={result.outcome === 'win' ? 'text' : 'muted'} style={styles.fixed}>
+              {t(`result.short.${result.outcome}`, { ...result })}
+            </AppText>
+          )}
+        </Row>
+        <Row>
+          <AppText variant="caption" color="muted" numberOfLines={1} style={styles.truncated}>
+            {joinFacts([playerName, t(`competition.${game.competition}`)])}
+          </AppText>
+          {game.rating !== null && (
+            <Row gap="xxs">
+              <Icon name="star" size="xs" color="rating" />
+              <AppText variant="captionStrong" color="rating">
+                {format.decimal(game.rating)}
+              </AppText>
+            </Row>
+          )}
+        </Row>
+      </View>
+      <View style={styles.points}>
+        <AppText variant="figureMd" color={game.points < 0 ? 'error' : 'primary'}>
+          {format.integer(game.points)}
+        </AppText>
+        <AppText variant="small" color="muted">
+          {t('points')}
+        </AppText>
+      </View>
+      <Icon name="chevron-forward" size="sm" color="muted" />
+    </DiaryRow>
+  );
+}
+
+const useStyles = createStyles(({ borders, colors, radii, spacing }) => ({
+  // Outside the row's box, so that the day cell stays in line with those of finished games.
+  liveEdge: {
+    position: 'absolute',
+    top: spacing.sm,
+    bottom: spacing.sm,
+    left: -spacing.xs,
+    width: borders.accent,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
+  text: { flex: 1 },
+  truncated: { flexShrink: 1 },
+  fixed: { flexShrink: 0 },
+  points: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ACTION_DEFINITIONS } from '../../../domain/actionTypes';
+import type { ActionGroupItem, ClipItem, TimedActionItem, TimelineItem } from '../../../domain/timelineItems';
+import type { ColorName } from '../../config/theme';
+import { createStyles } from '../../hooks/createStyles';
+import { useFormat } from '../../hooks/useFormat';
+import { joinFacts } from '../../utils/format';
+import { AppText, Row, Touchable } from '../ui';
+import { getActionColor } from './actionColor';
+import { TimelineClip } from './TimelineClip';
+
+const BADGE_WIDTH = 40;
+
+export type EditableTimelineItem = TimedActionItem | ActionGroupItem;
+
+interface BadgeProps {
+  text: string;
+  color: ColorName;
+}
+
+function Badge({ text, color }: BadgeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.badge}>
+      <AppText variant="figureSm" color={color}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+interface ActionRowProps {
+  item: EditableTimelineItem;
+  onEdit: (item: EditableTimelineItem) => void;
+}
+
+function ActionRow({ item, onEdit }: ActionRowProps): ReactElement {
+  const { t } = useTranslation('games');
+  const format = useFormat();
+  const styles = useStyles();
+  const { type } = item.action;
+  const action = t(`action.${type}`);
+  const isGroup = item.kind === 'group';
+  const points = ACTION_DEFINITIONS[type].weight * (isGroup ? item.actionCount : 1);
+  const description = isGroup
+    ? t('timeline.groupName', { action, total: item.actionCount })
+    : t('timeline.actionName', { action, minute: item.minute });
+
+  return (
+    <Row gap="smd">
+      <Touchable
+        aria-label={joinFacts([
+          description,
+          t('pointsCount', { count: Math.abs(points), points: format.signed(points) }),
+        ])}
+        accessibilityHint={t('timeline.editHint')}
+        onPress={() => onEdit(item)}
+        style={styles.row}
+      >
+        <Badge
+          text={isGroup ? t('timeline.total', { total: item.actionCount }) : t('minuteMark', { minute: item.minute })}
+          color={getActionColor(type)}
+        />
+        <AppText variant={type === 'goal' ? 'bodyStrong' : 'body'} style={styles.label}>
+          {action}
+        </AppText>
+        <AppText variant="captionStrong" color={points < 0 ? 'error' : 'muted'}>
+          {format.signed(points)}
+        </AppText>
+      </Touchable>
+      {!isGroup && item.clip && <TimelineClip clip={item.clip} minute={item.minute} />}
+    </Row>
+  );
+}
+
+interface ClipRowProps {
+  item: ClipItem;
+}
+
+function ClipRow({ item: { clip, minute } }: ClipRowProps): ReactElement {
+  const { t } = useTranslation('games');
+  const styles = useStyles();
+  return (
+    <Row gap="smd">
+      <Badge text={t('minuteMark', { minute })} color="muted" />
+      <AppText color="muted" numberOfLines={1} style={styles.label}>
+        {clip.caption ?? t(`timeline.${clip.kind}`)}
+      </AppText>
+      <TimelineClip clip={clip} minute={minute} />
+    </Row>
+  );
+}
+
+interface TimelineRowProps {
+  item: TimelineItem;
+  onEdit: (item: EditableTimelineItem) => void;
+}
+
+export function TimelineRow({ item, onEdit }: TimelineRowProps): ReactElement {
+  const { t } = useTranslation('games');
+  const styles = useStyles();
+  if (item.kind === 'clip') return <ClipRow item={item} />;
+  if (item.kind !== 'groupHeading') return <ActionRow item={item} onEdit={onEdit} />;
+  return (
+    <AppText variant="caption" color="muted" style={styles.groupHeading}>
+      {t('timeline.groupHeading')}
+    </AppText>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.smd },
+  badge: {
+    minWidth: BADGE_WIDTH,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.full,
+    backgroundColor: colors.fill,
+  },
+  label: { flex: 1 },
+  groupHeading: { paddingVertical: spacing.sm },
+}));

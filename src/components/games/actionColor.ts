@@ -1,0 +1,6 @@
+import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/actionTypes';
+import type { ColorName } from '../../config/theme';
+
+export function getActionColor(type: ActionType): ColorName {
+  return ACTION_DEFINITIONS[type].category ?? 'text';
+}
