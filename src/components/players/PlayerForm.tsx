@@ -1,19 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import type { Player } from '../../../domain/records';
 import { playerFieldsSchema, POSITIONS, type PlayerFields } from '../../../domain/schemas';
-import { getChangedFields, type Change } from '../../../domain/sync/changes';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCommit } from '../../hooks/useCommit';
 import { useDeletePlayer } from '../../hooks/useDeletePlayer';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOpenPlayers } from '../../hooks/useOpenPlayers';
-import { usePlayerLimit } from '../../hooks/usePlayerLimit';
-import { createId } from '../../utils/createId';
+import { useSavePlayer } from '../../hooks/useSavePlayer';
 import { Button, FormHeader, Row, Screen } from '../ui';
 import { FormNumberField, FormSegmentedControl, FormTextField } from '../ui/FormFields';
 
@@ -36,11 +33,8 @@ export function PlayerForm({ player }: PlayerFormProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const openPlayers = useOpenPlayers();
-  const commit = useCommit();
+  const savePlayer = useSavePlayer();
   const deletePlayer = useDeletePlayer();
-  const { isAtLimit, promptUpgrade } = usePlayerLimit();
-  // One id for the form's lifetime makes a repeated Save idempotent.
-  const [playerId] = useState(() => player?.id ?? createId());
 
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(playerFieldsSchema),
@@ -49,15 +43,9 @@ export function PlayerForm({ player }: PlayerFormProps): ReactElement {
   const { isDirty } = useFormState({ control });
   const { allowLeave } = useDiscardGuard(isDirty);
 
-  const submitForm = handleSubmit(async (fields) => {
-    if (!player && isAtLimit) {
-      await promptUpgrade();
-      return;
-    }
-    const change: Change = player
-      ? { entity: 'player', op: 'update', payload: { id: playerId, ...getChangedFields(player, fields) } }
-      : { entity: 'player', op: 'create', payload: { id: playerId, ...fields } };
-    if (!commit([change])) return;
+  const submitForm = handleSubmit((fields) => {
+    // A second tap on Save can arrive while the form is closing.
+    if (!navigation.isFocused() || !savePlayer(fields, player)) return;
     allowLeave();
     navigation.goBack();
   });

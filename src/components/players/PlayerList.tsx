@@ -8,6 +8,7 @@ import { createStyles } from '../../hooks/createStyles';
 import { useCurrentSeasonYear } from '../../hooks/useCurrentSeasonYear';
 import { useFinishedGames, useSettings } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useSyncStatus';
+import { ResumeCards } from '../live/ResumeCards';
 import { useRefreshControl } from '../ui';
 import { AddPlayerRow } from './AddPlayerRow';
 import { PlayerCard } from './PlayerCard';
@@ -39,6 +40,7 @@ export function PlayerList({ players, onAddPlayer }: PlayerListProps): ReactElem
           />
         </View>
       )}
+      ListHeaderComponent={<ResumeCards style={styles.item} />}
       ListFooterComponent={<AddPlayerRow onPress={onAddPlayer} />}
       refreshControl={refreshControl}
       // A Resume card must appear at the top rather than be inserted above the viewport.

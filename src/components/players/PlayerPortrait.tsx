@@ -35,8 +35,8 @@ export function PlayerPortrait({ player, size = 'small' }: PlayerPortraitProps):
   );
 }
 
-const useStyles = createStyles(({ radii }) => ({
+const useStyles = createStyles(({ borders, colors, radii }) => ({
   poster: { borderRadius: radii.picture, overflow: 'hidden' },
-  disc: { borderRadius: radii.full, overflow: 'hidden' },
+  disc: { borderRadius: radii.full, borderWidth: borders.thin, borderColor: colors.lineStrong, overflow: 'hidden' },
   gradient: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,18 +1,37 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { buildChartSeries, type ChartMetric } from '../../../domain/progress/chartSeries';
+import { buildChartSeries, type ChartMetric, type ChartSample } from '../../../domain/progress/chartSeries';
 import type { Game } from '../../../domain/records';
 import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import { AppText, Icon, SectionLabel, Touchable } from '../ui';
+import { AppText, Icon, Row, SectionLabel, Touchable } from '../ui';
 import { ChartLegend } from './ChartLegend';
 import { ChartMetricSwitch } from './ChartMetricSwitch';
-import { CHART_HEIGHT, LineChart } from './LineChart';
+import { CHART_HEIGHT, LineChart, SCALE_WIDTH } from './LineChart';
 
 const METRIC_COLORS: Record<ChartMetric, ColorName> = { points: 'primary', rating: 'rating', minutesPlayed: 'passing' };
+
+interface DateAxisProps {
+  series: readonly ChartSample[];
+}
+
+function DateAxis({ series }: DateAxisProps): ReactElement {
+  const format = useFormat();
+  const styles = useStyles();
+  const endSamples = series.filter((_sample, index) => index === 0 || index === series.length - 1);
+  return (
+    <Row aria-hidden justify={series.length > 1 ? 'space-between' : 'center'} style={styles.dateAxis}>
+      {endSamples.map(({ game }) => (
+        <AppText key={game.id} variant="small" color="muted">
+          {format.mediumDate(game.date)}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
 
 interface MetricChartProps {
   games: readonly Game[];
@@ -92,6 +111,7 @@ function MetricChart({ games, metric }: MetricChartProps): ReactElement {
         onSelect={(index) => setSelectedGameId(series[index]?.game.id)}
         onOpen={openGame}
       />
+      <DateAxis series={series} />
       <ChartLegend values={values} color={color} />
     </>
   );
@@ -118,6 +138,7 @@ const useStyles = createStyles(({ sizes, spacing, typography }) => ({
   header: { minHeight: sizes.touchTarget },
   readout: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '58%' },
   readoutGame: { flexShrink: 1 },
-  // Matches the chart and its legend, so that the switch does not move.
-  empty: { justifyContent: 'center', height: CHART_HEIGHT + typography.small.lineHeight },
+  dateAxis: { marginLeft: SCALE_WIDTH },
+  // Matches the chart with its date axis and legend, so that the switch does not move.
+  empty: { justifyContent: 'center', height: CHART_HEIGHT + 2 * typography.small.lineHeight },
 }));

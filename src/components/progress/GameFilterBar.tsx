@@ -13,16 +13,17 @@ import { FilterButton, Row, type SelectOption } from '../ui';
 /** A season's year, a game's id, or null for all games. */
 type Period = number | string | null;
 
-function createGameOption(game: Game, t: TFunction<'games'>, format: Formatters): SelectOption<Period> {
+/** The texts are getters, so that only the options that the sheet displays or searches are formatted. */
+function createGameOption(game: Game, t: TFunction<['progress', 'games']>, format: Formatters): SelectOption<Period> {
   return {
     value: game.id,
-    label: game.opponent,
-    // A getter, so that only the rows that the sheet displays or searches are formatted.
+    get label(): string {
+      return t('gameLabel', { opponent: game.opponent, date: format.mediumDate(game.date) });
+    },
     get description(): string {
       return joinFacts([
-        format.mediumDate(game.date),
-        t(`competition.${game.competition}`),
-        t('pointsCount', { count: Math.abs(game.points), points: format.integer(game.points) }),
+        t(`games:competition.${game.competition}`),
+        t('games:pointsCount', { count: Math.abs(game.points), points: format.integer(game.points) }),
       ]);
     },
   };
@@ -36,8 +37,7 @@ interface GameFilterBarProps {
 }
 
 export function GameFilterBar({ games, filter, onChange }: GameFilterBarProps): ReactElement {
-  const { t } = useTranslation('progress');
-  const { t: tGames } = useTranslation('games');
+  const { t } = useTranslation(['progress', 'games']);
   const format = useFormat();
   const { seasonStartMonth } = useSettings();
   const { competition = null, gameId, seasonYear } = filter;
@@ -48,11 +48,11 @@ export function GameFilterBar({ games, filter, onChange }: GameFilterBarProps): 
       value: year,
       label: t('filters.season', { season: formatSeasonYear(year, seasonStartMonth) }),
     })),
-    ...games.map((game) => createGameOption(game, tGames, format)),
+    ...games.map((game) => createGameOption(game, t, format)),
   ];
   const competitionOptions = [
     { value: null, label: t('filters.allCompetitions') },
-    ...COMPETITIONS.map((value) => ({ value, label: tGames(`competition.${value}`) })),
+    ...COMPETITIONS.map((value) => ({ value, label: t(`games:competition.${value}`) })),
   ];
 
   function selectPeriod(period: Period): void {

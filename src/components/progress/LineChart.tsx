@@ -11,9 +11,9 @@ import { AppText } from '../ui';
 import { getChartControlProps } from './chartControls';
 import { ChartPlot } from './ChartPlot';
 
-export const CHART_HEIGHT = 128;
+export const CHART_HEIGHT = 120;
 const INSET = 8;
-const SCALE_WIDTH = 26;
+export const SCALE_WIDTH = 26;
 const SELECTION_RADIUS = 6;
 /** A touch that moves less is a tap. One that first moves this far vertically scrolls the page. */
 const DRAG_THRESHOLD = 8;

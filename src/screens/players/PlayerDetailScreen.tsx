@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ResumeCards } from '../../components/live/ResumeCards';
 import { PlayerBackdrop } from '../../components/players/PlayerBackdrop';
 import { PlayerLinks } from '../../components/players/PlayerLinks';
 import { PlayerNotFound } from '../../components/players/PlayerNotFound';
 import { PlayerPortrait } from '../../components/players/PlayerPortrait';
 import { PlayerProgress } from '../../components/progress/PlayerProgress';
+import { RestoreGate } from '../../components/sync/RestoreGate';
 import { AppText, BackHeader, IconButton, Screen } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
 import { useRecord } from '../../hooks/useRecords';
@@ -49,7 +51,10 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
           ])}
         </AppText>
       </View>
-      <PlayerProgress key={playerId} player={player} />
+      <ResumeCards playerId={playerId} />
+      <RestoreGate>
+        <PlayerProgress key={playerId} player={player} />
+      </RestoreGate>
     </Screen>
   );
 }
