@@ -3,12 +3,13 @@ import type { PlayerFields } from '../../domain/schemas';
 import { getChangedFields, type Change } from '../../domain/sync/changes';
 import { createId } from '../utils/createId';
 import { useCommit } from './useCommit';
+import type { MediaDrafts } from './useMediaDrafts';
 import { usePlayerLimit } from './usePlayerLimit';
 
 /** Creates a player, or updates `original`, and returns whether the change was queued. */
 type SavePlayer = (fields: PlayerFields, original?: Player) => boolean;
 
-export function useSavePlayer(): SavePlayer {
+export function useSavePlayer(photoDrafts: MediaDrafts): SavePlayer {
   const commit = useCommit();
   const { isAtLimit, promptUpgrade } = usePlayerLimit();
 
@@ -22,6 +23,6 @@ export function useSavePlayer(): SavePlayer {
     const change: Change = original
       ? { entity: 'player', op: 'update', payload: { id: playerId, ...getChangedFields(original, fields) } }
       : { entity: 'player', op: 'create', payload: { id: playerId, ...fields } };
-    return commit([change]);
+    return commit([change, ...photoDrafts.getCreateChanges([fields.photoMediaId], { playerId })]);
   };
 }

@@ -4,6 +4,7 @@ import { sendChanges } from '../../dev/client/nodeReplica';
 import type { SignedInClient } from '../../dev/client/signIn';
 import { replaySeason } from '../../dev/replay/replaySeason';
 import { readSeasonFile } from '../../dev/replay/seasonFile';
+import { chooseOption } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import type { GameFields } from '../support/gameHistory';
 import { getSeasonPath, HAS_SAMPLES, readRawSeason, SEASON_FILE_NAMES } from '../support/sampleSeasons';
@@ -30,11 +31,6 @@ async function openPlayerDetail(page: Page, client: SignedInClient, games: GameF
   await page.getByRole('button', { name: /^Maya/ }).click();
 }
 
-async function selectFilter(page: Page, filterName: string, optionName: string) {
-  await page.getByRole('button', { name: `${filterName}: ` }).click();
-  await page.getByRole('radio', { name: optionName }).click();
-}
-
 async function expectFigure(page: Page, name: string) {
   await expect(page.getByRole('group', { name, exact: true })).toBeVisible();
 }
@@ -48,7 +44,7 @@ test('acceptance 5: All games averages 13 and 5 as 9, and one game shows only it
   await expectFigure(page, 'Average Points: 9');
   await expectFigure(page, 'Average rating: 7.5');
 
-  await selectFilter(page, 'Games', 'Northgate');
+  await chooseOption(page, /^Games: /, 'Northgate');
 
   await expectFigure(page, 'Points: 5');
   await expectFigure(page, 'Rating: –');
@@ -59,11 +55,11 @@ test('acceptance 5: All games averages 13 and 5 as 9, and one game shows only it
 test('the season and competition filters combine', async ({ page, client }) => {
   await openPlayerDetail(page, client, THREE_GAMES);
 
-  await selectFilter(page, 'Competition', 'League');
+  await chooseOption(page, /^Competition: /, 'League');
   await expectFigure(page, 'Average Points: 12.5');
-  await selectFilter(page, 'Games', 'Season 2024/25');
+  await chooseOption(page, /^Games: /, 'Season 2024/25');
   await expectFigure(page, 'Average Points: 12');
-  await selectFilter(page, 'Competition', 'Cup');
+  await chooseOption(page, /^Competition: /, 'Cup');
   await expect(page.getByRole('heading', { name: 'No games match' })).toBeVisible();
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await expectFigure(page, 'Games: 3');

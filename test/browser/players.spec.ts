@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { buildEntry, buildFinishedGame, buildLiveGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
 import { expect, test } from '../support/fixtures';
+import { createPhotoFile, pickFiles } from '../support/mediaFiles';
 import { readServerRecords, setServerPlan } from '../support/serverData';
 import { signIn } from '../support/signIn';
 
@@ -90,6 +91,21 @@ test('an edit keeps a field that another device changed while the form was open'
   await expect
     .poll(() => readServerRecords(client.uid, 'player'))
     .toMatchObject([{ shirtNumber: 9, teamName: 'Colts' }]);
+});
+
+test('a photo from the form is uploaded and shown on the card', async ({ page, email, client }) => {
+  await signIn(page, email);
+  await getAddPlayerButton(page).click();
+  await page.getByRole('textbox', { name: 'First name' }).fill('Maya');
+  await pickFiles(page, 'Add photo', await createPhotoFile(page, 'maya.jpg'));
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: /^Maya/ }).locator('img').first()).toBeVisible();
+  await expect.poll(() => readServerRecords(client.uid, 'media')).toMatchObject([{ status: 'ready' }]);
+  const [player] = await readServerRecords(client.uid, 'player');
+  expect(await readServerRecords(client.uid, 'media')).toMatchObject([
+    { id: player!.photoMediaId, playerId: player!.id },
+  ]);
 });
 
 test('deleting a player lists what goes, and returns to Players', async ({ page, email, client }) => {

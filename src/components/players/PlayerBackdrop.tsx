@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Player } from '../../../domain/records';
+import { MediaImage } from '../media/MediaImage';
 import { HeroBackdrop } from '../ui';
 
 interface PlayerBackdropProps {
@@ -9,5 +11,11 @@ interface PlayerBackdropProps {
 
 /** The player's photo or gradient, for `Screen`'s `backdrop`. */
 export function PlayerBackdrop({ player, height }: PlayerBackdropProps): ReactElement {
-  return <HeroBackdrop seed={player.id} height={height} />;
+  return (
+    <HeroBackdrop seed={player.id} height={height}>
+      {player.photoMediaId !== null && (
+        <MediaImage mediaId={player.photoMediaId} fallback={null} style={StyleSheet.absoluteFill} />
+      )}
+    </HeroBackdrop>
+  );
 }

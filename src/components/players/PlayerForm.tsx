@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import type { Player } from '../../../domain/records';
@@ -9,8 +9,10 @@ import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeletePlayer } from '../../hooks/useDeletePlayer';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useMediaDrafts } from '../../hooks/useMediaDrafts';
 import { useOpenPlayers } from '../../hooks/useOpenPlayers';
 import { useSavePlayer } from '../../hooks/useSavePlayer';
+import { PhotoField } from '../media/PhotoField';
 import { Button, FormHeader, Row, Screen } from '../ui';
 import { FormNumberField, FormSegmentedControl, FormTextField } from '../ui/FormFields';
 
@@ -33,7 +35,8 @@ export function PlayerForm({ player }: PlayerFormProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const openPlayers = useOpenPlayers();
-  const savePlayer = useSavePlayer();
+  const photoDrafts = useMediaDrafts();
+  const savePlayer = useSavePlayer(photoDrafts);
   const deletePlayer = useDeletePlayer();
 
   const { control, handleSubmit } = useForm({
@@ -57,7 +60,15 @@ export function PlayerForm({ player }: PlayerFormProps): ReactElement {
   }
 
   return (
-    <Screen header={<FormHeader title={t(player ? 'form.editTitle' : 'form.addTitle')} onSave={submitForm} />}>
+    <Screen
+      header={
+        <FormHeader
+          title={t(player ? 'form.editTitle' : 'form.addTitle')}
+          onSave={submitForm}
+          saveDisabled={photoDrafts.isPreparing}
+        />
+      }
+    >
       <FormTextField
         control={control}
         name="firstName"
@@ -98,6 +109,11 @@ export function PlayerForm({ player }: PlayerFormProps): ReactElement {
         characterLimit={MAX_NAME_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
+      />
+      <Controller
+        control={control}
+        name="photoMediaId"
+        render={({ field }) => <PhotoField drafts={photoDrafts} value={field.value} onChange={field.onChange} />}
       />
       {player && (
         <Button

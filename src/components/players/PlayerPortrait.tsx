@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Player } from '../../../domain/records';
 import type { TextVariant } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { getPlayerMonogram } from '../../utils/playerText';
+import { MediaImage } from '../media/MediaImage';
 import { AppText, HueGradient } from '../ui';
 
 type PortraitSize = 'small' | 'large' | 'poster';
@@ -31,6 +32,9 @@ export function PlayerPortrait({ player, size = 'small' }: PlayerPortraitProps):
           {getPlayerMonogram(player)}
         </AppText>
       </HueGradient>
+      {player.photoMediaId !== null && (
+        <MediaImage mediaId={player.photoMediaId} fallback={null} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
