@@ -129,7 +129,7 @@ describe('guesses', () => {
     );
     expect(outcomes.sort()).toEqual([...Array(5).fill('invalidCode'), ...Array(15).fill('tooManyAttempts')]);
     expect(await submitCode(code)).toBe('tooManyAttempts');
-  }, 90_000);
+  });
 
   async function exhaustDailyBudget() {
     let code;
@@ -167,6 +167,12 @@ describe('requests', () => {
     now += LIMITS.requestIntervalMs - 1;
     expect(await getOutcome(requestCode())).toBe('rateLimited');
     expect(await submitCode(code)).toBe('accepted');
+  });
+
+  test('in parallel for one address send one mail', async () => {
+    const outcomes = await Promise.all(Array.from({ length: 5 }, () => getOutcome(requestCode())));
+    expect(outcomes.sort()).toEqual(['accepted', ...Array(4).fill('rateLimited')]);
+    expect(mailer.sendMail).toHaveBeenCalledTimes(1);
   });
 
   test('are limited per address per day', async () => {

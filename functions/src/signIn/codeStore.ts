@@ -1,6 +1,12 @@
 import { createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 
-import { getFirestore, Timestamp, type DocumentReference, type DocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  getFirestore,
+  GrpcStatus,
+  Timestamp,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
 
 import { CallError } from '../../../domain/errorReasons';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, MAX_ATTEMPTS_PER_CODE } from '../../../domain/signIn';
@@ -11,6 +17,13 @@ import type { SignInLimits } from './limits';
 
 const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
 const FORMAT_VERSION = 1;
+const MAX_WRITE_ATTEMPTS = 10;
+const WRITE_CONFLICT_CODES = new Set<unknown>([
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.ABORTED,
+]);
 
 interface StoredCode {
   readonly salt: string;
@@ -38,15 +51,35 @@ function readState(snapshot: DocumentSnapshot, now: number): AddressState {
   return { code: null, lastRequestedAt: 0, ...stored, windowStartedAt: now, requestCount: 0, failedAttemptCount: 0 };
 }
 
-function updateState(email: string, now: number, update: (state: AddressState) => AddressState): Promise<AddressState> {
+function isWriteConflict(error: unknown): boolean {
+  return WRITE_CONFLICT_CODES.has((error as { code?: unknown }).code);
+}
+
+/**
+ * Applies `update` by compare-and-set. Parallel transactions on one document deadlock and run out of retries, whereas
+ * here every conflict means that another request has committed.
+ */
+async function updateState(
+  email: string,
+  now: number,
+  update: (state: AddressState) => AddressState,
+): Promise<AddressState> {
   const reference = getAddressReference(email);
-  return getFirestore().runTransaction(async (transaction) => {
-    const state = update(readState(await transaction.get(reference), now));
+  for (let attempt = 0; attempt < MAX_WRITE_ATTEMPTS; attempt++) {
+    const snapshot = await reference.get();
+    const state = update(readState(snapshot, now));
     // `deleteAt` is the collection's TTL field. Expiry never depends on it.
     const deleteAt = Timestamp.fromMillis(state.windowStartedAt + DAY_MS + CODE_LIFETIME_MS);
-    transaction.set(reference, { ...state, formatVersion: FORMAT_VERSION, deleteAt });
-    return state;
-  });
+    const fields = { ...state, formatVersion: FORMAT_VERSION, deleteAt };
+    try {
+      if (snapshot.exists) await reference.update(fields, { lastUpdateTime: snapshot.updateTime });
+      else await reference.create(fields);
+      return state;
+    } catch (error) {
+      if (!isWriteConflict(error)) throw error;
+    }
+  }
+  throw new CallError('rateLimited', `Concurrent requests exceeded MAX_WRITE_ATTEMPTS=${MAX_WRITE_ATTEMPTS}`);
 }
 
 function hashCode(code: string, salt: string): string {
@@ -105,7 +138,7 @@ export async function revokeCode(email: string, code: string, now: number): Prom
   );
 }
 
-/** Resolves at most once per code. A guess is compared and counted in one transaction, so parallel guesses gain nothing. */
+/** Resolves at most once per code. A guess is answered only once it is counted, so parallel guesses gain nothing. */
 export async function consumeCode(email: string, code: string, limits: SignInLimits, now: number): Promise<void> {
   const { code: remainingCode } = await updateState(email, now, (state) => {
     assertGuessBudget(state, limits);
@@ -120,7 +153,7 @@ export async function consumeCode(email: string, code: string, limits: SignInLim
       failedAttemptCount: state.failedAttemptCount + 1,
     };
   });
-  // Thrown after the commit: throwing inside the transaction would roll back the counters.
+  // Thrown after the write: throwing inside the update would leave the guess uncounted.
   if (remainingCode) throw new CallError('invalidCode');
 }
 
