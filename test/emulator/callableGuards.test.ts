@@ -3,13 +3,15 @@ import path from 'node:path';
 import fc from 'fast-check';
 import { getCallableUrl } from '../../dev/client/callables';
 import { readSignInCode } from '../../dev/client/inbox';
+import { callAuthApi } from '../../dev/client/signIn';
 import { waitUntil } from '../../dev/client/waitUntil';
 import { getRunDirectory } from '../../dev/runner/backend';
 import { MAX_OPERATIONS_PER_PUSH } from '../../domain/limits';
 import { CREATE_SCHEMAS } from '../../domain/sync/payloadSchemas';
 import { MAX_AUTHENTICATED_REQUEST_BYTES } from '../../functions/src/callable';
 import * as productionEntry from '../../functions/src/index';
-import { createSignedInClient } from '../support/accounts';
+import { createSignedInClient, createUniqueEmail } from '../support/accounts';
+import { adminAuth } from '../support/admin';
 import { ports } from '../support/environment';
 import {
   CHILD_NAME,
@@ -77,6 +79,14 @@ test.each(PROTECTED_CALLABLES)('%s refuses a call with no sign-in', async (name)
   for (const idToken of [undefined, 'not-a-token']) {
     expect(await postBody(name, '{"data":{}}', idToken)).toMatchObject({ error: { status: 'UNAUTHENTICATED' } });
   }
+});
+
+test.each(PROTECTED_CALLABLES)('%s refuses a password session with a verified address', async (name) => {
+  const credentials = { email: createUniqueEmail(), password: 'pre-registered-password' };
+  await adminAuth.createUser({ ...credentials, emailVerified: true });
+  const session = await callAuthApi(ports, 'signInWithPassword', credentials);
+  const reply = await postBody(name, '{"data":{}}', session!['idToken']);
+  expect(reply).toMatchObject({ error: { details: { reason: 'unauthenticated' } } });
 });
 
 describe.each(ALL_CALLABLES)('%s', (name) => {
