@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { BottomSheet, SectionLabel } from '../../src/components/ui';
 import { BillingPanel } from '../billing/BillingPanel';
 import type { LocalBilling } from '../billing/localBilling';
+import { MediaStorePanel } from '../media/MediaStorePanel';
 
 const usePanelStore = create(() => ({ isOpen: false }));
 
@@ -25,6 +26,8 @@ export function DevPanel({ billing }: DevPanelProps): ReactElement {
     <BottomSheet visible={isOpen} title="Development" onClose={closeDevPanel}>
       <SectionLabel label="Billing" />
       <BillingPanel billing={billing} />
+      <SectionLabel label="Media" />
+      <MediaStorePanel />
     </BottomSheet>
   );
 }

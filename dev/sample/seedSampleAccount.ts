@@ -4,6 +4,7 @@ import { signInByEmail } from '../client/signIn';
 import type { Ports } from '../ports';
 import { buildSampleEntries } from './sampleEntries';
 import { buildSampleSeason } from './sampleSeason';
+import { seedSampleMedia } from './seedSampleMedia';
 
 export const SAMPLE_EMAIL = 'parent@example.com';
 
@@ -14,6 +15,7 @@ export async function seedSampleAccount(ports: Ports, email: string = SAMPLE_EMA
   if (replica.getConfirmed().cursor === 0) {
     await client.callFunction('redeemReceipt', { receipt: buildReceipt('silver') });
     await sendChanges(client, buildSampleSeason(new Date()));
+    await seedSampleMedia(client);
     const { view } = await restoreReplica(client);
     await sendChanges(
       client,

@@ -1,0 +1,54 @@
+import { statSync } from 'node:fs';
+import path from 'node:path';
+import type { MediaFields } from '../../domain/schemas';
+import { buildMediaItem } from '../client/changeBuilders';
+import { restoreReplica, sendChanges, type NodeReplicaOptions } from '../client/nodeReplica';
+import { SAMPLE_ID_PREFIX, type SceneName } from './pictures/scenes';
+
+interface SamplePicture extends Partial<MediaFields> {
+  readonly scene: SceneName;
+  readonly playerIndex: number;
+  /** Into the player's games, newest first. */
+  readonly gameIndex: number;
+}
+
+const SAMPLE_PICTURES: readonly SamplePicture[] = [
+  { scene: 'trophy', playerIndex: 0, gameIndex: 0, caption: 'Ours to keep for a week' },
+  { scene: 'celebration', playerIndex: 0, gameIndex: 0, caption: 'The final whistle' },
+  { scene: 'goal', playerIndex: 0, gameIndex: 1 },
+  { scene: 'shot', playerIndex: 0, gameIndex: 2, minute: 18, caption: 'First time, from the edge of the box' },
+  { scene: 'cones', playerIndex: 0, gameIndex: 3, eventType: 'training', gameId: null },
+  {
+    scene: 'floodlights',
+    playerIndex: 0,
+    gameIndex: 6,
+    eventType: 'training',
+    gameId: null,
+    caption: 'Under the lights',
+  },
+  { scene: 'medal', playerIndex: 1, gameIndex: 0, caption: 'Star of the week' },
+  { scene: 'lineup', playerIndex: 1, gameIndex: 0 },
+  { scene: 'corner', playerIndex: 1, gameIndex: 2, minute: 12 },
+  { scene: 'captain', playerIndex: 1, gameIndex: 4, caption: 'Captain for the day' },
+];
+
+/** Adds the drawn pictures to the account's games, through the same calls as an upload. */
+export async function seedSampleMedia(client: NodeReplicaOptions): Promise<void> {
+  const { view } = await restoreReplica(client);
+  const uploads = SAMPLE_PICTURES.flatMap(({ scene, playerIndex, gameIndex, ...fields }) => {
+    const playerId = view.players.getAll()[playerIndex]?.id;
+    const game = view.finishedGames.getAll().filter((candidate) => candidate.playerId === playerId)[gameIndex];
+    if (!game) return [];
+    const sizeBytes = statSync(path.join(__dirname, 'pictures', `${scene}.jpg`)).size;
+    const item = { playerId, gameId: game.id, date: game.date, mimeType: 'image/jpeg', sizeBytes } as const;
+    return { remoteId: SAMPLE_ID_PREFIX + scene, change: buildMediaItem({ ...item, ...fields }) };
+  });
+
+  const changes = uploads.map((upload) => upload.change);
+  await sendChanges(client, changes);
+  for (const { remoteId, change } of uploads) {
+    const mediaId = change.payload.id;
+    await client.callFunction('startUpload', { mediaId });
+    await client.callFunction('finishUpload', { mediaId, stored: { remoteId, url: remoteId, thumbUrl: remoteId } });
+  }
+}
