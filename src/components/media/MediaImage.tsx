@@ -1,10 +1,15 @@
-import { Image } from 'expo-image';
+import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../../hooks/createStyles';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import type { FileVariant } from '../../services/media/mediaStore';
 import { Icon } from '../ui';
+
+/** A store may sign each URL differently, but an item's file never changes, so the item is the cache key. */
+export function getImageSource(mediaId: string | null, variant: FileVariant, uri: string): ImageSource {
+  return { uri, cacheKey: `${mediaId}/${variant}` };
+}
 
 interface MediaImageProps {
   mediaId: string | null;
@@ -27,8 +32,7 @@ export function MediaImage({ mediaId, variant = 'thumbnail', fallback, style }: 
       {hasPlaceholder && isMissing && <Icon name="image-outline" size="lg" color="muted" />}
       {uri && !isMissing ? (
         <Image
-          // A store may sign each URL differently, but an item's file never changes.
-          source={{ uri, cacheKey: `${mediaId}/${variant}` }}
+          source={getImageSource(mediaId, variant, uri)}
           recyclingKey={mediaId}
           accessibilityLabel=""
           contentFit="cover"

@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, TabHeader } from '../../components/ui';
+import { MediaBrowser } from '../../components/media/MediaBrowser';
+import { RestoreGate } from '../../components/sync/RestoreGate';
+import { Screen, TabHeader } from '../../components/ui';
+import type { ScreenProps } from '../../types/navigation';
 
-export function MediaScreen(): ReactElement {
+export function MediaScreen({ navigation }: ScreenProps<'Media'>): ReactElement {
   const { t } = useTranslation(['media', 'common']);
+  const addAction = { label: t('add'), onPress: () => navigation.navigate('MediaUpload') };
   return (
-    <Screen header={<TabHeader title={t('common:tabs.media')} />}>
-      <EmptyState icon="images-outline" title={t('empty.title')} message={t('empty.message')} />
+    <Screen scroll={false} header={<TabHeader title={t('common:tabs.media')} addAction={addAction} />}>
+      <RestoreGate>
+        <MediaBrowser />
+      </RestoreGate>
     </Screen>
   );
 }

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import type { UploadState } from '../../hooks/useUploads';
+import { AppText, Icon, ProgressBar, Row } from '../ui';
+import { STATUS_APPEARANCES } from './statusAppearance';
+
+interface UploadStatusLineProps {
+  name: string;
+  state: UploadState;
+}
+
+export function UploadStatusLine({ name, state: { status, progress } }: UploadStatusLineProps): ReactElement {
+  const { t } = useTranslation('media');
+  const format = useFormat();
+  if (status === 'uploading') {
+    return (
+      <Row>
+        <View style={styles.fill}>
+          <ProgressBar label={t('upload.progress', { name })} progress={progress} />
+        </View>
+        <AppText variant="figureXs" color="muted" aria-hidden>
+          {format.percent(progress)}
+        </AppText>
+      </Row>
+    );
+  }
+
+  const { icon, color } = STATUS_APPEARANCES[status];
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size="sm" color={color} />
+      <AppText variant="caption" color={color} style={styles.fill}>
+        {t(`status.${status}`)}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
