@@ -9,18 +9,18 @@ import type { Replica } from './replica';
 /** Holds the uid whose data is being wiped. It lies outside the account's prefix, so it outlives that data. */
 export const WIPE_MARKER_KEY = 'bootnotes:wipe:v1';
 
-/** `notSent`: the server was not asked. `unconfirmed`: it was asked, and no reply arrived. */
-export type DeletionOutcome = 'deleted' | 'notSent' | 'unconfirmed';
+/** After `unconfirmed` the account may or may not exist: the request was sent, and no reply arrived. */
+export type DeletionOutcome = 'deleted' | 'offline' | 'phoneFull' | 'unconfirmed';
+
+function saveRemoteIds(replica: Replica): Promise<void> {
+  return saveRemovalList(replica.uid, replica.getConfirmed().records.values());
+}
 
 /** Deletes the account on the server. The device's copy is wiped as on any other device: see `useAccountWipe`. */
 export async function deleteAccount(replica: Replica, callFunction: CallFunction): Promise<DeletionOutcome> {
-  try {
-    // The purge destroys the only other record of where the files are stored.
-    await replica.sync();
-    await saveRemovalList(replica.uid, replica.getConfirmed().records.values());
-  } catch {
-    return 'notSent';
-  }
+  if (!(await hasSucceeded(replica.sync()))) return 'offline';
+  // The purge destroys the only other record of where the files are stored.
+  if (!(await hasSucceeded(saveRemoteIds(replica)))) return 'phoneFull';
   if (!(await hasSucceeded(callFunction('deleteAccount', {})))) return 'unconfirmed';
   replica.store.setState({ syncErrorReason: 'accountDeleted' });
   return 'deleted';
@@ -41,7 +41,7 @@ export async function wipeAccount(
   // Full storage must not block the wipe. Without the marker, the next refused sync resumes it,
   // and the device that deleted the account has already saved the removal list.
   await hasSucceeded(storage.queue.setItem(WIPE_MARKER_KEY, replica.uid));
-  await hasSucceeded(saveRemovalList(replica.uid, replica.getConfirmed().records.values()));
+  await hasSucceeded(saveRemoteIds(replica));
   await wipeAccountMedia(replica.uid);
   await replica.removeAll();
   await signOut();

@@ -104,7 +104,9 @@ export class PurchaseFlow {
       } catch {
         return null;
       }
-      if (this.options.getTime() - openPurchase.startedAt >= OPEN_PURCHASE_TIMEOUT_MS) await this.setOpenPurchase(null);
+      const hasTimedOut = this.options.getTime() - openPurchase.startedAt >= OPEN_PURCHASE_TIMEOUT_MS;
+      // A paid purchase that the store no longer reports has expired or been refunded.
+      if (hasTimedOut || openPurchase.status === 'paid') await this.setOpenPurchase(null);
       return null;
     });
   }

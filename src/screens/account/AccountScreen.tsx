@@ -64,7 +64,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
           destructive
           icon="log-out-outline"
           label={t('signOut.label')}
-          value={email ?? undefined}
+          hint={email ?? undefined}
           loading={isSending}
           onPress={requestSignOut}
         />
