@@ -78,13 +78,15 @@ export function assertActionsOnceAndInOrder(entries: readonly HistoryEntry[], se
 
   const creates = entries.filter(({ operation }) => operation.entity === 'action' && operation.op === 'create');
   const originById = new Map(
-    creates.map(({ operation, sequenceId }, index) => [operation.payload.id, { sequenceId, index }]),
+    creates.map(({ operation, sequenceId, isSaved }, index) => [operation.payload.id, { sequenceId, index, isSaved }]),
   );
   for (const game of listActive(server, 'game')) {
     const lastIndexBySequenceId = new Map<string, number>();
     for (const { id } of decodeActionLog(game.actions)) {
       const origin = originById.get(id);
       assert.ok(origin, `Nobody logged the action with id=${id}`);
+      // An unsaved action can outlive its process in a late request, and so arrive after newer ones.
+      if (!origin.isSaved) continue;
       assert.ok(
         origin.index > (lastIndexBySequenceId.get(origin.sequenceId) ?? -1),
         `The action with id=${id} is out of order`,

@@ -3,7 +3,7 @@ import type { AccountDependencies } from '../account/accountDependencies';
 import { assertNotDeleted, toAccount } from '../account/accountDocument';
 import type { CommitResult } from '../account/accountTransaction';
 import type { Caller } from '../callable';
-import { settleAccount } from '../settle/settleAccount';
+import { settleAccount, settleStoredAccount } from '../settle/settleAccount';
 import { parseSyncRequest, type PushItem } from './parseSyncRequest';
 import { DEFAULT_PULL_LIMITS, pullRecords, type PullLimits } from './pullRecords';
 import { pushOperations } from './pushOperations';
@@ -27,6 +27,9 @@ export async function handleSync(
   pullLimits: PullLimits = DEFAULT_PULL_LIMITS,
 ): Promise<SyncReply> {
   const { cursor, items } = parseSyncRequest(data);
+  // The player limit depends on the plan, so an expired plan is checked before a player is added.
+  const hasNewPlayer = items.some(({ operation }) => operation?.entity === 'player' && operation.op === 'create');
+  if (hasNewPlayer) await settleStoredAccount(dependencies, caller.uid);
   const push = await pushOrRead(dependencies, caller, items);
   const account = await settleAccount(dependencies, caller.uid, push.account);
 

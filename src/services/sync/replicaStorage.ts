@@ -1,4 +1,5 @@
 import type { PendingOp } from '../../../domain/sync/operations';
+import { hasSucceeded } from '../../utils/hasSucceeded';
 import { CacheStorage } from './cacheStorage';
 import { EMPTY_CONFIRMED_STATE, type ConfirmedState } from './confirmedState';
 import { selectEssentialRecords } from './essentialRecords';
@@ -13,13 +14,6 @@ export interface DeviceStorage {
 }
 
 export type GetReplicaSnapshot = () => { confirmed: ConfirmedState; operations: readonly PendingOp[] };
-
-function hasSucceeded(write: Promise<void>): Promise<boolean> {
-  return write.then(
-    () => true,
-    () => false,
-  );
-}
 
 /** Stores one account's queue and cache. When a write fails, the cache gives up its history so that the queue fits. */
 export class ReplicaStorage {
