@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createStyles } from '../../hooks/createStyles';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { MenuRow } from './MenuRow';
+import { RowLabel } from './RowLabel';
 import type { SelectOption } from './types';
 
 interface SelectOptionRowProps {
@@ -13,35 +11,12 @@ interface SelectOptionRowProps {
 }
 
 export function SelectOptionRow({ option, selected, onPress }: SelectOptionRowProps): ReactElement {
-  const styles = useStyles();
   const color = selected ? 'primary' : 'text';
   return (
-    <Touchable role="radio" aria-checked={selected} onPress={onPress} style={styles.row} pressedStyle={styles.pressed}>
+    <MenuRow role="radio" aria-checked={selected} onPress={onPress}>
       {option.icon && <Icon name={option.icon} color={color} />}
-      <View style={styles.text}>
-        <AppText variant={selected ? 'bodyStrong' : 'body'} color={color} numberOfLines={2}>
-          {option.label}
-        </AppText>
-        {option.description ? (
-          <AppText variant="caption" color="muted" numberOfLines={2}>
-            {option.description}
-          </AppText>
-        ) : null}
-      </View>
+      <RowLabel label={option.label} hint={option.description} color={color} strong={selected} />
       {selected && <Icon name="checkmark" color="primary" />}
-    </Touchable>
+    </MenuRow>
   );
 }
-
-const useStyles = createStyles(({ colors, sizes, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.smd,
-    minHeight: sizes.field,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-  pressed: { backgroundColor: colors.fill },
-  text: { flex: 1 },
-}));

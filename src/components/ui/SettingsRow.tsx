@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { createStyles } from '../../hooks/createStyles';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { MenuRow } from './MenuRow';
+import { RowLabel } from './RowLabel';
 
 interface SettingsRowProps {
   label: string;
@@ -31,27 +31,17 @@ export function SettingsRow({
 }: SettingsRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
   const color = destructive ? 'error' : 'text';
   return (
-    <Touchable
+    <MenuRow
       aria-label={value ? t('fields.labelWithValue', { label, value }) : label}
       aria-busy={loading}
       accessibilityHint={hint}
       disabled={disabled}
       onPress={loading ? undefined : onPress}
-      style={styles.row}
-      pressedStyle={styles.pressed}
     >
       {icon && <Icon name={icon} color={color} />}
-      <View style={styles.text}>
-        <AppText color={color}>{label}</AppText>
-        {hint ? (
-          <AppText variant="caption" color="muted">
-            {hint}
-          </AppText>
-        ) : null}
-      </View>
+      <RowLabel label={label} hint={hint} color={color} />
       {value ? (
         <AppText variant="caption" color="muted" numberOfLines={1} style={styles.value}>
           {value}
@@ -59,20 +49,10 @@ export function SettingsRow({
       ) : null}
       {loading && <ActivityIndicator color={colors.muted} aria-hidden />}
       {!loading && !destructive && <Icon name="chevron-forward" size="sm" color="muted" />}
-    </Touchable>
+    </MenuRow>
   );
 }
 
-const useStyles = createStyles(({ colors, sizes, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.smd,
-    minHeight: sizes.field,
-    paddingHorizontal: spacing.smd,
-    paddingVertical: spacing.sm,
-  },
-  pressed: { backgroundColor: colors.fill },
-  text: { flex: 1 },
+const styles = StyleSheet.create({
   value: { maxWidth: '55%' },
-}));
+});

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { createStyles } from '../../hooks/createStyles';
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 import { Row } from './Row';
+import { RowLabel } from './RowLabel';
 
 const MAX_VALUE_SCALE = 1.3;
 
@@ -29,14 +28,7 @@ export function Stepper({ label, hint, value, onChange, max = 999 }: StepperProp
 
   return (
     <Row gap="xs">
-      <View style={styles.text}>
-        <AppText>{label}</AppText>
-        {hint ? (
-          <AppText variant="caption" color="muted">
-            {hint}
-          </AppText>
-        ) : null}
-      </View>
+      <RowLabel label={label} hint={hint} />
       <IconButton
         filled
         icon="remove"
@@ -65,7 +57,6 @@ export function Stepper({ label, hint, value, onChange, max = 999 }: StepperProp
 }
 
 const useStyles = createStyles(({ fonts, sizes, typography }) => ({
-  text: { flex: 1 },
   value: {
     width: sizes.field,
     minHeight: sizes.touchTarget,

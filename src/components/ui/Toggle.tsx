@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Platform, Pressable, Switch } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
-import { AppText } from './AppText';
 import { Row } from './Row';
+import { RowLabel } from './RowLabel';
 
 export interface ToggleProps {
   label: string;
@@ -26,12 +26,7 @@ export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps):
         onPress={() => onChange(!value)}
         style={styles.text}
       >
-        <AppText>{label}</AppText>
-        {hint ? (
-          <AppText variant="caption" color="muted">
-            {hint}
-          </AppText>
-        ) : null}
+        <RowLabel label={label} hint={hint} />
       </Pressable>
       <Switch
         aria-label={label}
@@ -47,5 +42,5 @@ export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps):
 }
 
 const useStyles = createStyles(({ sizes }) => ({
-  text: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  text: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
 }));

@@ -28,6 +28,7 @@ export { NumberField } from './NumberField';
 export { ProgressBar } from './ProgressBar';
 export { PulsingDot } from './PulsingDot';
 export { Row } from './Row';
+export { RowLabel } from './RowLabel';
 export { Screen } from './Screen';
 export { SectionLabel } from './SectionLabel';
 export { SegmentedControl } from './SegmentedControl';

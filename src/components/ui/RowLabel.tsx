@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../config/theme';
+import { AppText } from './AppText';
+
+interface RowLabelProps {
+  label: string;
+  hint?: string;
+  color?: ColorName;
+  strong?: boolean;
+}
+
+/** A label over a grey hint, which takes the free width of its row. */
+export function RowLabel({ label, hint, color, strong = false }: RowLabelProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <AppText variant={strong ? 'bodyStrong' : 'body'} color={color}>
+        {label}
+      </AppText>
+      {hint ? (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});
