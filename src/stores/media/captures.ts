@@ -32,9 +32,9 @@ export class Captures {
   }
 
   /** Resolves to null when the camera took nothing, or when the file is refused and so joins `refusedCaptures`. */
-  async keepCapture(capture: Capture): Promise<LocalFile | null> {
+  async keepCapture(capture: Capture, canExceedPlan = false): Promise<LocalFile | null> {
     const { picked } = capture;
-    const result = picked && (await this.localFiles.addFile(picked, capture));
+    const result = picked && (await this.localFiles.addFile(capture.id, picked, { capture, canExceedPlan }));
     if (picked && result && 'refusal' in result) {
       const refused = { ...capture, picked, refusal: result.refusal };
       this.store.setState(({ refusedCaptures }) => ({ refusedCaptures: [...refusedCaptures, refused] }));
@@ -44,8 +44,14 @@ export class Captures {
     return this.localFiles.getFile(capture.id) ?? null;
   }
 
+  /** Keeps a capture for which the plan has no room. It waits on this device until there is some. */
+  keepRefusedCapture({ refusal, ...capture }: RefusedCapture): Promise<LocalFile | null> {
+    this.clearRefusal(capture.id);
+    return this.keepCapture(capture, true);
+  }
+
   async discardRefusedCapture({ id, picked }: RefusedCapture): Promise<void> {
-    this.store.setState((state) => ({ refusedCaptures: state.refusedCaptures.filter((other) => other.id !== id) }));
+    this.clearRefusal(id);
     await this.storedCaptures.remove(id);
     this.dependencies.files.releaseTemporaryFile(picked.uri);
   }
@@ -61,6 +67,10 @@ export class Captures {
       if (file) recoveredFiles.push(file);
     }
     return recoveredFiles;
+  }
+
+  private clearRefusal(id: string): void {
+    this.store.setState((state) => ({ refusedCaptures: state.refusedCaptures.filter((other) => other.id !== id) }));
   }
 
   /** A failed write costs only the recovery after a kill, so it must not keep the camera from being used. */

@@ -71,16 +71,24 @@ export class DraftSession {
 
   private async pickFromGallery(request: PickRequest): Promise<PickFailure | undefined> {
     const { files, failure } = await this.library.dependencies.picker.pickFromGallery(request);
-    files.forEach((picked, index) => {
-      this.preparations.push(this.trackPreparation(this.addGalleryFile(picked, index + 1, request), request));
-    });
+    // Items that are created together are ordered by id, so sorted ids keep the order of the pick.
+    const ids = files.map(() => this.library.dependencies.createId()).sort();
+    for (const [index, picked] of files.entries()) {
+      // A browser and older Android pickers ignore the selection limit.
+      const id = index < request.maxCount ? ids[index] : undefined;
+      this.preparations.push(this.trackPreparation(this.addGalleryFile(id, picked, index + 1), request));
+    }
     return failure;
   }
 
-  private async addGalleryFile(picked: PickedFile, position: number, request: PickRequest): Promise<LocalFile | null> {
-    // A browser and older Android pickers ignore the selection limit.
-    const result: AddResult =
-      position > request.maxCount ? { refusal: { reason: 'tooMany' } } : await this.library.localFiles.addFile(picked);
+  private async addGalleryFile(
+    id: string | undefined,
+    picked: PickedFile,
+    position: number,
+  ): Promise<LocalFile | null> {
+    const result: AddResult = id
+      ? await this.library.localFiles.addFile(id, picked)
+      : { refusal: { reason: 'tooMany' } };
     if ('file' in result) return result.file;
     this.library.dependencies.files.releaseTemporaryFile(picked.uri);
     const refusedFile = { name: picked.name, position, refusal: result.refusal };

@@ -18,6 +18,12 @@ import type { MediaDependencies, MediaStateStore } from './mediaState';
 
 const DELETION_DELAY_MS = 500;
 
+export interface AddOptions {
+  readonly capture?: Capture;
+  /** Skips the storage check. The server then refuses the upload until there is room. */
+  readonly canExceedPlan?: boolean;
+}
+
 export type AddResult = { readonly file: LocalFile } | { readonly refusal: FileRefusal };
 
 export function createItemChange(file: LocalFile, fields: MediaFields): Change {
@@ -85,13 +91,17 @@ export class LocalFiles {
   }
 
   /** Checks `picked` and keeps a copy with no location. A refused file is left where it is. */
-  addFile(picked: PickedFile, capture?: Capture): Promise<AddResult> {
+  addFile(id: string, picked: PickedFile, { capture, canExceedPlan }: AddOptions = {}): Promise<AddResult> {
     return this.runExclusive(async () => {
       try {
-        const prepared = await prepareFile(this.dependencies, picked.uri, this.getFreeBytes());
+        const prepared = await prepareFile(
+          this.dependencies,
+          picked.uri,
+          canExceedPlan ? Infinity : this.getFreeBytes(),
+        );
         const { kind, mimeType, sizeBytes, durationSec } = prepared;
         const file: LocalFile = {
-          id: capture?.id ?? this.dependencies.createId(),
+          id,
           name: capture ? null : picked.name,
           isFromCamera: capture !== undefined,
           addedAt: this.dependencies.getTime(),
