@@ -215,12 +215,14 @@ test('after any sequence of faults, the store holds exactly the files of the sur
         if (step === 'offline' || step === 'online') phone.device.network = step;
         if (step === 'fail') phone.upload.mockRejectedValueOnce(new Error('refused'));
         if (step === 'startUpload' || step === 'finishUpload') phone.lostReplyName = step;
+        await runPendingWork(0);
       }
 
       phone.device.network = 'online';
       phone.lostReplyName = null;
       phone.upload.mockReset().mockImplementation(phone.mediaStore.upload);
       for (const id of keptIds) await phone.library.localFiles.updateFile(id, { failure: null });
+      await runPendingWork();
       await phone.restart();
 
       const items = [...phone.server.records.values()].filter((record) => isActiveRecord(record, 'media'));
