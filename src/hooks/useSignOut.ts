@@ -8,6 +8,7 @@ import { getVisibleOperations } from '../stores/queueStore';
 import { hasSucceeded } from '../utils/hasSucceeded';
 import { useConfirm } from './useConfirm';
 import { useRefresh } from './useSyncStatus';
+import { useWaitingFileCount } from './useUploads';
 
 interface SignOut {
   /** Sends what it can, asks for confirmation, then removes the cached records. Unsent work stays on the device. */
@@ -21,16 +22,18 @@ export function useSignOut(): SignOut {
   const { signOut } = useSession();
   const confirm = useConfirm();
   const refresh = useRefresh();
+  const fileCount = useWaitingFileCount();
   const [isSending, setIsSending] = useState(false);
 
   function getConfirmOptions(): ConfirmOptions {
     const queue = replica.store.getState();
     const changeCount = countChangedRecords(getVisibleOperations(queue));
-    if (changeCount === 0) {
+    if (changeCount === 0 && fileCount === 0) {
       return { title: t('signOut.title'), message: t('signOut.message'), confirmLabel: t('signOut.label') };
     }
     const sentences = [
       changeCount > 0 && t('signOut.waitingChanges', { count: changeCount }),
+      fileCount > 0 && t('signOut.waitingFiles', { count: fileCount }),
       t(queue.hasSaveFailed ? 'signOut.unsentLost' : 'signOut.unsentKept'),
     ];
     return {

@@ -11,6 +11,7 @@ import { SubscriptionTerms } from '../../components/account/SubscriptionTerms';
 import { RestoreGate } from '../../components/sync/RestoreGate';
 import { AppText, BackHeader, Button, Notice, Row, Screen } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
+import { useGoBackOnPurchase } from '../../hooks/useGoBackOnPurchase';
 import { useMembership } from '../../hooks/useMembership';
 import {
   getFailureTone,
@@ -33,6 +34,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>): Re
   const showToast = useToast();
   const [chosenPlan, setChosenPlan] = useState<Plan | null>(null);
   const [failure, setFailure] = useState<PurchaseFailure | null>(null);
+  useGoBackOnPurchase(membership?.plan);
 
   const header = <BackHeader title={membership?.plan === 'gold' ? t('upgrade.plans') : t('common:actions.upgrade')} />;
   if (!membership) {
@@ -57,10 +59,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>): Re
 
   function handleOutcome(outcome: PurchaseOutcome): void {
     if (outcome.status === 'failed') setFailure(outcome.reason);
-    if (outcome.status !== 'redeemed') return;
-    showOutcome(outcome);
-    // The user may have left while the store was open.
-    if (outcome.plan !== currentPlan && navigation.isFocused()) navigation.goBack();
+    if (outcome.status === 'redeemed') showOutcome(outcome);
   }
 
   async function buyPlan(plan: PaidPlan): Promise<void> {
