@@ -29,8 +29,15 @@ export interface GameRecords {
   readonly teammateGames: readonly Game[];
 }
 
-export function createPastGameChange(values: PastGameValues, id: string): Change {
-  return { entity: 'game', op: 'create', payload: { id, ...values, status: 'finished' } };
+export type PastMatch = Pick<Match, 'id' | 'playerIds'>;
+
+/** Each player of `match` repeats its create, which has no effect after the first. */
+export function createPastGameChanges(values: PastGameValues, gameId: string, match: PastMatch | null): Change[] {
+  const payload = { id: gameId, ...values, matchId: match?.id ?? null, status: 'finished' } as const;
+  const gameChange: Change = { entity: 'game', op: 'create', payload };
+  if (!match) return [gameChange];
+  const matchPayload = { ...match, ...sharedFieldsSchema.parse(values), isFinished: true };
+  return [{ entity: 'match', op: 'create', payload: matchPayload }, gameChange];
 }
 
 export function getEditGameValues(game: Game): EditGameValues {

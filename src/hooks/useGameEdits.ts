@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import {
   createGameDeleteChanges,
   createGameEditChanges,
-  createPastGameChange,
+  createPastGameChanges,
   type EditGameValues,
   type PastGameValues,
+  type PastMatch,
 } from '../../domain/gameForms';
+import { getMatchGameId } from '../../domain/liveFixture';
 import type { Game } from '../../domain/records';
 import { countActions } from '../../domain/tally';
 import { createId } from '../utils/createId';
@@ -17,11 +19,14 @@ import { useGameTitle, useTeammateGames } from './useGames';
 import { useRecord } from './useRecords';
 
 /** Returns a function that saves a past game and returns its id, or null when the change is refused. */
-export function useCreatePastGame(): (values: PastGameValues) => string | null {
+export function useCreatePastGame(match: PastMatch | null): (values: PastGameValues) => string | null {
   const commit = useCommit();
   // One id for the life of the form, so that a second press of Save cannot create a second game.
-  const [gameId] = useState(createId);
-  return (values) => (commit([createPastGameChange(values, gameId)]) ? gameId : null);
+  const [randomId] = useState(createId);
+  return (values) => {
+    const gameId = match ? getMatchGameId(match.id, values.playerId) : randomId;
+    return commit(createPastGameChanges(values, gameId, match)) ? gameId : null;
+  };
 }
 
 interface GameEdits {

@@ -6,8 +6,12 @@ import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
+import { useGameTitle } from '../../hooks/useGames';
 import { joinFacts } from '../../utils/format';
 import { AppText, Chip, Row, StatTile } from '../ui';
+
+/** The header may truncate a longer title on a small phone, so the hero repeats it in full. */
+const MAX_HEADER_TITLE_LENGTH = 24;
 
 interface GameHeroProps {
   game: Game;
@@ -18,11 +22,17 @@ export function GameHero({ game }: GameHeroProps): ReactElement {
   const format = useFormat();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const title = useGameTitle(game);
   const result = getGameResult(game);
 
   return (
     <View style={styles.hero}>
       <View style={styles.fixture}>
+        {title.length > MAX_HEADER_TITLE_LENGTH && (
+          <AppText aria-hidden variant="caption" align="center">
+            {title}
+          </AppText>
+        )}
         {result ? (
           <View accessible role="group" aria-label={t(`result.long.${result.outcome}`, { ...result })}>
             <AppText variant="figureXxl">{t('result.score', { ...result })}</AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { toCalendarDate } from '../../../domain/calendarDate';
 import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -30,6 +31,7 @@ export function GameOverview({ game, isGoalkeeper, onAddAction }: GameOverviewPr
         <GameStatusNotice game={game} />
         {game.competition === 'tournament' && game.status === 'finished' && (
           <Button
+            variant={game.date === toCalendarDate(new Date()) ? 'primary' : 'secondary'}
             icon="play-forward"
             label={t('summary.nextGame')}
             onPress={() => navigation.navigate('NewGame', { afterGameId: game.id })}

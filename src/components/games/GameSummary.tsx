@@ -33,8 +33,14 @@ export function GameSummary({ game }: GameSummaryProps): ReactElement {
   const title = useGameTitle(game);
   const timelineItems = buildTimelineItems(game, useGameMedia(game.id));
   const [selection, setSelection] = useState<ActionSelection | null>(null);
+  const [isScrolled, setScrolled] = useState(false);
   const scrollOffset = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollOffset.get() }] }));
+
+  function trackScroll(offset: number): void {
+    scrollOffset.set(Math.max(0, offset));
+    setScrolled(offset > 0);
+  }
 
   function openNewAction(): void {
     if (countActions(game.tally) < MAX_ACTIONS_PER_GAME) setSelection({});
@@ -62,7 +68,7 @@ export function GameSummary({ game }: GameSummaryProps): ReactElement {
   return (
     <Screen
       scroll={false}
-      header={<BackHeader borderless title={title} right={headerActions} />}
+      header={<BackHeader borderless={!isScrolled} title={title} right={headerActions} />}
       backdrop={<Animated.View style={backdropStyle}>{player && <PlayerBackdrop player={player} />}</Animated.View>}
     >
       <FlashList
@@ -76,7 +82,7 @@ export function GameSummary({ game }: GameSummaryProps): ReactElement {
         ListEmptyComponent={<AppText color="muted">{t('timeline.empty')}</AppText>}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        onScroll={(event) => scrollOffset.set(Math.max(0, event.nativeEvent.contentOffset.y))}
+        onScroll={(event) => trackScroll(event.nativeEvent.contentOffset.y)}
         contentContainerStyle={styles.content}
       />
       {selection && <ActionSheet game={game} selection={selection} onClose={() => setSelection(null)} />}

@@ -47,6 +47,19 @@ function ActionRow({ item, onEdit }: ActionRowProps): ReactElement {
   const description = isGroup
     ? t('timeline.groupName', { action, total: item.actionCount })
     : t('timeline.actionName', { action, minute: item.minute });
+  // A button cannot hold another, so a clip ends the row's button and the Points follow it, still in their column.
+  const clipButton = !isGroup && item.clip && <TimelineClip clip={item.clip} minute={item.minute} />;
+  const pointsText = (
+    <AppText
+      aria-hidden
+      variant="bodyStrong"
+      color={points < 0 ? 'error' : 'muted'}
+      align="right"
+      style={styles.points}
+    >
+      {format.signed(points)}
+    </AppText>
+  );
 
   return (
     <Row gap="smd">
@@ -66,11 +79,10 @@ function ActionRow({ item, onEdit }: ActionRowProps): ReactElement {
         <AppText variant={type === 'goal' ? 'bodyStrong' : 'body'} style={styles.label}>
           {action}
         </AppText>
-        <AppText variant="captionStrong" color={points < 0 ? 'error' : 'muted'}>
-          {format.signed(points)}
-        </AppText>
+        {!clipButton && pointsText}
       </Touchable>
-      {!isGroup && item.clip && <TimelineClip clip={item.clip} minute={item.minute} />}
+      {clipButton}
+      {clipButton && pointsText}
     </Row>
   );
 }
@@ -89,6 +101,7 @@ function ClipRow({ item: { clip, minute } }: ClipRowProps): ReactElement {
         {clip.caption ?? t(`timeline.${clip.kind}`)}
       </AppText>
       <TimelineClip clip={clip} minute={minute} />
+      <View style={styles.points} />
     </Row>
   );
 }
@@ -121,5 +134,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.fill,
   },
   label: { flex: 1 },
+  points: { minWidth: spacing.lg },
   groupHeading: { paddingVertical: spacing.sm },
 }));

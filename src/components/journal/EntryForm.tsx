@@ -11,6 +11,7 @@ import { useEntryEdits } from '../../hooks/useEntryEdits';
 import { useMediaDrafts } from '../../hooks/useMediaDrafts';
 import { usePlayerOptions } from '../../hooks/usePlayerOptions';
 import { useRecord } from '../../hooks/useRecords';
+import { useToast } from '../../hooks/useToast';
 import { AttachmentField } from '../media/AttachmentField';
 import { FormHeader, Notice, Screen } from '../ui';
 import { FormDateField, FormSegmentedControl, FormSelectField, FormTextField } from '../ui/FormFields';
@@ -25,6 +26,7 @@ interface EntryFormProps {
 export function EntryForm({ entryId, defaultValues }: EntryFormProps): ReactElement {
   const { t } = useTranslation('journal');
   const navigation = useAppNavigation();
+  const showToast = useToast();
   const playerOptions = usePlayerOptions();
   const entry = useRecord('entry', entryId);
   const { saveEntry } = useEntryEdits();
@@ -45,6 +47,7 @@ export function EntryForm({ entryId, defaultValues }: EntryFormProps): ReactElem
     });
     if (!saveEntry({ entry, initialValues, values, mediaChanges })) return;
     setSaved(true);
+    showToast(t('saved'));
     allowLeave();
     navigation.goBack();
   });

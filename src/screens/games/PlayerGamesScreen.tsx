@@ -1,31 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GameList } from '../../components/games/GameList';
-import { RecordNotFound } from '../../components/sync/RecordNotFound';
-import { BackHeader, IconButton, Screen } from '../../components/ui';
+import { PlayerListScreen } from '../../components/players/PlayerListScreen';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
-export function PlayerGamesScreen({ navigation, route }: ScreenProps<'PlayerGames'>): ReactElement {
+export function PlayerGamesScreen({ navigation, route: { params } }: ScreenProps<'PlayerGames'>): ReactElement {
   const { t } = useTranslation('games');
-  const { playerId } = route.params;
-  const player = useRecord('player', playerId);
-  if (!player) return <RecordNotFound entity="player" />;
-
-  const addButton = (
-    <IconButton
-      icon="add"
-      color="primary"
-      label={t('newGame')}
-      onPress={() => navigation.navigate('NewGame', { playerId })}
-    />
-  );
+  const player = useRecord('player', params.playerId);
+  const addAction = { label: t('newGame'), onPress: () => navigation.navigate('NewGame', params) };
   return (
-    <Screen
-      scroll={false}
-      header={<BackHeader title={t('list.playerGames', { name: player.firstName })} right={addButton} />}
-    >
+    <PlayerListScreen player={player} getTitle={(name) => t('list.playerGames', { name })} addAction={addAction}>
       <GameList player={player} />
-    </Screen>
+    </PlayerListScreen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EntryFacts } from '../../components/journal/EntryFacts';
+import { EntryGames } from '../../components/journal/EntryGames';
 import { AttachmentStrip } from '../../components/media/AttachmentStrip';
 import { PlayerBackdrop } from '../../components/players/PlayerBackdrop';
 import { RecordNotFound } from '../../components/sync/RecordNotFound';
@@ -53,6 +54,7 @@ export function EntryDetailScreen({ navigation, route }: ScreenProps<'EntryDetai
         </AppText>
       )}
       <AttachmentStrip mediaIds={entry.mediaIds} />
+      <EntryGames entry={entry} />
     </Screen>
   );
 }

@@ -1,31 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryList } from '../../components/journal/EntryList';
-import { RecordNotFound } from '../../components/sync/RecordNotFound';
-import { BackHeader, IconButton, Screen } from '../../components/ui';
+import { PlayerListScreen } from '../../components/players/PlayerListScreen';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
-export function PlayerJournalScreen({ navigation, route }: ScreenProps<'PlayerJournal'>): ReactElement {
+export function PlayerJournalScreen({ navigation, route: { params } }: ScreenProps<'PlayerJournal'>): ReactElement {
   const { t } = useTranslation('journal');
-  const { playerId } = route.params;
-  const player = useRecord('player', playerId);
-  if (!player) return <RecordNotFound entity="player" />;
-
-  const addButton = (
-    <IconButton
-      icon="add"
-      color="primary"
-      label={t('newEntry')}
-      onPress={() => navigation.navigate('EntryForm', { playerId })}
-    />
-  );
+  const player = useRecord('player', params.playerId);
+  const addAction = { label: t('newEntry'), onPress: () => navigation.navigate('EntryForm', params) };
   return (
-    <Screen
-      scroll={false}
-      header={<BackHeader title={t('playerJournal', { name: player.firstName })} right={addButton} />}
-    >
-      <EntryList playerId={playerId} />
-    </Screen>
+    <PlayerListScreen player={player} getTitle={(name) => t('playerJournal', { name })} addAction={addAction}>
+      <EntryList playerId={params.playerId} />
+    </PlayerListScreen>
   );
 }
