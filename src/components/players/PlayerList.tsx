@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { filterGames, groupGamesByPlayerId } from '../../../domain/progress/filters';
@@ -10,6 +9,7 @@ import { useFinishedGames, useSettings } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useSyncStatus';
 import { ResumeCards } from '../live/ResumeCards';
 import { useRefreshControl } from '../ui';
+import { ScreenList } from '../ui/ScreenList';
 import { AddPlayerRow } from './AddPlayerRow';
 import { PlayerCard } from './PlayerCard';
 
@@ -28,7 +28,7 @@ export function PlayerList({ players, onAddPlayer }: PlayerListProps): ReactElem
   const seasonLabel = formatSeasonYear(seasonYear, seasonStartMonth);
 
   return (
-    <FlashList
+    <ScreenList
       data={players}
       keyExtractor={(player) => player.id}
       renderItem={({ item: player }) => (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Game, Player } from '../../../domain/records';
 import { buildScorecard } from '../../../domain/scorecard';
@@ -66,6 +66,8 @@ export function PlayerProgress({ player }: PlayerProgressProps): ReactElement {
   const { t } = useTranslation(['players', 'common']);
   const playerGames = useFinishedGames(player.id);
   const { filter, setFilter, filteredGames } = useGameFilter(playerGames);
+  // The sections below the scorecard start outside the viewport, so they mount after the first paint.
+  const isFirstRender = useDeferredValue(false, true);
   const isGoalkeeper = player.position === 'GK';
 
   if (playerGames.length === 0) {
@@ -96,9 +98,13 @@ export function PlayerProgress({ player }: PlayerProgressProps): ReactElement {
           <AverageTiles games={filteredGames} />
           <ChartSection games={filteredGames} />
           <ScorecardSection games={filteredGames} isGoalkeeper={isGoalkeeper} />
-          <FormSection playerGames={playerGames} filter={filter} />
-          <BestsSection games={filteredGames} isFiltered={filteredGames.length < playerGames.length} />
-          <MilestonesSection playerGames={playerGames} games={filteredGames} />
+          {!isFirstRender && (
+            <>
+              <FormSection playerGames={playerGames} filter={filter} />
+              <BestsSection games={filteredGames} isFiltered={filteredGames.length < playerGames.length} />
+              <MilestonesSection playerGames={playerGames} games={filteredGames} />
+            </>
+          )}
         </>
       )}
     </>
