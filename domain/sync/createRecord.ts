@@ -42,6 +42,8 @@ function createGame(operation: PendingOp): ApplyResult {
       entity: 'game',
       ...createMetadata(operation),
       ...fields,
+      // Several devices may create the same game of a match, so its defaults date from the start of the match.
+      ...(fields.matchId !== null && { createdAt: Math.min(startedAt, operation.payload.updatedAt) }),
       startedAt,
       actions: encodeActionLog(actions),
       removedActionIds: [],
