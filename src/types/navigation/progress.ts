@@ -1,3 +1,4 @@
 export type ProgressParamList = {
   ShareGame: { gameId: string };
+  SharePlayer: { playerId: string };
 };
