@@ -1,9 +1,10 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { createStyles } from '../../hooks/createStyles';
 import { Divider } from './Divider';
 import { MonthLabel } from './MonthLabel';
+import { ScreenList } from './ScreenList';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 interface DatedItem {
@@ -62,7 +63,7 @@ export function DiaryList<Item extends DatedItem>({
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={items}
       keyExtractor={(item) => item.id}
       getItemType={(_item, index) => (isFirstOfMonth(index) ? 'firstOfMonth' : 'row')}

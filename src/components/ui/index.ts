@@ -30,6 +30,7 @@ export { PulsingDot } from './PulsingDot';
 export { Row } from './Row';
 export { RowLabel } from './RowLabel';
 export { Screen } from './Screen';
+export { ScreenList } from './ScreenList';
 export { SectionLabel } from './SectionLabel';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField } from './SelectField';
