@@ -25,8 +25,10 @@ afterEach(() => {
 
 afterAll(deleteFirebaseClients);
 
-function failWithNetworkError() {
-  return Promise.reject(new TypeError('Network request failed'));
+function failRequests(urlPattern) {
+  // After a network error Firebase Auth leaves its 30 s timer running, which would keep Jest from exiting.
+  jest.useFakeTimers({ now: Date.now(), advanceTimers: true });
+  interceptFetch(urlPattern, () => Promise.reject(new TypeError('Network request failed')));
 }
 
 function expireIdToken() {
@@ -75,7 +77,7 @@ describe('an expired ID token', () => {
   });
 
   test('keeps the session when Auth is unreachable', async () => {
-    interceptFetch(TOKEN_REFRESH_URL, failWithNetworkError);
+    failRequests(TOKEN_REFRESH_URL);
     await expectSyncRefusal('unreachable');
     expect(device.auth.getSession().status).toBe('signedIn');
   });
@@ -137,7 +139,7 @@ test('a sign-in that failed after its code was accepted can be retried with that
   await device.auth.signOut();
   await device.auth.requestCode(email, 'en');
   const code = await readSignInCode(ports, email);
-  interceptFetch(/signInWithCustomToken/, failWithNetworkError);
+  failRequests(/signInWithCustomToken/);
   await expect(device.auth.signInWithCode(email, code)).rejects.toMatchObject({ code: 'auth/network-request-failed' });
   restoreFetch();
   await device.auth.signInWithCode(email, code);
