@@ -4,7 +4,7 @@ import type { DeviceFiles } from '../../src/services/media/platformTypes';
 
 export type MediaStoreMode = 'normal' | 'slow' | 'failing';
 
-export const STORE_DIRECTORY = 'media-store';
+const STORE_DIRECTORY = 'media-store';
 const PROGRESS_STEP_COUNT = 10;
 const FAILURE_STEP = 6;
 const STEP_DELAYS_MS: Readonly<Record<MediaStoreMode, number>> = { normal: 15, slow: 1500, failing: 60 };

@@ -1,4 +1,6 @@
-import { expect, type FileChooser, type Page } from '@playwright/test';
+import { expect, test, type FileChooser, type Page } from '@playwright/test';
+import { truncateSync, writeFileSync } from 'node:fs';
+import { buildVideo } from './videoFiles';
 
 type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
 
@@ -29,4 +31,39 @@ export async function chooseFiles(page: Page, sourceName: string, files: ChosenF
 export async function pickFiles(page: Page, buttonName: string, files: ChosenFiles) {
   await page.getByRole('button', { name: buttonName, exact: true }).click();
   await chooseFiles(page, 'Choose from gallery', files);
+}
+
+/** Writes a sparse MP4 of `sizeBytes`, which passes every check that comes before decoding. */
+export function writeLargeVideo(name: string, sizeBytes: number) {
+  const filePath = test.info().outputPath(name);
+  writeFileSync(filePath, buildVideo());
+  truncateSync(filePath, sizeBytes);
+  return filePath;
+}
+
+/** The paths of all files in the browser's private file system: waiting files and the local store's. */
+export function listDeviceFiles(page: Page) {
+  return page.evaluate(async () => {
+    const paths: string[] = [];
+    const directories = [{ prefix: '', directory: await navigator.storage.getDirectory() }];
+    for (const { prefix, directory } of directories) {
+      for await (const entry of directory.values()) {
+        if (entry.kind === 'file') paths.push(prefix + entry.name);
+        else directories.push({ prefix: `${prefix}${entry.name}/`, directory: entry });
+      }
+    }
+    return paths;
+  });
+}
+
+/** Reads the bytes that the local store holds for `remoteId`. */
+export async function readStoredFile(page: Page, remoteId: string) {
+  const dataUrl = await page.evaluate(async (name) => {
+    const store = await (await navigator.storage.getDirectory()).getDirectoryHandle('media-store');
+    const handle = await (await store.getDirectoryHandle('original')).getFileHandle(name);
+    const reader = new FileReader();
+    reader.readAsDataURL(await handle.getFile());
+    return new Promise<string>((resolve) => (reader.onload = () => resolve(reader.result as string)));
+  }, remoteId);
+  return Buffer.from(dataUrl.split(',')[1]!, 'base64');
 }

@@ -28,8 +28,12 @@ export function createMemoryPlatform() {
   const files: DeviceFiles = {
     openFile: async (uri) => ({ ...createByteSource(getFile(uri).bytes, getFile(uri).sizeBytes), uri, close() {} }),
     readJpegDataUri: async (uri) => `data:image/jpeg;base64,${getFile(uri).bytes.toString('base64')}`,
-    async importFile(uri, path, patches = []) {
-      filesByUri.set(`documents/${path}`, { ...getFile(uri), bytes: applyPatches(getFile(uri).bytes, patches) });
+    async patchFile(uri, patches) {
+      filesByUri.set(uri, { ...getFile(uri), bytes: applyPatches(getFile(uri).bytes, patches) });
+      return uri;
+    },
+    async importFile(uri, path) {
+      filesByUri.set(`documents/${path}`, getFile(uri));
       filesByUri.delete(uri);
     },
     copyFile: async (uri, path) => void filesByUri.set(`documents/${path}`, getFile(uri)),

@@ -68,10 +68,13 @@ export const deviceFiles: DeviceFiles = {
   async readJpegDataUri(uri) {
     return `data:image/jpeg;base64,${await new File(uri).base64()}`;
   },
-  async importFile(uri, path, patches = []) {
+  async patchFile(uri, patches) {
     const file = isTemporaryUri(uri) ? new File(uri) : await copyToCache(uri);
-    if (patches.length > 0) applyPatches(file, patches);
-    await file.move(createDestination(path), { overwrite: true });
+    applyPatches(file, patches);
+    return file.uri;
+  },
+  async importFile(uri, path) {
+    await new File(uri).move(createDestination(path), { overwrite: true });
   },
   async copyFile(uri, path) {
     await (await copyToCache(uri)).move(createDestination(path), { overwrite: true });

@@ -26,14 +26,24 @@ function releasePathUrls(path: string): void {
 }
 
 /** The browser streams the blob to a swap file, which replaces the empty destination on `close`. */
-async function writeFile(uri: string, path: string, patches: readonly BytePatch[] = []): Promise<void> {
+async function writeFile(uri: string, path: string): Promise<void> {
   const blob = await readBlob(uri);
   const [directory, name] = await resolvePath(path, true);
   const writable = await (await directory.getFileHandle(name, { create: true })).createWritable();
   await writable.write(blob);
-  for (const { offset, bytes } of patches) await writable.write({ type: 'write', position: offset, data: bytes });
   await writable.close();
   releasePathUrls(path);
+}
+
+/** A slice of a blob is a reference, so this copies none of the file. */
+function applyPatches(blob: Blob, patches: readonly BytePatch[]): Blob {
+  const parts: BlobPart[] = [];
+  let end = 0;
+  for (const { offset, bytes } of [...patches].sort((left, right) => left.offset - right.offset)) {
+    parts.push(blob.slice(end, offset), bytes.subarray(Math.max(0, end - offset)));
+    end = Math.max(end, offset + bytes.length);
+  }
+  return new Blob([...parts, blob.slice(end)]);
 }
 
 async function getFileUrl(path: string): Promise<string | null> {
@@ -70,11 +80,14 @@ export const deviceFiles: DeviceFiles = {
       reader.readAsDataURL(blob);
     });
   },
-  async importFile(uri, path, patches) {
-    await writeFile(uri, path, patches);
+  async patchFile(uri, patches) {
+    return patches.length === 0 ? uri : registerObjectUrl(applyPatches(await readBlob(uri), patches));
+  },
+  async importFile(uri, path) {
+    await writeFile(uri, path);
     releaseObjectUrl(uri);
   },
-  copyFile: (uri, path) => writeFile(uri, path),
+  copyFile: writeFile,
   getUri: (path) => getFileUrl(path).catch(ignoreNotFound),
   async removePath(path) {
     await removeEntry(path).catch(ignoreNotFound);

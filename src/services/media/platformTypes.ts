@@ -14,8 +14,10 @@ export interface DeviceFiles {
   /** Opens a local or remote URI. Rejects when there is no such file. */
   openFile(uri: string): Promise<OpenFile>;
   readJpegDataUri(uri: string): Promise<string>;
-  /** Moves a temporary file to `path`, with `patches` applied. It appears there only when it is complete. */
-  importFile(uri: string, path: string, patches?: readonly BytePatch[]): Promise<void>;
+  /** Resolves to a temporary file with `patches` applied. It may be the file at `uri`, if that is temporary. */
+  patchFile(uri: string, patches: readonly BytePatch[]): Promise<string>;
+  /** Moves a temporary file to `path`. It appears there only when it is complete. */
+  importFile(uri: string, path: string): Promise<void>;
   copyFile(uri: string, path: string): Promise<void>;
   /** Resolves to null when there is no file at `path`. */
   getUri(path: string): Promise<string | null>;

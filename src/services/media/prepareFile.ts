@@ -17,7 +17,7 @@ export interface PreparedFile extends UploadFile {
   readonly patches: readonly BytePatch[];
 }
 
-const PHOTO_OPTIONS: JpegOptions = { maxEdge: 8192, quality: 0.88 };
+export const PHOTO_OPTIONS: JpegOptions = { maxEdge: 8192, quality: 0.88 };
 /** For a photo that was within the size limit as picked, but exceeds it as a JPEG. */
 const REDUCED_PHOTO_OPTIONS: JpegOptions = { maxEdge: 4096, quality: 0.8 };
 const THUMBNAIL_OPTIONS: JpegOptions = { maxEdge: 640, quality: 0.7 };

@@ -147,7 +147,7 @@ export class LocalFiles {
     try {
       await this.storedFiles.save(file);
       await files.importFile(prepared.thumbnailUri, this.getPath(file, 'thumbnail'));
-      await files.importFile(prepared.uri, this.getPath(file, 'original'), prepared.patches);
+      await files.importFile(await files.patchFile(prepared.uri, prepared.patches), this.getPath(file, 'original'));
     } catch {
       await this.deleteFromDevice(file);
       throw new FileRefusedError({ reason: 'saveFailed' });

@@ -4,6 +4,7 @@ import type { MediaItem } from '../../../../domain/records';
 import { createStyles } from '../../../hooks/createStyles';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useMediaActions } from '../../../hooks/useMediaActions';
+import { useMediaSharing } from '../../../hooks/useMediaSharing';
 import { IconButton, Row } from '../../ui';
 
 interface ViewerActionsProps {
@@ -16,11 +17,18 @@ interface ViewerActionsProps {
 export function ViewerActions({ item, onPrevious, onNext }: ViewerActionsProps): ReactElement {
   const { t } = useTranslation(['media', 'common']);
   const { deleteItem } = useMediaActions();
+  const { shareItem, isSharing } = useMediaSharing();
   const navigation = useAppNavigation();
   const styles = useStyles();
   return (
     <Row justify="space-between" style={styles.bar}>
       <IconButton icon="chevron-back" label={t('viewer.previous')} disabled={!onPrevious} onPress={onPrevious} />
+      <IconButton
+        icon={isSharing ? 'hourglass-outline' : 'share-outline'}
+        label={t('common:actions.share')}
+        aria-busy={isSharing}
+        onPress={isSharing ? undefined : () => shareItem(item)}
+      />
       <IconButton
         icon="create-outline"
         label={t('common:actions.edit')}
