@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Linking, Platform } from 'react-native';
 import { createLocalBilling } from '../../dev/billing/localBilling';
@@ -11,7 +11,7 @@ import { addAccountHandlers } from '../support/accountHandlers';
 import { renderApp } from '../support/renderApp';
 
 const createBilling = () => createLocalBilling({ storage: createMemoryStorage(), createId: randomUUID });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 const listAccountKeys = async (uid) => (await AsyncStorage.getAllKeys()).filter((key) => key.includes(uid));
 
 test('buying Silver returns to Account, which shows the plan', async () => {
@@ -41,7 +41,7 @@ test('Upgrade links only to the legal pages that have an address', async () => {
   const legalLinks = { termsUrl: 'https://example.test/terms' };
   await renderApp({ path: 'account/upgrade', services: { billing: createBilling(), legalLinks } });
   jest.mocked(Linking.openURL).mockResolvedValue(true);
-  fireEvent.press(await screen.findByRole('link'));
+  await fireEventAsync.press(await screen.findByRole('link'));
   expect(Linking.openURL).toHaveBeenLastCalledWith(legalLinks.termsUrl);
 });
 
@@ -57,7 +57,10 @@ test('Delete account leads to the platform’s subscriptions page', async () => 
 test('a wipe that fails can be retried, and then removes the phone’s copy', async () => {
   jest.spyOn(deviceFiles, 'removePath').mockResolvedValue().mockRejectedValueOnce(new Error('Device busy'));
   const server = addAccountHandlers(await renderApp({ changes: [buildPlayer()], path: 'account/delete-account' }));
-  fireEvent.changeText(await screen.findByLabelText('Type your e-mail address to confirm'), server.caller.email);
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('Type your e-mail address to confirm'),
+    server.caller.email,
+  );
   await pressButton('Delete my account');
   await screen.findByText(/^Its copy on this phone couldn’t be removed/);
   expect(await listAccountKeys(server.uid)).not.toEqual([]);
