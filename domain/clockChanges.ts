@@ -12,6 +12,10 @@ function createPlayerClockChanges(fixture: LiveFixture, participant: Participant
   ];
 }
 
+function getBenchPlayerIds(fixture: LiveFixture): string[] {
+  return fixture.participants.filter(({ isOnBench }) => isOnBench).map(({ playerId }) => playerId);
+}
+
 /** Applies `transformClock` to the match clock, if there is one, and to the clock of each of `participants`. */
 function createClockChanges(
   fixture: LiveFixture,
@@ -23,7 +27,8 @@ function createClockChanges(
     createPlayerClockChanges(fixture, participant, transformClock(participant.clock)),
   );
   if (entity === 'game') return playerChanges;
-  return [{ entity, op: 'update', payload: { id, clock: transformClock(clock) } }, ...playerChanges];
+  const payload = { id, clock: transformClock(clock), benchPlayerIds: getBenchPlayerIds(fixture) };
+  return [{ entity, op: 'update', payload }, ...playerChanges];
 }
 
 function getPitchParticipants(fixture: LiveFixture): Participant[] {
@@ -38,9 +43,14 @@ export function createStartChanges(fixture: LiveFixture, now: number): Change[] 
   return createClockChanges(fixture, getPitchParticipants(fixture), (clock) => startClock(clock, now));
 }
 
-/** Includes the bench: substitutions made on two offline devices can leave a substitute's clock running. */
 export function createPauseChanges(fixture: LiveFixture, now: number): Change[] {
   return createClockChanges(fixture, fixture.participants, (clock) => pauseClock(clock, now));
+}
+
+/** A clock that ran to the limit is not paused there, because an auto-finish would then credit all of those minutes. */
+export function createStopChanges(fixture: LiveFixture, now: number): Change[] {
+  const participants = fixture.participants.filter(({ clock }) => getElapsedMs(clock, now) < MAX_CLOCK_MS);
+  return createClockChanges(fixture, participants, (clock) => pauseClock(clock, now));
 }
 
 /** Moves the main clock by `offsetMs`, and with it the clocks of the players on the pitch. */
@@ -70,7 +80,7 @@ export function createSubstitutionChanges(
   const participant = findParticipant(fixture, playerId);
   if (!participant || record.entity === 'game') return [];
 
-  const otherBenchIds = record.benchPlayerIds.filter((id) => id !== playerId);
+  const otherBenchIds = getBenchPlayerIds(fixture).filter((id) => id !== playerId);
   const benchPlayerIds = destination === 'bench' ? [...otherBenchIds, playerId] : otherBenchIds;
   const isPlaying = destination === 'pitch' && isClockRunning(record.clock);
   const clock = isPlaying ? startClock(participant.clock, now) : pauseClock(participant.clock, now);

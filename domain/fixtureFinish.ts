@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { getElapsedMinutes, pauseClock } from './clock';
 import { idSchema } from './fieldSchemas';
 import { createFinishChange } from './gameChanges';
+import { checkScoreIsComplete } from './gameForms';
 import { isAwaitingFinish } from './gameStatus';
 import { MAX_MINUTES_PLAYED } from './limits';
 import { getFixtureGames, getMatchGames, type LiveFixture, type Participant } from './liveFixture';
@@ -14,7 +15,9 @@ import { countActions } from './tally';
 
 const playerResultSchema = gameFieldsSchema.pick({ minutesPlayed: true, rating: true }).extend({ playerId: idSchema });
 
-export const finishFormSchema = scoreFieldsSchema.extend({ results: z.array(playerResultSchema) });
+export const finishFormSchema = scoreFieldsSchema
+  .extend({ results: z.array(playerResultSchema) })
+  .superRefine(checkScoreIsComplete);
 
 export type PlayerResult = z.infer<typeof playerResultSchema>;
 export type FinishFormValues = z.infer<typeof finishFormSchema>;

@@ -1,4 +1,4 @@
-import { UNSTARTED_CLOCK, type Clock } from './clock';
+import { isClockRunning, UNSTARTED_CLOCK, type Clock } from './clock';
 import { isAwaitingFinish, LIVE_GAME_TIMEOUT_MS } from './gameStatus';
 import { compareNewestFirst } from './ordering';
 import { isActiveRecord, type Game, type Match, type RecordLookup } from './records';
@@ -46,10 +46,11 @@ export function findParticipant(fixture: LiveFixture, playerId: string): Partici
 function readParticipant(match: Match, playerId: string, getRecord: RecordLookup): Participant | undefined {
   const gameId = getMatchGameId(match.id, playerId);
   const game = getRecord(gameId);
-  const isOnBench = match.benchPlayerIds.includes(playerId);
-  if (game === undefined) return { playerId, gameId, game, clock: UNSTARTED_CLOCK, isOnBench };
-  if (!isActiveRecord(game, 'game') || !isAwaitingFinish(game)) return undefined;
-  return { playerId, gameId, game, clock: game.clock, isOnBench };
+  if (game !== undefined && !(isActiveRecord(game, 'game') && isAwaitingFinish(game))) return undefined;
+  const clock = game?.clock ?? UNSTARTED_CLOCK;
+  // Each clock syncs on its own, but the bench list is one field, which keeps only one of two concurrent substitutions.
+  const isOnBench = isClockRunning(match.clock) ? !isClockRunning(clock) : match.benchPlayerIds.includes(playerId);
+  return { playerId, gameId, game, clock, isOnBench };
 }
 
 function readMatchFixture(match: Match, getRecord: RecordLookup): LiveFixture | undefined {

@@ -1,16 +1,19 @@
 import * as z from 'zod';
 import type { CalendarDate } from './calendarDate';
 import { idSchema } from './fieldSchemas';
+import { checkScoreIsComplete } from './gameForms';
 import type { Game, Match, Player } from './records';
 import { matchFieldsSchema } from './schemas';
 import { sharedFieldsSchema } from './sharedFields';
 import type { ChangeOf } from './sync/changes';
 
-export const newGameSchema = sharedFieldsSchema.extend({
-  playerIds: matchFieldsSchema.shape.playerIds.min(1),
-  /** May name players who are no longer selected. */
-  benchPlayerIds: z.array(idSchema),
-});
+export const newGameSchema = sharedFieldsSchema
+  .extend({
+    playerIds: matchFieldsSchema.shape.playerIds.min(1),
+    /** May name players who are no longer selected. */
+    benchPlayerIds: z.array(idSchema),
+  })
+  .superRefine(checkScoreIsComplete);
 
 export type NewGameValues = z.infer<typeof newGameSchema>;
 

@@ -5,6 +5,7 @@ import {
   createPauseChanges,
   createPlayerCorrectionChanges,
   createStartChanges,
+  createStopChanges,
   createSubstitutionChanges,
 } from '../../domain/clockChanges';
 import {
@@ -36,6 +37,7 @@ export interface LiveCommands {
   reassignAction: (action: FixtureAction, playerId: string) => boolean;
   startClock: () => boolean;
   pauseClock: () => boolean;
+  stopClock: () => boolean;
   correctClock: (offsetMs: number) => boolean;
   correctPlayerClock: (playerId: string, offsetMs: number) => boolean;
   substitutePlayer: (playerId: string, destination: 'pitch' | 'bench') => boolean;
@@ -79,6 +81,7 @@ export function useLiveCommands(fixtureId: string): LiveCommands {
       runCommand((fixture) => createReassignChanges(fixture, action, playerId, createId())),
     startClock: () => runCommand(createStartChanges),
     pauseClock: () => runCommand(createPauseChanges),
+    stopClock: () => runCommand(createStopChanges),
     correctClock: (offsetMs) => runCommand((fixture, now) => createCorrectionChanges(fixture, offsetMs, now)),
     correctPlayerClock: (playerId, offsetMs) =>
       runCommand((fixture, now) => createPlayerCorrectionChanges(fixture, playerId, offsetMs, now)),

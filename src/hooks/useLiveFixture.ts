@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { CalendarDate } from '../../domain/calendarDate';
 import type { Clock } from '../../domain/clock';
 import { findUndoTarget, listFixtureActions, type FixtureAction } from '../../domain/fixtureActions';
 import { listResumableFixtures, readLiveFixture, type LiveFixture, type Participant } from '../../domain/liveFixture';
@@ -22,6 +23,7 @@ export interface LineupPlayer extends Omit<Participant, 'game'> {
 export interface FixtureOutline {
   readonly id: string;
   readonly isMatch: boolean;
+  readonly date: CalendarDate;
   readonly opponent: string;
   readonly clock: Clock;
   readonly lineup: readonly LineupPlayer[];
@@ -60,6 +62,7 @@ export function useFixtureOutline(id: string): FixtureOutline | undefined {
     return {
       id: record.id,
       isMatch: record.entity === 'match',
+      date: record.date,
       opponent: record.opponent,
       clock: record.clock,
       lineup: participants.map((participant) => toLineupPlayer(participant, view.getRecord)),

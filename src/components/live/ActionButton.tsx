@@ -23,7 +23,7 @@ export type ButtonDensity = 'compact' | 'regular' | 'spacious';
 const TEXT_SIZES: Record<ButtonDensity, { countVariant: TextVariant; maxFontScale: number; lineCount: number }> = {
   compact: { countVariant: 'figureMd', maxFontScale: 1, lineCount: 2 },
   regular: { countVariant: 'figureLg', maxFontScale: 1, lineCount: 3 },
-  spacious: { countVariant: 'figureLg', maxFontScale: 1.25, lineCount: 3 },
+  spacious: { countVariant: 'figureXl', maxFontScale: 1.25, lineCount: 3 },
 };
 
 interface ActionButtonProps {
@@ -64,7 +64,7 @@ export function ActionButton({ gameId, type, density, onLog }: ActionButtonProps
       pressedStyle={styles.pressed}
     >
       <Animated.View style={[styles.flash, { backgroundColor: color }, flashStyle]} />
-      <AppText variant={countVariant} color={count === 0 ? 'muted' : 'text'} maxFontSizeMultiplier={maxFontScale}>
+      <AppText variant={countVariant} color={count === 0 ? 'muted' : 'text'} maxFontSizeMultiplier={1}>
         {format.integer(count)}
       </AppText>
       <View style={styles.weight}>
@@ -91,8 +91,8 @@ const useStyles = createStyles(({ borders, colors, radii, spacing, typography })
     justifyContent: 'space-between',
     paddingTop: spacing.xxs,
     paddingBottom: spacing.xs + spacing.xxs,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.xxs,
+    paddingLeft: spacing.xs + spacing.xxs,
+    paddingRight: spacing.xs,
     borderRadius: radii.card,
     borderWidth: borders.thin,
     backgroundColor: colors.card,
@@ -102,6 +102,6 @@ const useStyles = createStyles(({ borders, colors, radii, spacing, typography })
   mistake: { borderColor: colors.lineStrong, backgroundColor: colors.page },
   pressed: { backgroundColor: colors.fill },
   flash: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  weight: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  weight: { position: 'absolute', top: spacing.sm, right: spacing.xs + spacing.xxs },
   compactLabel: { fontSize: typography.caption.fontSize, lineHeight: typography.small.lineHeight },
 }));

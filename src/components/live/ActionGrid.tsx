@@ -12,7 +12,7 @@ import { ActionButton, type ButtonDensity } from './ActionButton';
 import { MAX_CHROME_FONT_SCALE } from './layoutLimits';
 
 /** The grid heights at which a count and a three-line label fit a button, at normal and at enlarged text size. */
-const MIN_REGULAR_HEIGHT = 460;
+const MIN_REGULAR_HEIGHT = 464;
 const MIN_SPACIOUS_HEIGHT = 560;
 
 function getDensity(gridHeight: number): ButtonDensity {
@@ -79,7 +79,7 @@ export function ActionGrid({ fixtureId, player: { playerId, gameId, isGoalkeeper
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  grid: { flex: 1, gap: spacing.xxs, paddingHorizontal: spacing.smd, paddingBottom: spacing.sm },
+  grid: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.smd, paddingBottom: spacing.sm },
   category: { flex: 1, gap: spacing.xxs },
   heading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
   buttons: { flex: 1, flexDirection: 'row', gap: spacing.xs + spacing.xxs },

@@ -14,6 +14,8 @@ import { ClockControls } from './ClockControls';
 import { ClockSheet } from './ClockSheet';
 import { MAX_CHROME_FONT_SCALE } from './layoutLimits';
 
+/** Fits "150:00". */
+const MIN_CLOCK_WIDTH = 120;
 const CAPTION_PROPS = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE } as const;
 
 interface ClockButtonProps {
@@ -37,9 +39,9 @@ function ClockButton({ clock, isMatch, onPress }: ClockButtonProps): ReactElemen
       accessibilityValue={{ text: caption }}
       accessibilityHint={t('clock.correct')}
       onPress={onPress}
-      style={styles.side}
+      style={styles.clock}
     >
-      <AppText variant="figureXxl" maxFontSizeMultiplier={1}>
+      <AppText variant="figureXxl" numberOfLines={1} maxFontSizeMultiplier={1}>
         {time}
       </AppText>
       <Row gap="xs" style={styles.caption}>
@@ -92,7 +94,7 @@ export function ClockBar({ fixture, player, hasControls }: ClockBarProps): React
     <View style={styles.bar}>
       <ClockButton clock={fixture.clock} isMatch={fixture.isMatch} onPress={() => setIsCorrecting(true)} />
       {hasControls && <ClockControls fixtureId={fixture.id} clock={fixture.clock} />}
-      <View style={styles.side}>
+      <View style={styles.points}>
         <PointsFigure gameId={player.gameId} />
         <AppText {...CAPTION_PROPS} color="muted" align="right" style={styles.caption}>
           {fixture.isMatch ? t('log.playerPoints', { name: player.name }) : t('games:points')}
@@ -112,7 +114,8 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.smd,
     paddingBottom: spacing.xs,
   },
-  side: { flex: 1 },
+  clock: { flex: 1, minWidth: MIN_CLOCK_WIDTH },
+  points: { flex: 1 },
   caption: { marginTop: -spacing.xs },
   shrink: { flexShrink: 1 },
 }));

@@ -44,7 +44,7 @@ export function ClockControls({ fixtureId, clock }: ClockControlsProps): ReactEl
   const { t } = useTranslation('live');
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { startClock, pauseClock } = useLiveCommands(fixtureId);
+  const { startClock, pauseClock, stopClock } = useLiveCommands(fixtureId);
   const isRunning = isClockRunning(clock);
 
   function toggleClock(): void {
@@ -53,7 +53,7 @@ export function ClockControls({ fixtureId, clock }: ClockControlsProps): ReactEl
   }
 
   function stopGame(): void {
-    if (isRunning) toggleClock();
+    if (isRunning && stopClock()) playHaptic('clock');
     navigation.navigate('FinishGame', { fixtureId });
   }
 

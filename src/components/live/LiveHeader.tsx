@@ -1,17 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getElapsedMinutes } from '../../../domain/clock';
+import { findParticipant } from '../../../domain/liveFixture';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { ClipTarget } from '../../hooks/useCaptures';
+import { useLiveCommands } from '../../hooks/useLiveCommands';
 import { useFixtureTitle, type FixtureOutline } from '../../hooks/useLiveFixture';
+import { ClipButton } from '../media/ClipButton';
 import { HeaderBar, IconButton } from '../ui';
 
 interface LiveHeaderProps {
   fixture: FixtureOutline;
+  /** A clip is pinned to this player's game. */
+  playerId: string;
 }
 
-export function LiveHeader({ fixture }: LiveHeaderProps): ReactElement {
+export function LiveHeader({ fixture, playerId }: LiveHeaderProps): ReactElement {
   const { t } = useTranslation(['live', 'common']);
   const navigation = useAppNavigation();
   const title = useFixtureTitle(fixture.lineup, fixture.opponent);
+  const { readFixture } = useLiveCommands(fixture.id);
+
+  function getClipTarget(): ClipTarget {
+    const currentFixture = readFixture();
+    const game = currentFixture && findParticipant(currentFixture, playerId)?.game;
+    const minute = game ? getElapsedMinutes(game.clock, Date.now()) : null;
+    return { playerId, gameId: game?.id ?? null, date: fixture.date, minute };
+  }
+
   return (
     <HeaderBar
       borderless
@@ -24,6 +40,7 @@ export function LiveHeader({ fixture }: LiveHeaderProps): ReactElement {
           onPress={() => navigation.goBack()}
         />
       }
+      right={<ClipButton getTarget={getClipTarget} />}
     />
   );
 }

@@ -28,7 +28,7 @@ export function LiveLog({ fixture, player, onSelectPlayer }: LiveLogProps): Reac
   return (
     <Screen scroll={false}>
       <View>
-        <LiveHeader fixture={fixture} />
+        <LiveHeader fixture={fixture} playerId={player.playerId} />
         <UndoNotice action={undoneAction} onDismiss={() => setUndoneAction(null)} />
       </View>
       <ClockBar fixture={fixture} player={player} hasControls={!isFollowing} />

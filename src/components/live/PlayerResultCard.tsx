@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasPlayed, type FinishFormValues } from '../../../domain/fixtureFinish';
+import { MAX_MINUTES_PLAYED } from '../../../domain/limits';
 import type { Participant } from '../../../domain/liveFixture';
 import { calculatePoints } from '../../../domain/points';
 import { gameFieldsSchema } from '../../../domain/schemas';
@@ -51,7 +52,10 @@ export function PlayerResultCard({ participant, index, isMatch }: PlayerResultCa
           </AppText>
         </View>
         <View style={styles.minutes}>
-          <MinutesInput name={`results.${index}.minutesPlayed`} />
+          <MinutesInput
+            name={`results.${index}.minutesPlayed`}
+            hint={validMinutes === MAX_MINUTES_PLAYED ? t('finish.leftRunning') : undefined}
+          />
         </View>
       </Row>
       {hasGame && <RatingInput name={`results.${index}.rating`} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { splitIntoChunks } from '../../../domain/splitIntoChunks';
 import { MINUTE_MS } from '../../../domain/time';
+import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
 import { useClockReading } from '../../hooks/useClockReading';
 import type { FixtureOutline, LineupPlayer } from '../../hooks/useLiveFixture';
@@ -13,9 +14,15 @@ import { MAX_CHROME_FONT_SCALE } from './layoutLimits';
 import { SubstitutionSheet } from './SubstitutionSheet';
 
 const MAX_UNSCROLLED_PLAYER_COUNT = 3;
-const SCROLLED_TAB_WIDTH = 76;
+const MIN_COLUMN_WIDTH = 76;
 const MIN_TWO_ROW_WINDOW_HEIGHT = 780;
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE };
+
+/** Includes the gap. The last visible column is cut in half, which shows that the strip scrolls. */
+function getColumnWidth(viewportWidth: number): number {
+  const wholeColumnCount = Math.max(1, Math.floor(viewportWidth / MIN_COLUMN_WIDTH - 0.5));
+  return Math.max(MIN_COLUMN_WIDTH, viewportWidth / (wholeColumnCount + 0.5));
+}
 
 interface PlayerTabProps {
   player: LineupPlayer;
@@ -71,7 +78,9 @@ interface PlayerStripProps {
 export function PlayerStrip({ fixture, selectedPlayerId, onSelect, canSubstitute }: PlayerStripProps): ReactElement {
   const { t } = useTranslation('live');
   const styles = useStyles();
+  const { spacing } = useTheme();
   const { height } = useWindowDimensions();
+  const [viewportWidth, setViewportWidth] = useState(0);
   const [isSubstituting, setIsSubstituting] = useState(false);
 
   const { lineup } = fixture;
@@ -80,10 +89,11 @@ export function PlayerStrip({ fixture, selectedPlayerId, onSelect, canSubstitute
   const orderedLineup = isScrolled
     ? [...lineup.filter((player) => !player.isOnBench), ...lineup.filter((player) => player.isOnBench)]
     : lineup;
+  const columnStyle = isScrolled ? { width: getColumnWidth(viewportWidth) - spacing.xs, gap: spacing.xs } : styles.fill;
   const tabs = (
     <View role="radiogroup" aria-label={t('lineup.players')} style={styles.tabs}>
       {splitIntoChunks(orderedLineup, hasTwoRows ? 2 : 1).map((column, columnIndex) => (
-        <View key={columnIndex} style={isScrolled ? styles.scrolledColumn : styles.fill}>
+        <View key={columnIndex} style={columnStyle}>
           {column.map((player) => (
             <PlayerTab
               key={player.playerId}
@@ -99,7 +109,7 @@ export function PlayerStrip({ fixture, selectedPlayerId, onSelect, canSubstitute
 
   return (
     <View style={styles.strip}>
-      <View style={styles.fill}>
+      <View style={styles.fill} onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}>
         {isScrolled ? (
           <ScrollView horizontal showsHorizontalScrollIndicator={false}>
             {tabs}
@@ -126,7 +136,6 @@ const useStyles = createStyles(({ borders, colors, radii, spacing }) => ({
   strip: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.smd, paddingVertical: spacing.xxs },
   fill: { flex: 1 },
   tabs: { flexDirection: 'row', gap: spacing.xs },
-  scrolledColumn: { width: SCROLLED_TAB_WIDTH, gap: spacing.xs },
   tab: {
     justifyContent: 'center',
     paddingLeft: spacing.xs + spacing.xxs,

@@ -1,0 +1,54 @@
+import type { Page } from '@playwright/test';
+import type { SignedInClient } from '../../dev/client/signIn';
+import { MINUTE_MS } from '../../domain/time';
+import { getButton } from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import {
+  advanceMinutes,
+  expectLivePoints,
+  expectServerGames,
+  getClock,
+  openLiveGame,
+  pressButtons,
+} from '../support/liveLog';
+import { signIn } from '../support/signIn';
+
+/** Logs a goal at minute 30 on `loggerPage`, and opens the same game on `followerPage`. */
+async function openOnTwoPhones(loggerPage: Page, followerPage: Page, client: SignedInClient) {
+  await openLiveGame(loggerPage, client, { game: { clock: { elapsedMs: 30 * MINUTE_MS, runningSince: null } } });
+  await pressButtons(loggerPage, 'Goal');
+  await signIn(followerPage, client.email);
+  await pressButtons(followerPage, 'Resume Maya v Oakfield');
+  await expect(getButton(followerPage, 'Take over logging')).toBeVisible();
+}
+
+test('a second phone follows a live game, takes over and finishes it', async ({ page, secondPage, client }) => {
+  await openOnTwoPhones(page, secondPage, client);
+  await expect(getClock(secondPage)).toContainText('30:00');
+
+  await pressButtons(page, 'Key pass');
+  await expectLivePoints(secondPage, '13 Points');
+  await expect(secondPage.getByRole('listitem')).toHaveText([/Key pass/, /Goal/]);
+
+  await pressButtons(secondPage, 'Take over logging', 'Assist');
+  await expectServerGames(client.uid, { 'Maya v Oakfield': { points: 19 } });
+  await pressButtons(page, 'Undo');
+  await expectLivePoints(page, '16 Points');
+  await expectLivePoints(secondPage, '16 Points');
+
+  await pressButtons(secondPage, 'Stop', 'Finish game');
+  await expect(getButton(page, 'See the summary')).toBeVisible();
+  await expectServerGames(client.uid, { 'Maya v Oakfield': { minutesPlayed: 30, points: 18 } });
+});
+
+test('a follower that loses its signal says how old its figures are', async ({ page, secondPage, client }) => {
+  await openOnTwoPhones(page, secondPage, client);
+  await expect(secondPage.getByText('Up to date')).toBeVisible();
+
+  const failedPoll = secondPage.waitForEvent('requestfailed');
+  await secondPage.context().setOffline(true);
+  await failedPoll;
+  await advanceMinutes(secondPage, 3);
+
+  await expect(secondPage.getByText('Updated 3 minutes ago')).toBeVisible();
+});
