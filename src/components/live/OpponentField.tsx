@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
@@ -22,6 +22,8 @@ export function OpponentField({ autoFocus }: OpponentFieldProps): ReactElement {
   const { control, setValue } = useFormContext<FixtureFields>();
   const opponentIndex = createOpponentIndex(useFinishedGames());
   const typedText = useWatch({ control, name: 'opponent' });
+  const [initialText] = useState(typedText);
+  const isPrefilled = initialText !== '' && typedText === initialText;
   const suggestions = suggestOpponents(opponentIndex, typedText, MAX_SUGGESTION_COUNT);
 
   function selectOpponent(name: string): void {
@@ -42,7 +44,7 @@ export function OpponentField({ autoFocus }: OpponentFieldProps): ReactElement {
         autoComplete="off"
         enterKeyHint="done"
       />
-      {opponentIndex.size > 0 && (
+      {opponentIndex.size > 0 && !isPrefilled && (
         <ScrollView
           horizontal
           role="group"

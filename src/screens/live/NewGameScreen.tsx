@@ -36,8 +36,8 @@ function NewGameForm({ navigation, route }: ScreenProps<'NewGame'>): ReactElemen
   }
 
   function openPastGame(): void {
-    const { date, opponent, competition, homeAway, scoreFor, scoreAgainst } = getValues();
-    const fields = { playerId: playerIds[0], date, opponent, competition, homeAway, scoreFor, scoreAgainst };
+    const { benchPlayerIds, ...values } = getValues();
+    const fields = { ...values, playerIds: playerIds.join() };
     const filledFields = Object.entries(fields).filter(([, value]) => Boolean(value) || value === 0);
     allowLeave();
     navigation.replace('PastGame', Object.fromEntries(filledFields));
