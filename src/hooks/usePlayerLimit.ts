@@ -22,15 +22,18 @@ export function usePlayerLimit(): PlayerLimit {
   const { t } = useTranslation(['players', 'account', 'common']);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const plan = useAccount()?.plan ?? 'bronze';
+  const account = useAccount();
+  const plan = account?.plan ?? 'bronze';
   const playerCount = usePlayers().length;
   const limit = PLAN_LIMITS[plan].playerCount;
 
   async function promptUpgrade(): Promise<boolean> {
     const values = { plan: t(`account:plan.${plan}`), count: limit, playerCount };
+    // The server refuses players past the limit, so only a downgrade leaves its count above it.
+    const isDowngraded = Math.min(playerCount, account?.playerCount ?? 0) > limit;
     const isConfirmed = await confirm({
       title: t('limit.title'),
-      message: t(playerCount > limit ? 'limit.exceeded' : 'limit.reached', values),
+      message: t(isDowngraded ? 'limit.exceeded' : 'limit.reached', values),
       confirmLabel: t('common:actions.upgrade'),
       cancelLabel: t('limit.cancel'),
     });

@@ -2,9 +2,11 @@ import type { TFunction } from 'i18next';
 import type { Player } from '../../domain/records';
 import { joinFacts } from './format';
 
-/** Returns "FWD · Riverside U12". */
+/** Returns "FWD · Riverside U12", preceded by the shirt number when a photo covers it on the portrait. */
 export function describePlayer(t: TFunction<'players'>, player: Player): string {
-  return joinFacts([t(`position.${player.position}`), player.teamName]);
+  const { shirtNumber, photoMediaId, position, teamName } = player;
+  const showsShirtNumber = photoMediaId !== null && shirtNumber !== null;
+  return joinFacts([showsShirtNumber && t('shirtNumber', { shirtNumber }), t(`position.${position}`), teamName]);
 }
 
 /** Returns the shirt number, or the first code point of the name when there is none. */

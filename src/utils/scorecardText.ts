@@ -6,6 +6,12 @@ import { joinFacts, type Formatters } from './format';
 export type SuccessRateName = 'shooting' | 'passing' | 'dribbling';
 type CountName = 'goals' | 'assists' | 'keyPasses' | 'tackles' | 'interceptions' | 'clearances';
 
+export const RATE_NAMES: Partial<Record<ActionCategory, SuccessRateName>> = {
+  attacking: 'shooting',
+  passing: 'passing',
+  dribbling: 'dribbling',
+};
+
 /** Returns "7 goals · 4 assists · 63% on target", with fractions for a single game, or '' when there is no fact. */
 export function describeCategory(
   t: TFunction<'progress'>,

@@ -56,6 +56,32 @@ test('the prompt gives the reason after a downgrade', async ({ page, email, clie
   );
 });
 
+test('leaving Upgrade without a purchase returns to Players', async ({ page, email, client }) => {
+  await sendChanges(client, [buildPlayer()]);
+  await signIn(page, email);
+  await getAddPlayerButton(page).click();
+  await getUpgradePrompt(page).getByRole('button', { name: 'Upgrade' }).click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await getAddPlayerButton(page).click();
+  await expect(getUpgradePrompt(page)).toBeVisible();
+});
+
+test('opening a player renders no further cards in the covered list', async ({ page, email, client }) => {
+  await setServerPlan(client, 'gold');
+  await sendChanges(
+    client,
+    Array.from({ length: 30 }, () => buildPlayer()),
+  );
+  await signIn(page, email);
+
+  await page.getByRole('button', { name: /^Maya/ }).first().click();
+  await page.getByRole('button', { name: 'Edit player' }).click();
+
+  expect(await page.getByRole('button', { name: /^Maya/, includeHidden: true }).count()).toBeLessThan(15);
+});
+
 test('an invalid field gets a message, and the form keeps what was typed', async ({ page, email, client }) => {
   await signIn(page, email);
   await getAddPlayerButton(page).click();

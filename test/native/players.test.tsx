@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
 import type { GameFields } from '../support/gameHistory';
 import { renderApp } from '../support/renderApp';
@@ -16,8 +16,10 @@ test('a double tap on Save adds one player', async () => {
   fireEvent.changeText(await screen.findByLabelText('First name'), 'Maya');
 
   const saveButton = screen.getByRole('button', { name: 'Save' });
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
 
   expect(await screen.findByText('Add player · 1 of 5 on Silver')).toBeOnTheScreen();
 });

@@ -13,6 +13,9 @@ import { ScreenList } from '../ui/ScreenList';
 import { AddPlayerRow } from './AddPlayerRow';
 import { PlayerCard } from './PlayerCard';
 
+/** About one card. The default would nearly double the cards rendered when the list opens. */
+const DRAW_DISTANCE = 160;
+
 interface PlayerListProps {
   players: readonly Player[];
   onAddPlayer: () => void;
@@ -30,6 +33,7 @@ export function PlayerList({ players, onAddPlayer }: PlayerListProps): ReactElem
   return (
     <ScreenList
       data={players}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(player) => player.id}
       renderItem={({ item: player }) => (
         <View style={styles.item}>

@@ -56,7 +56,8 @@ export function BestsSection({ games, isFiltered }: BestsSectionProps): ReactEle
   const styles = useStyles();
   const [isExpanded, setExpanded] = useState(false);
   const bests = findPersonalBests(games);
-  if (bests.length === 0) return null;
+  // The bests of a single game would only repeat its scorecard.
+  if (bests.length === 0 || games.length === 1) return null;
 
   return (
     <View style={styles.section}>

@@ -46,14 +46,15 @@ export function FormSection({ playerGames, filter }: FormSectionProps): ReactEle
           {t('form.tooFewGames', { count: 2 * FORM_GAME_COUNT - games.length })}
         </AppText>
       )}
-      {seasonChanges ? (
+      {seasonChanges && (
         <ComparisonCard
           title={t('form.seasonTitle')}
           previousLabel={previousSeason}
           currentLabel={currentSeason}
           changes={seasonChanges}
         />
-      ) : (
+      )}
+      {recentChanges && !seasonChanges && (
         <AppText variant="caption" color="muted">
           {t('form.tooFewSeasonGames', { current: currentSeason, previous: previousSeason })}
         </AppText>

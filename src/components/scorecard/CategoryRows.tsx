@@ -6,15 +6,9 @@ import { calculateActionPoints } from '../../../domain/points';
 import type { Scorecard } from '../../../domain/scorecard';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
-import { describeCategory, type SuccessRateName } from '../../utils/scorecardText';
+import { describeCategory, RATE_NAMES } from '../../utils/scorecardText';
 import { Divider } from '../ui';
 import { ScorecardRow } from './ScorecardRow';
-
-const RATE_NAMES: Partial<Record<ActionCategory, SuccessRateName>> = {
-  attacking: 'shooting',
-  passing: 'passing',
-  dribbling: 'dribbling',
-};
 
 interface CategoryRowsProps {
   category: ActionCategory;

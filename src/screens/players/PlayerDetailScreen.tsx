@@ -27,6 +27,11 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
   const headerActions = (
     <>
       <IconButton
+        icon="share-outline"
+        label={t('common:actions.share')}
+        onPress={() => navigation.navigate('SharePlayer', { playerId })}
+      />
+      <IconButton
         icon="create-outline"
         label={t('detail.edit')}
         onPress={() => navigation.navigate('PlayerForm', { playerId })}
