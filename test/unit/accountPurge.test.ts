@@ -2,11 +2,7 @@ import { buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders'
 import { sendChanges } from '../../dev/client/nodeReplica';
 import { buildReceipt } from '../../dev/client/receipts';
 import { MINUTE_MS } from '../../domain/time';
-import {
-  MARKER_RETENTION_MS,
-  MAX_PURGE_CHUNKS_PER_CALL,
-  PURGE_CHUNK_SIZE,
-} from '../../functions/src/settle/purgeAccount';
+import { MARKER_RETENTION_MS, PURGE_CHUNK_SIZE, PURGE_TIME_BUDGET_MS } from '../../functions/src/settle/purgeAccount';
 import { settleDueAccounts } from '../../functions/src/settle/settleDueAccounts';
 import { addAccountHandlers } from '../support/accountHandlers';
 import { createMemoryServer } from '../support/memoryServer';
@@ -39,10 +35,14 @@ test.each(['releasePurchases', 'deleteUser', 'deleteRecords'])(
   },
 );
 
-test('the schedule completes a purge that is too large for one call', async () => {
-  for (let index = 0; index < MAX_PURGE_CHUNKS_PER_CALL * PURGE_CHUNK_SIZE; index += 1) {
+test('the schedule completes a purge that exceeds one call’s time budget', async () => {
+  for (let index = 0; index < PURGE_CHUNK_SIZE; index += 1) {
     server.records.set(`game-${index}`, { entity: 'game', id: `game-${index}`, version: index, deleted: true });
   }
+  jest.spyOn(server.store, 'deleteRecords').mockImplementationOnce((uid, limit) => {
+    now += PURGE_TIME_BUDGET_MS;
+    return server.store.deleteRecords(uid, limit);
+  });
   await server.callFunction('deleteAccount', {});
   expect(server.records.size).toBe(2);
 

@@ -11,6 +11,7 @@ export const RECORDS_COLLECTION = 'records';
 export const PURCHASES_COLLECTION = 'purchases';
 /** Firestore's limit on the values of an `in` or `array-contains-any` filter. */
 const MAX_FILTER_VALUES = 30;
+const DELETES_PER_BATCH = 500;
 
 function readAccount(snapshot: DocumentSnapshot | undefined): AccountDocument | null {
   return (snapshot?.data() as AccountDocument | undefined) ?? null;
@@ -28,9 +29,11 @@ function getPurchaseDocument(firestore: Firestore, reference: string): DocumentR
 
 async function deleteMatches(query: Query): Promise<number> {
   const { docs } = await query.select().get();
-  const batch = query.firestore.batch();
-  for (const document of docs) batch.delete(document.ref);
-  await batch.commit();
+  for (const chunk of splitIntoChunks(docs, DELETES_PER_BATCH)) {
+    const batch = query.firestore.batch();
+    for (const document of chunk) batch.delete(document.ref);
+    await batch.commit();
+  }
   return docs.length;
 }
 
