@@ -23,7 +23,7 @@ export async function buildWebExport(supervisor: Supervisor): Promise<void> {
 
 export async function serveWebExport(supervisor: Supervisor, ports: Ports): Promise<void> {
   // `dev` reads the directory on each request, so a new export needs no restart.
-  const server = createServer(sirv(WEB_EXPORT_DIRECTORY, { dev: true, single: true }));
+  const server = createServer(sirv(WEB_EXPORT_DIRECTORY, { dev: true, etag: true, single: true }));
   supervisor.addCleanup(() => server.close().closeAllConnections());
   await once(server.listen(ports.app, LOOPBACK_HOST), 'listening');
 }
