@@ -4,8 +4,8 @@ import { countChangedRecords } from '../../domain/sync/queuePartition';
 import type { ConfirmOptions } from '../context/FeedbackContext';
 import { useReplicaSession } from '../context/ReplicaContext';
 import { useSession } from '../context/SessionContext';
+import { removeCachedFiles } from '../services/removeCachedFiles';
 import { getVisibleOperations } from '../stores/queueStore';
-import { hasSucceeded } from '../utils/hasSucceeded';
 import { useConfirm } from './useConfirm';
 import { useRefresh } from './useSyncStatus';
 import { useWaitingFileCount } from './useUploads';
@@ -54,7 +54,7 @@ export function useSignOut(): SignOut {
     }
     if (!(await confirm(getConfirmOptions()))) return;
     // The replica is closed either way, and no other account reads this one's keys.
-    await hasSucceeded(replica.removeCache());
+    await Promise.allSettled([replica.removeCache(), removeCachedFiles()]);
     await signOut();
   }
 

@@ -1,6 +1,7 @@
 import { userStatusReplySchema } from '../../domain/signIn';
 import type { CallFunction } from '../services/callFunction';
 import { saveRemovalList, wipeAccountMedia } from '../services/media/accountMedia';
+import { removeCachedFiles } from '../services/removeCachedFiles';
 import { ReplicaStorage, type DeviceStorage } from '../services/sync/replicaStorage';
 import { getQueuePrefix } from '../services/sync/storageKeys';
 import { hasSucceeded } from '../utils/hasSucceeded';
@@ -43,6 +44,7 @@ export async function wipeAccount(
   await hasSucceeded(storage.queue.setItem(WIPE_MARKER_KEY, replica.uid));
   await hasSucceeded(saveRemoteIds(replica));
   await wipeAccountMedia(replica.uid);
+  await removeCachedFiles();
   await replica.removeAll();
   await signOut();
   await storage.queue.multiRemove([WIPE_MARKER_KEY]);

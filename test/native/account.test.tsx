@@ -10,6 +10,8 @@ import { deviceFiles } from '../../src/services/media/deviceFiles';
 import { addAccountHandlers } from '../support/accountHandlers';
 import { renderApp } from '../support/renderApp';
 
+jest.mock('../../src/services/removeCachedFiles');
+
 const createBilling = () => createLocalBilling({ storage: createMemoryStorage(), createId: randomUUID });
 const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 const listAccountKeys = async (uid) => (await AsyncStorage.getAllKeys()).filter((key) => key.includes(uid));

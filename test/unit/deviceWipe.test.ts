@@ -11,6 +11,7 @@ jest.mock('../../src/services/media/accountMedia', () => ({
   saveRemovalList: jest.fn().mockResolvedValue(undefined),
   wipeAccountMedia: jest.fn().mockResolvedValue(undefined),
 }));
+jest.mock('../../src/services/removeCachedFiles', () => ({ removeCachedFiles: jest.fn() }));
 
 let server;
 let values;
