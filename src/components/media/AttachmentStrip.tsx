@@ -42,32 +42,36 @@ function AttachmentTile({ mediaId, query }: AttachmentTileProps): ReactElement |
 
 interface AttachmentStripProps {
   mediaIds: readonly string[];
+  columnCount?: number;
   /** One row of plain images, for use inside another control. */
   preview?: boolean;
+  /** The list through which the viewer pages, if it is longer than `mediaIds`. */
+  query?: MediaQuery;
 }
 
-/** Attachments, three squares across. A tap opens the viewer on them. */
-export function AttachmentStrip({ mediaIds, preview = false }: AttachmentStripProps): ReactElement | null {
+/** Attachments as rows of squares. A tap opens the viewer on them. */
+export function AttachmentStrip({
+  mediaIds,
+  columnCount = TILES_PER_ROW,
+  preview = false,
+  query,
+}: AttachmentStripProps): ReactElement | null {
   const styles = useStyles();
   const ids = useExistingMediaIds(mediaIds);
   if (ids.length === 0) return null;
 
-  if (preview) {
-    return (
-      <TileRow
-        values={ids}
-        renderTile={(id, index) => (
-          <PreviewTile mediaId={id} hiddenCount={index === TILES_PER_ROW - 1 ? ids.length - TILES_PER_ROW : 0} />
-        )}
-      />
-    );
+  const viewerQuery = query ?? { mediaIds: ids.join(',') };
+  const rows = splitIntoChunks(preview ? ids.slice(0, columnCount) : ids, columnCount);
+
+  function renderTile(id: string, index: number): ReactElement {
+    if (!preview) return <AttachmentTile mediaId={id} query={viewerQuery} />;
+    return <PreviewTile mediaId={id} hiddenCount={index === columnCount - 1 ? ids.length - columnCount : 0} />;
   }
 
-  const query = { mediaIds: ids.join(',') };
   return (
     <View style={styles.rows}>
-      {splitIntoChunks(ids, TILES_PER_ROW).map((rowIds, rowIndex) => (
-        <TileRow key={rowIndex} values={rowIds} renderTile={(id) => <AttachmentTile mediaId={id} query={query} />} />
+      {rows.map((rowIds, rowIndex) => (
+        <TileRow key={rowIndex} values={rowIds} columnCount={columnCount} renderTile={renderTile} />
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Game } from '../../../domain/records';
@@ -6,8 +6,11 @@ import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGameMedia } from '../../hooks/useGameMedia';
 import { useCanUpload } from '../../hooks/useUploads';
-import { AppText, SectionLabel } from '../ui';
+import { AppText, Button, SectionLabel } from '../ui';
 import { AttachmentStrip } from './AttachmentStrip';
+
+/** The section is not a recycling list, so a well-photographed game shows its tiles a page at a time. */
+const TILES_PER_PAGE = 12;
 
 interface GameMediaSectionProps {
   game: Game;
@@ -19,12 +22,16 @@ export function GameMediaSection({ game }: GameMediaSectionProps): ReactElement 
   const styles = useStyles();
   const items = useGameMedia(game.id);
   const canUpload = useCanUpload();
+  const [shownCount, setShownCount] = useState(TILES_PER_PAGE);
   const addAction = { label: t('add'), onPress: () => navigation.navigate('MediaUpload', { gameId: game.id }) };
 
   return (
     <View style={styles.section}>
       <SectionLabel label={t('attachments.label')} action={canUpload ? addAction : undefined} />
-      <AttachmentStrip mediaIds={items.map((item) => item.id)} />
+      <AttachmentStrip mediaIds={items.slice(0, shownCount).map((item) => item.id)} query={{ gameId: game.id }} />
+      {items.length > shownCount && (
+        <Button variant="text" label={t('game.showMore')} onPress={() => setShownCount(shownCount + TILES_PER_PAGE)} />
+      )}
       {(items.length === 0 || !canUpload) && (
         <AppText color="muted">{t(canUpload ? 'game.empty' : 'unavailable.title')}</AppText>
       )}

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import type { MediaItem } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
-import { MonthLabel, useRefreshControl } from '../ui';
+import { MonthLabel, ScreenList, useRefreshControl } from '../ui';
 import { TILES_PER_ROW, TileRow } from './TileRow';
 
 interface GridRow {
@@ -48,7 +47,7 @@ export function MediaGrid({ items, renderTile, header, empty, onRefresh }: Media
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={groupIntoRows(items)}
       keyExtractor={(row) => row.id}
       getItemType={(row) => (row.isFirstOfMonth ? 'firstOfMonth' : 'row')}

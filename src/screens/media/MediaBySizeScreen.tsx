@@ -1,11 +1,20 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectMediaItems, sumSizeBytes } from '../../../domain/media/mediaQuery';
 import type { MediaItem } from '../../../domain/records';
 import { FileRow } from '../../components/media/FileRow';
 import { RestoreGate } from '../../components/sync/RestoreGate';
-import { AppText, BackHeader, Divider, EmptyState, IconButton, Row, Screen, Touchable } from '../../components/ui';
+import {
+  AppText,
+  BackHeader,
+  Divider,
+  EmptyState,
+  IconButton,
+  Row,
+  Screen,
+  ScreenList,
+  Touchable,
+} from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { useMediaActions } from '../../hooks/useMediaActions';
@@ -55,7 +64,7 @@ export function MediaBySizeScreen({ navigation }: ScreenProps<'MediaBySize'>): R
         {items.length === 0 ? (
           <EmptyState icon="images-outline" title={t('empty.title')} message={t('bySize.emptyMessage')} />
         ) : (
-          <FlashList
+          <ScreenList
             data={items}
             keyExtractor={(item) => item.id}
             renderItem={renderRow}

@@ -31,7 +31,8 @@ function MediaEditForm({ item }: MediaEditFormProps): ReactElement {
   const { allowLeave } = useDiscardGuard(isDirty);
 
   const submitForm = form.handleSubmit((fields) => {
-    if (!updateItem(item.id, getChangedFields(originalFields, fields))) return;
+    // The second tap of a double tap arrives after the screen has left.
+    if (!navigation.isFocused() || !updateItem(item.id, getChangedFields(originalFields, fields))) return;
     allowLeave();
     navigation.goBack();
   });

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { selectMediaItems } from '../../../domain/media/mediaQuery';
 import { TransferRow } from '../../components/media/TransferRow';
-import { AppText, Button, Divider, EmptyState, FormHeader, Screen } from '../../components/ui';
+import { AppText, Button, Divider, EmptyState, FormHeader, Screen, ScreenList } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMediaText } from '../../hooks/useMediaText';
@@ -63,7 +62,7 @@ export function MediaTransfersScreen({ navigation }: ScreenProps<'MediaTransfers
       {items.length === 0 ? (
         <EmptyState icon="cloud-done-outline" title={t('upload.empty.title')} message={t('upload.empty.message')} />
       ) : (
-        <FlashList
+        <ScreenList
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <TransferRow item={item} name={namesById.get(item.id) ?? getItemName(item)} />}

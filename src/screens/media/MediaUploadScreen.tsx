@@ -50,7 +50,8 @@ export function MediaUploadScreen({ navigation, route }: ScreenProps<'MediaUploa
 
   function uploadFiles(fields: MediaFields): void {
     if (fileIds.length === 0) return scrollRef.current?.scrollTo({ y: 0 });
-    if (!commit(drafts.getCreateChanges(fileIds, fields))) return;
+    // The second tap of a double tap arrives after the screen has left.
+    if (!navigation.isFocused() || !commit(drafts.getCreateChanges(fileIds, fields))) return;
     allowLeave();
     navigation.replace('MediaTransfers');
   }

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MediaBrowser } from '../../components/media/MediaBrowser';
-import { RecordNotFound } from '../../components/sync/RecordNotFound';
-import { RestoreGate } from '../../components/sync/RestoreGate';
-import { BackHeader, IconButton, Screen } from '../../components/ui';
+import { PlayerListScreen } from '../../components/players/PlayerListScreen';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -11,18 +9,10 @@ export function PlayerMediaScreen({ navigation, route }: ScreenProps<'PlayerMedi
   const { t } = useTranslation('media');
   const { playerId } = route.params;
   const player = useRecord('player', playerId);
-  if (!player) return <RecordNotFound entity="player" />;
-
-  const openUploadForm = (): void => navigation.navigate('MediaUpload', { playerId });
-  const addButton = <IconButton icon="add" color="primary" label={t('add')} onPress={openUploadForm} />;
+  const addAction = { label: t('add'), onPress: () => navigation.navigate('MediaUpload', { playerId }) };
   return (
-    <Screen
-      scroll={false}
-      header={<BackHeader title={t('playerTitle', { name: player.firstName })} right={addButton} />}
-    >
-      <RestoreGate>
-        <MediaBrowser playerId={playerId} />
-      </RestoreGate>
-    </Screen>
+    <PlayerListScreen player={player} getTitle={(name) => t('playerTitle', { name })} addAction={addAction}>
+      <MediaBrowser playerId={playerId} />
+    </PlayerListScreen>
   );
 }

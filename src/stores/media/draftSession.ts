@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { toCalendarDate } from '../../../domain/calendarDate';
 import type { FileRefusal } from '../../../domain/media/fileRefusals';
-import type { MediaFields, MediaKind } from '../../../domain/schemas';
+import type { MediaFields } from '../../../domain/schemas';
 import type { Change } from '../../../domain/sync/changes';
 import type { LocalFile } from '../../services/media/localFileStorage';
 import type { GalleryOptions, MediaSource, PickedFile, PickFailure } from '../../services/media/pickerTypes';
@@ -30,14 +30,16 @@ type ConfirmCaptureDeletion = (count: number) => Promise<boolean>;
 /** The files picked while one form is open. */
 export class DraftSession {
   readonly store = createStore<DraftState>(() => ({ preparingCount: 0, refusedFiles: [] }));
+  private readonly picks: Promise<unknown>[] = [];
   private readonly preparations: Promise<string | null>[] = [];
 
   constructor(private readonly library: MediaLibrary) {}
 
   pickFiles(request: PickRequest): Promise<PickFailure | undefined> {
     this.store.setState({ refusedFiles: [] });
-    if (request.source === 'gallery') return this.pickFromGallery(request);
-    return this.pickFromCamera(request.source === 'photoCamera' ? 'photo' : 'video', request);
+    const pick = request.source === 'gallery' ? this.pickFromGallery(request) : this.pickFromCamera(request);
+    this.picks.push(pick);
+    return pick;
   }
 
   getCreateChanges(ids: readonly (string | null)[], fields: Partial<MediaFields>): Change[] {
@@ -53,6 +55,8 @@ export class DraftSession {
 
   /** A camera shot that the user does not agree to delete becomes a media item of its own. */
   async discardUnsavedFiles(confirmDeletion: ConfirmCaptureDeletion): Promise<void> {
+    // A picker can still be downloading from the cloud when its form closes.
+    await Promise.all(this.picks);
     const drafts = this.library.getDrafts(await Promise.all(this.preparations));
     if (!this.library.isRunning) return;
     const captures = drafts.filter((draft) => draft.isFromCamera);
@@ -63,7 +67,8 @@ export class DraftSession {
     }
   }
 
-  private async pickFromCamera(kind: MediaKind, request: PickRequest): Promise<PickFailure | undefined> {
+  private async pickFromCamera(request: PickRequest): Promise<PickFailure | undefined> {
+    const kind = request.source === 'photoCamera' ? 'photo' : 'video';
     const { capture, failure } = await this.library.captures.openCamera(kind, this.getDefaultFields());
     this.preparations.push(this.trackPreparation(this.library.captures.keepCapture(capture), request));
     return failure;

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { getCallErrorReason } from '../../../domain/errorReasons';
 import { storedFileSchema, type StoredFile } from '../../../domain/media/uploadProtocol';
 import { isActiveRecord } from '../../../domain/records';
@@ -72,8 +73,13 @@ export class Uploader {
     const mediaId = file.id;
     if (!file.stored) await callFunction('startUpload', { mediaId });
     if (!this.isUploadAllowed(mediaId)) return;
-    const stored = file.stored ?? (await this.transferFile(file));
+
+    let hasLeftForeground = !focusManager.isFocused();
+    const unsubscribeFromFocus = focusManager.subscribe(() => (hasLeftForeground = true));
+    const stored = await this.transferFile(file).finally(unsubscribeFromFocus);
     if (!this.isUploadAllowed(mediaId)) return;
+    // The system cuts off a suspended app's transfers. That is retried like a lost signal, with no tap on Retry.
+    if (!stored && hasLeftForeground) throw new Error(`The transfer of mediaId=${mediaId} was suspended`);
 
     // If this call fails too, the cause was the connection: the file goes on waiting instead of failing.
     await callFunction('finishUpload', { mediaId, stored });
@@ -83,6 +89,7 @@ export class Uploader {
 
   /** Resolves to null when the transfer fails, stalls or is aborted. */
   private async transferFile(file: LocalFile): Promise<StoredFile | null> {
+    if (file.stored) return file.stored;
     const controller = new AbortController();
     this.activeController = controller;
     let stallTimer = setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
