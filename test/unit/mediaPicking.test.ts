@@ -132,6 +132,15 @@ describe('an unsaved form', () => {
     expect(phone.library.localFiles.listFiles()).toHaveLength(itemCount);
   });
 
+  test('removes a file that its picker delivers after it closed', async () => {
+    const { session } = await phone.pickFiles([]);
+    const files = [phone.createPickedFile()];
+    phone.picker.pickFromGallery.mockReturnValue(new Promise((resolve) => setTimeout(resolve, 500, { files })));
+    void session.pickFiles({ source: 'gallery', isPhotoOnly: false, maxCount: 1, onAdded: jest.fn() });
+    await Promise.all([session.discardUnsavedFiles(jest.fn()), runPendingWork()]);
+    expect(phone.platform.listUris('')).toEqual([]);
+  });
+
   test('keeps its camera shot, but not its gallery files, when the app is killed', async () => {
     await phone.pickFiles([phone.createPickedFile()]);
     const { ids } = await phone.pickFiles([phone.createPickedFile()], 'videoCamera');

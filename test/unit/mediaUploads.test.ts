@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { buildPlayer } from '../../dev/client/changeBuilders';
 import { isActiveRecord } from '../../domain/records';
@@ -86,6 +87,17 @@ test('a transfer cut off by a lost signal resumes with no Retry', async () => {
   await phone.sync();
   phone.device.network = 'online';
   await runPendingWork(MINUTE_MS);
+  expect(phone.getServerItem(id).status).toBe('ready');
+});
+
+test('a transfer cut off in the background resumes with no Retry', async () => {
+  phone.holdNextTransfer();
+  const id = await phone.addVideo();
+  await phone.sync();
+  focusManager.setFocused(false);
+  await runPendingWork(STALL_TIMEOUT_MS);
+  focusManager.setFocused(true);
+  await runPendingWork();
   expect(phone.getServerItem(id).status).toBe('ready');
 });
 
