@@ -3,21 +3,39 @@ import { AMBIGUOUS_NAMES, FIELDS_BY_EXACT_NAME } from './columnNames';
 import { isDate } from './parseDate';
 import { parseCount, parseRating } from './parseNumbers';
 import { parseOutcome, parseScore } from './parseScore';
-import { toLookupKey } from './text';
+import { parseTerms, splitWords, toLookupKey } from './text';
 import type { ColumnMapping, ImportField, SheetColumn } from './types';
 
-/** A unit or a remark, as in "Rating (1-10)" and "Rating /10". */
-const ANNOTATION_PATTERN = /\(.*\)|\[.*\]|(?:\/|out of) ?10$/gi;
+/** A unit or a ten-point scale. Any other number changes the meaning, as in "Rating (1-5)" and "Goals (per 90)". */
+const ANNOTATION_PATTERN = /[([](?:\D*|.*\b10)[)\]]|(?:\/|out of|1-) ?10$/gi;
+const FILLER_WORDS = new Set(
+  parseTerms(
+    'number, no, num, of, the, how, many, made, played, match, game, número, n, de, del, jugados, anzahl, nombre, nb, jouées, di, giocati, jogados',
+  ),
+);
+const SCORE_PAIRS: readonly (readonly ImportField[])[] = [
+  ['scoreFor', 'scoreAgainst'],
+  ['homeScore', 'awayScore'],
+];
+const TEAM_PAIR: readonly ImportField[] = ['homeTeam', 'awayTeam'];
 
 export function getColumnLabel({ group, name }: SheetColumn): string {
   return `${group} ${name}`.trim();
+}
+
+function getUnannotatedName({ name }: SheetColumn): string {
+  return name.includes('%') ? name : name.replace(ANNOTATION_PATTERN, '');
 }
 
 /** From the most specific form of the name to the least. */
 const NAME_FORMS: readonly ((column: SheetColumn) => string)[] = [
   getColumnLabel,
   (column) => column.name,
-  (column) => (column.name.includes('%') ? '' : column.name.replace(ANNOTATION_PATTERN, '')),
+  getUnannotatedName,
+  (column) =>
+    splitWords(getUnannotatedName(column))
+      .filter((word) => !FILLER_WORDS.has(word))
+      .join(' '),
 ];
 
 function isPlausibleValue(field: ImportField, text: string): boolean {
@@ -32,6 +50,9 @@ function isPlausibleValue(field: ImportField, text: string): boolean {
       return parseVenue(text) !== null;
     case 'rating':
       return parseRating(text) !== null;
+    case 'homeTeam':
+    case 'awayTeam':
+      return parseCount(text) === null && parseVenue(text) === null;
     case 'opponent':
     case 'competition':
     case 'player':
@@ -47,38 +68,55 @@ function hasPlausibleValues(field: ImportField, { samples }: SheetColumn): boole
   return plausibleCount > 0 && plausibleCount >= values.length / 2;
 }
 
+function isHalfMapped(pair: readonly ImportField[], mapping: ColumnMapping): boolean {
+  return pair.filter((field) => mapping.includes(field)).length === 1;
+}
+
 /** Returns the fields without which `mapping` cannot be read. */
 export function findMissingFields(mapping: ColumnMapping): ImportField[] {
-  const requiredFields: ImportField[] = ['date', 'opponent'];
-  if (mapping.includes('scoreFor') || mapping.includes('scoreAgainst')) requiredFields.push('scoreFor', 'scoreAgainst');
-  return requiredFields.filter((field) => !mapping.includes(field));
+  const usesTeamColumns = !mapping.includes('opponent') && TEAM_PAIR.some((field) => mapping.includes(field));
+  const opponentFields: readonly ImportField[] = usesTeamColumns ? TEAM_PAIR : ['opponent'];
+  const scoreFields = SCORE_PAIRS.filter((pair) => isHalfMapped(pair, mapping)).flat();
+  return ['date' as const, ...opponentFields, ...scoreFields].filter((field) => !mapping.includes(field));
+}
+
+/** Rules out meanings of the ambiguous name `key` at `index` that the other columns contradict. */
+function fitsOtherColumns(
+  field: ImportField,
+  key: string,
+  index: number,
+  columns: readonly SheetColumn[],
+  mapping: ColumnMapping,
+): boolean {
+  // "A" means "against" only directly after "for". Elsewhere it means assists.
+  if (field === 'scoreAgainst' && key === 'a') return mapping[index - 1] === 'scoreFor';
+  // A German "Note" is a school grade, on which 1 is the best.
+  if (key === 'note') return !columns.some(({ name }) => /datum|gegner/i.test(name));
+  return field !== 'opponent' || !TEAM_PAIR.every((teamField) => mapping.includes(teamField));
 }
 
 export function guessMapping(columns: readonly SheetColumn[]): ColumnMapping {
   const mapping: (ImportField | null)[] = columns.map(() => null);
+  const keysByForm = NAME_FORMS.map((getName) => columns.map((column) => toLookupKey(getName(column))));
 
   function assignIfFree(index: number, field: ImportField | undefined): void {
     if (field && mapping[index] === null && !mapping.includes(field)) mapping[index] = field;
   }
 
-  for (const getName of NAME_FORMS) {
-    columns.forEach((column, index) => assignIfFree(index, FIELDS_BY_EXACT_NAME.get(toLookupKey(getName(column)))));
-  }
-  const keyedColumns = columns.map((column) => ({
-    column,
-    keys: NAME_FORMS.map((getName) => toLookupKey(getName(column))),
-  }));
+  for (const keys of keysByForm) keys.forEach((key, index) => assignIfFree(index, FIELDS_BY_EXACT_NAME.get(key)));
   for (const [field, names] of AMBIGUOUS_NAMES) {
-    keyedColumns.forEach(({ column, keys }, index) => {
-      // "A" means "against" only directly after "for". Elsewhere it means assists.
-      if (field === 'scoreAgainst' && keys.includes('a') && mapping[index - 1] !== 'scoreFor') return;
-      if (keys.some((key) => names.includes(key)) && hasPlausibleValues(field, column)) assignIfFree(index, field);
+    columns.forEach((column, index) => {
+      const key = names.find((name) => keysByForm.some((keys) => keys[index] === name));
+      if (key && fitsOtherColumns(field, key, index, columns, mapping) && hasPlausibleValues(field, column)) {
+        assignIfFree(index, field);
+      }
     });
   }
-  columns.forEach((column, index) => assignIfFree(index, hasPlausibleValues('date', column) ? 'date' : undefined));
+  const firstDateIndex = columns.findIndex((column) => hasPlausibleValues('date', column));
+  if (firstDateIndex >= 0) assignIfFree(firstDateIndex, 'date');
 
-  const hasBothScores = mapping.includes('scoreFor') && mapping.includes('scoreAgainst');
-  return mapping.map((field) => (!hasBothScores && (field === 'scoreFor' || field === 'scoreAgainst') ? null : field));
+  const unpairedFields = [...SCORE_PAIRS, TEAM_PAIR].filter((pair) => isHalfMapped(pair, mapping)).flat();
+  return mapping.map((field) => (field && unpairedFields.includes(field) ? null : field));
 }
 
 /** Gives `field` to the column at `columnIndex`, and takes it from any other column. */

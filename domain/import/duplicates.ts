@@ -6,7 +6,8 @@ import type { ImportedGame } from './types';
 type ComparableGame = Pick<Game, 'date' | 'opponent' | 'scoreFor' | 'scoreAgainst' | 'minutesPlayed' | 'points'>;
 
 function getFixtureKey({ date, opponent }: ComparableGame): string {
-  return `${date}/${toLookupKey(opponent) || opponent}`;
+  // A name made only of symbols has an empty lookup key.
+  return `${date}/${toLookupKey(opponent) || opponent.replace(/\s/g, '')}`;
 }
 
 function hasSameScore(left: ComparableGame, right: ComparableGame): boolean {

@@ -105,9 +105,9 @@ export function isDate(text: string): boolean {
   return kind === 'certain' || kind === 'numeric';
 }
 
-/** Returns the orders that fit every date in `texts` or, if the dates contradict each other, those that fit any. */
-export function findPossibleDateOrders(texts: readonly string[]): DateOrder[] {
-  const numericDates = [...new Set(texts)].map(parseDate).filter((date) => date.kind === 'numeric');
+/** Returns the orders that fit all of `dates` or, if they contradict each other, those that fit any. */
+export function findPossibleDateOrders(dates: readonly ParsedDate[]): DateOrder[] {
+  const numericDates = dates.filter((date) => date.kind === 'numeric');
   const commonOrders = DATE_ORDERS.filter((order) => numericDates.every((date) => date.datesByOrder[order]));
   if (commonOrders.length > 0) return commonOrders;
   return DATE_ORDERS.filter((order) => numericDates.some((date) => date.datesByOrder[order]));

@@ -6,6 +6,7 @@ const RATING_PATTERN = /^\+?(\d+(?:[.,]\d+)?)(?: ?\/ ?10)?$/;
 const MINUTE_UNIT_PATTERN = / ?(?:['’′]|m|mn|min[a-z]*\.?)$/i;
 const ADDED_TIME_PATTERN = /^(\d+) ?\+ ?(\d+)$/;
 const HOURS_MINUTES_SECONDS_PATTERN = /^0?(\d):([0-5]\d):[0-5]\d$/;
+const HOURS_MINUTES_PATTERN = /^(\d) ?h ?([0-5]\d)?$/i;
 /** Starts at 3 minutes, since "1:10" can also mean hours and minutes. */
 const MINUTES_SECONDS_PATTERN = /^(0?[3-9]|[1-9]\d+):[0-5]\d$/;
 const MINUTES_PER_HOUR = 60;
@@ -24,7 +25,7 @@ export function parseMinutes(text: string): number | null {
   const numberText = text.replace(MINUTE_UNIT_PATTERN, '');
   const addedTime = ADDED_TIME_PATTERN.exec(numberText);
   if (addedTime) return Number(addedTime[1]) + Number(addedTime[2]);
-  const duration = HOURS_MINUTES_SECONDS_PATTERN.exec(numberText);
-  if (duration) return Number(duration[1]) * MINUTES_PER_HOUR + Number(duration[2]);
+  const duration = HOURS_MINUTES_SECONDS_PATTERN.exec(numberText) ?? HOURS_MINUTES_PATTERN.exec(numberText);
+  if (duration) return Number(duration[1]) * MINUTES_PER_HOUR + Number(duration[2] ?? 0);
   return parseCount(MINUTES_SECONDS_PATTERN.exec(numberText)?.[1] ?? numberText);
 }

@@ -2,8 +2,8 @@ import { createTermIndex, splitWords } from './text';
 
 /** A half-time score or a shoot-out. */
 const BRACKETED_NUMBER_PATTERN = /\([^()]*\d[^()]*\)/g;
-/** A spreadsheet that takes "3:1" for a time saves it as "03:01:00". */
-const SCORE_PATTERN = /^(\D*)(\d{1,2}) *(?:[-‐‑–—−:x×/]|to|a|à|v) *(\d{1,2})(?::00)?(\D*)$/i;
+/** A spreadsheet that takes "3:1" for a time saves it as "03:01:00". A remark such as "4-3 on pens" may follow. */
+const SCORE_PATTERN = /^(\D*)(\d{1,2}) *(?:[-‐‑–—−:x×/]|to|a|à|v) *(\d{1,2})(?::00)?(\D*|[ ,].*[a-z].*)$/i;
 
 /**
  * Consulted only for unequal scores, where D and N cannot mean a draw and so stand for "défaite" and "Niederlage".

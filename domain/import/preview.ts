@@ -1,8 +1,9 @@
+import { splitIntoChunks } from '../splitIntoChunks';
 import { isHeaderRow } from './header';
-import { findPossibleDateOrders, isDate } from './parseDate';
 import { createOverlapAnswers, type Question } from './questions';
-import { readGame, type SheetFacts } from './readGame';
+import { readGame } from './readGame';
 import { RowError, RowReader } from './rowReader';
+import { collectSheetFacts, type SheetFacts } from './sheetFacts';
 import { toLookupKey } from './text';
 import type { ImportDefaults, ImportedGame, ImportSettings, Sheet, SkippedRow } from './types';
 
@@ -17,73 +18,69 @@ export interface ImportPreview {
   readonly defaultedFields: readonly (keyof ImportDefaults)[];
 }
 
-function findPlayerNames(readers: readonly RowReader[]): string[] {
-  const namesByKey = new Map<string, string>();
-  for (const reader of readers) {
-    const name = reader.getText('player');
-    const key = name.toLowerCase();
-    if (name !== '' && !namesByKey.has(key) && isDate(reader.getText('date'))) namesByKey.set(key, name);
-  }
-  return [...namesByKey.values()];
-}
+/** Awaited between chunks of rows, so that the caller can yield to the UI, or cancel by rejecting. */
+type OnChunk = () => Promise<void>;
 
-function collectSheetFacts(readers: readonly RowReader[]): SheetFacts {
-  return {
-    dateOrders: findPossibleDateOrders(readers.map((reader) => reader.getText('date'))),
-    playerNames: findPlayerNames(readers),
-    hasMinutes: readers.some((reader) => /\d/.test(reader.getText('minutesPlayed'))),
-  };
+async function mapInChunks<Item, Result>(
+  items: readonly Item[],
+  transform: (item: Item) => Result,
+  onChunk?: OnChunk,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const chunk of splitIntoChunks(items, ROWS_PER_CHUNK)) {
+    if (results.length > 0) await onChunk?.();
+    results.push(...chunk.map(transform));
+  }
+  return results;
 }
 
 /** Separates repeated headers, and the rows under a different header, to which the mapping does not apply. */
-function selectTableRows(readers: readonly RowReader[]): { tableReaders: RowReader[]; skipped: SkippedRow[] } {
+function selectTableRows(readers: readonly RowReader[]): { tableReaders: RowReader[]; otherRows: SkippedRow[] } {
   const tableReaders: RowReader[] = [];
-  const skipped: SkippedRow[] = [];
+  const otherRows: SkippedRow[] = [];
   let isOtherTable = false;
   for (const reader of readers) {
-    const { row, sheet } = reader;
-    const isHeader = !/\d/.test(reader.getText('date')) && isHeaderRow(row);
+    const { row, sheet, date } = reader;
+    const isHeader = date.kind === 'invalidDate' && isHeaderRow(row);
     if (isHeader) isOtherTable = toLookupKey(row.cells.join()) !== toLookupKey(sheet.headerCells.join());
-    if (isOtherTable || isHeader)
-      skipped.push({ line: row.line, reason: isOtherTable ? 'otherTable' : 'repeatedHeader' });
+    if (isOtherTable) otherRows.push({ line: row.line, reason: 'otherTable' });
+    else if (isHeader) otherRows.push({ line: row.line, reason: 'repeatedHeader' });
     else tableReaders.push(reader);
   }
-  return { tableReaders, skipped };
+  return { tableReaders, otherRows };
 }
 
-/**
- * Accounts for every row of `sheet`, as either a game or a skipped row. `onChunk` is awaited between chunks of rows,
- * so that the caller can yield to the UI, or cancel by rejecting.
- */
-export async function buildPreview(
-  sheet: Sheet,
-  settings: ImportSettings,
-  onChunk?: () => Promise<void>,
-): Promise<ImportPreview> {
+function readGameOrSkip(reader: RowReader, facts: SheetFacts): ImportedGame | SkippedRow {
+  try {
+    return readGame(reader, facts);
+  } catch (error) {
+    if (!(error instanceof RowError)) throw error;
+    return { line: reader.row.line, ...error.problem };
+  }
+}
+
+function collectQuestions(readers: readonly RowReader[]): Question[] {
+  const questionsById = new Map<string, Question>();
+  for (const question of readers.flatMap((reader) => reader.questions)) {
+    if (!questionsById.has(question.id)) questionsById.set(question.id, question);
+  }
+  return [...questionsById.values()];
+}
+
+/** Accounts for every row of `sheet`, as either a game or a skipped row. */
+export async function buildPreview(sheet: Sheet, settings: ImportSettings, onChunk?: OnChunk): Promise<ImportPreview> {
   const knownAnswers = sheet.isOwnExport ? createOverlapAnswers('no') : {};
   const rowSettings = { ...settings, answers: { ...settings.answers, ...knownAnswers } };
-  const { tableReaders, skipped } = selectTableRows(sheet.rows.map((row) => new RowReader(sheet, row, rowSettings)));
+  const readers = await mapInChunks(sheet.rows, (row) => new RowReader(sheet, row, rowSettings), onChunk);
+  const { tableReaders, otherRows } = selectTableRows(readers);
   const facts = collectSheetFacts(tableReaders);
-
-  const games: ImportedGame[] = [];
-  const questionsById = new Map<string, Question>();
-  for (const [index, reader] of tableReaders.entries()) {
-    if (index % ROWS_PER_CHUNK === ROWS_PER_CHUNK - 1) await onChunk?.();
-    try {
-      games.push(readGame(reader, facts));
-    } catch (error) {
-      if (!(error instanceof RowError)) throw error;
-      skipped.push({ line: reader.row.line, ...error.problem });
-    }
-    for (const question of reader.questions) {
-      if (!questionsById.has(question.id) && !(question.id in knownAnswers)) questionsById.set(question.id, question);
-    }
-  }
+  const results = await mapInChunks(tableReaders, (reader) => readGameOrSkip(reader, facts), onChunk);
+  const skippedRows = [...otherRows, ...results.filter((result) => 'reason' in result)];
 
   return {
-    games,
-    skipped: skipped.sort((left, right) => left.line - right.line),
-    questions: [...questionsById.values()],
+    games: results.filter((result) => 'points' in result),
+    skipped: skippedRows.sort((left, right) => left.line - right.line),
+    questions: collectQuestions(tableReaders).filter(({ id }) => !(id in knownAnswers)),
     defaultedFields: [...new Set(tableReaders.flatMap((reader) => reader.defaultedFields))],
   };
 }

@@ -1,5 +1,9 @@
 import { COMPETITIONS, VENUES } from '../schemas';
 
+/** The option of the `player` question that selects every row, whatever its name. */
+export const ALL_ROWS = '*';
+
+const NAMES_FROM_SHEET: readonly string[] = [];
 const YES_OR_NO = ['yes', 'no'] as const;
 const ATTEMPT_OPTIONS = ['success', 'failure', 'ignore'] as const;
 
@@ -7,8 +11,8 @@ const OVERLAP_KINDS = ['shotsIncludeGoals', 'keyPassesIncludeAssists', 'passesIn
 export type OverlapKind = (typeof OVERLAP_KINDS)[number];
 
 const OPTIONS_BY_KIND = {
-  /** The options are the names in the sheet. */
-  player: [] as readonly string[],
+  player: NAMES_FROM_SHEET,
+  ownTeam: NAMES_FROM_SHEET,
   dateOrder: ['dayFirst', 'monthFirst', 'yearFirst'],
   scoreOrder: ['ownFirst', 'homeFirst'],
   shotsIncludeGoals: YES_OR_NO,

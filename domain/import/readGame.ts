@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../calendarDate';
 import { MAX_MINUTES_PLAYED, MAX_RATING, MIN_RATING, RATING_STEP } from '../limits';
 import { calculatePoints } from '../points';
-import { gameFieldsSchema, type Competition, type Venue } from '../schemas';
+import type { Competition, Venue } from '../schemas';
 import { countActions } from '../tally';
 import {
   isAbsenceMarker,
@@ -11,21 +11,17 @@ import {
   parseCompetition,
   parseVenue,
 } from './cellWords';
-import { parseDate, type DateOrder } from './parseDate';
+import type { DateOrder } from './parseDate';
 import { parseMinutes, parseRating } from './parseNumbers';
+import { ALL_ROWS } from './questions';
+import { readOpponent } from './readOpponent';
 import { readScore } from './readScore';
 import { readTotals } from './readTotals';
 import { RowError, type RowReader } from './rowReader';
+import type { SheetFacts } from './sheetFacts';
 import { COUNT_FIELDS, type ImportedGame, type ImportField } from './types';
 
 const NUMERIC_FIELDS: readonly ImportField[] = ['minutesPlayed', 'rating', 'score', 'scoreFor', ...COUNT_FIELDS];
-
-/** What one row cannot tell by itself. */
-export interface SheetFacts {
-  readonly dateOrders: readonly DateOrder[];
-  readonly playerNames: readonly string[];
-  readonly hasMinutes: boolean;
-}
 
 /** An unquoted separator inside a value shifts every later cell into the wrong column. */
 function assertRowWidth({ row: { cells }, sheet }: RowReader): void {
@@ -36,14 +32,18 @@ function assertRowWidth({ row: { cells }, sheet }: RowReader): void {
 
 function assertChosenPlayer(reader: RowReader, playerNames: readonly string[]): void {
   if (playerNames.length < 2) return;
-  const chosenName = reader.askQuestion({ kind: 'player', options: playerNames, provisionalAnswer: '' });
-  const isChosen = chosenName !== '' && chosenName.toLowerCase() === reader.getText('player').toLowerCase();
+  const chosenName = reader.askQuestion({
+    kind: 'player',
+    options: [...playerNames, ALL_ROWS],
+    provisionalAnswer: ALL_ROWS,
+  });
+  const isChosen = chosenName === ALL_ROWS || chosenName.toLowerCase() === reader.getText('player').toLowerCase();
   if (!isChosen) throw reader.createError('otherPlayer', 'player');
 }
 
 function readDate(reader: RowReader, dateOrders: readonly DateOrder[]): CalendarDate {
   const text = reader.getText('date');
-  const parsed = parseDate(text);
+  const parsed = reader.date;
   if (parsed.kind === 'certain') return parsed.date;
   if (parsed.kind !== 'numeric') {
     if (parsed.kind === 'invalidDate' && reader.row.cells.some(isSummaryLabel))
@@ -58,13 +58,6 @@ function readDate(reader: RowReader, dateOrders: readonly DateOrder[]): Calendar
   const date = parsed.datesByOrder[order];
   if (!date) throw reader.createError('invalidDate', 'date');
   return date;
-}
-
-function readOpponent(reader: RowReader): string {
-  const text = reader.getText('opponent');
-  const opponent = gameFieldsSchema.shape.opponent.safeParse(text).data;
-  if (!opponent) throw reader.createError(text === '' ? 'missingOpponent' : 'opponentTooLong', 'opponent');
-  return opponent;
 }
 
 function readMinutes(reader: RowReader): number | null {
@@ -93,10 +86,12 @@ function readCompetition(reader: RowReader): Competition {
   return parseCompetition(subject) ?? reader.askQuestion({ kind: 'competition', subject, provisionalAnswer: 'league' });
 }
 
-function readVenue(reader: RowReader): Venue {
+function readVenue(reader: RowReader, impliedVenue: Venue | null): Venue {
   const subject = reader.getText('homeAway');
-  if (isBlank(subject)) return reader.getDefault('homeAway');
-  return parseVenue(subject) ?? reader.askQuestion({ kind: 'venue', subject, provisionalAnswer: 'home' });
+  if (isBlank(subject)) return impliedVenue ?? reader.getDefault('homeAway');
+  return (
+    parseVenue(subject) ?? impliedVenue ?? reader.askQuestion({ kind: 'venue', subject, provisionalAnswer: 'home' })
+  );
 }
 
 /** Decides whether a row with no minutes, actions or rating is a missed game rather than a quiet one. */
@@ -107,28 +102,28 @@ function isMissedGame(reader: RowReader, minutes: number | null, hasMinutes: boo
 }
 
 /** Throws `RowError` when the row is not a game that was played, or cannot be read with certainty. */
-export function readGame(reader: RowReader, { dateOrders, playerNames, hasMinutes }: SheetFacts): ImportedGame {
+export function readGame(reader: RowReader, facts: SheetFacts): ImportedGame {
   assertRowWidth(reader);
-  const date = readDate(reader, dateOrders);
-  assertChosenPlayer(reader, playerNames);
+  const date = readDate(reader, facts.dateOrders);
+  assertChosenPlayer(reader, facts.playerNames);
   const nonNumericTexts = NUMERIC_FIELDS.map((field) => reader.getText(field)).filter((text) => /^\D/.test(text));
   if (nonNumericTexts.some(isAbsenceMarker)) throw new RowError({ reason: 'didNotPlay' });
 
-  const opponent = readOpponent(reader);
+  const opponent = readOpponent(reader, facts);
   const minutes = readMinutes(reader);
   const totals = readTotals(reader);
   const hasFigures = Boolean(minutes) || countActions(totals) > 0 || Boolean(parseRating(reader.getText('rating')));
   if (!hasFigures && !reader.sheet.isOwnExport) {
     if (date > reader.settings.today) throw reader.createError('futureDate', 'date');
-    if (isMissedGame(reader, minutes, hasMinutes)) throw new RowError({ reason: 'didNotPlay' });
+    if (isMissedGame(reader, minutes, facts.hasMinutes)) throw new RowError({ reason: 'didNotPlay' });
   }
 
-  const homeAway = readVenue(reader);
+  const homeAway = readVenue(reader, opponent.venue);
   const minutesPlayed = minutes ?? reader.getDefault('minutesPlayed') ?? 0;
   return {
     line: reader.row.line,
     date,
-    opponent,
+    opponent: opponent.name,
     competition: readCompetition(reader),
     homeAway,
     ...readScore(reader, homeAway),

@@ -4,6 +4,7 @@ import type { ScoreFields } from '../sharedFields';
 import { parseCount } from './parseNumbers';
 import { parseOutcome, parseScore } from './parseScore';
 import type { RowReader } from './rowReader';
+import type { ImportField } from './types';
 
 const NO_SCORE: ScoreFields = { scoreFor: null, scoreAgainst: null };
 
@@ -22,6 +23,11 @@ function readCombinedScore(reader: RowReader, venue: Venue): ScoreFields {
   let isOwnFirst = true;
   if (outcome) {
     isOwnFirst = outcome === 'win' ? first > second : first < second;
+  } else if (!reader.hasColumn('opponent')) {
+    // The score follows the order of the home and away team columns.
+    const { mapping } = reader.settings;
+    const firstVenue = mapping.indexOf('homeTeam') < mapping.indexOf('awayTeam') ? 'home' : 'away';
+    isOwnFirst = venue === firstVenue;
   } else if (venue === 'away' && first !== second) {
     const example = reader.getText('score');
     isOwnFirst = reader.askQuestion({ kind: 'scoreOrder', example, provisionalAnswer: 'ownFirst' }) === 'ownFirst';
@@ -29,12 +35,20 @@ function readCombinedScore(reader: RowReader, venue: Venue): ScoreFields {
   return isOwnFirst ? { scoreFor: first, scoreAgainst: second } : { scoreFor: second, scoreAgainst: first };
 }
 
-export function readScore(reader: RowReader, venue: Venue): ScoreFields {
-  const scoreFor = reader.readValue('scoreFor', parseGoalCount, 'invalidScore');
-  const scoreAgainst = reader.readValue('scoreAgainst', parseGoalCount, 'invalidScore');
-  if (scoreFor === null && scoreAgainst === null) return readCombinedScore(reader, venue);
-  if (scoreFor === null || scoreAgainst === null) {
-    throw reader.createError('incompleteScore', scoreFor === null ? 'scoreFor' : 'scoreAgainst');
-  }
+function readScoreColumns(reader: RowReader, ownField: ImportField, opponentField: ImportField): ScoreFields | null {
+  const scoreFor = reader.readValue(ownField, parseGoalCount, 'invalidScore');
+  const scoreAgainst = reader.readValue(opponentField, parseGoalCount, 'invalidScore');
+  if (scoreFor === null && scoreAgainst === null) return null;
+  if (scoreFor === null) throw reader.createError('incompleteScore', ownField);
+  if (scoreAgainst === null) throw reader.createError('incompleteScore', opponentField);
   return { scoreFor, scoreAgainst };
+}
+
+export function readScore(reader: RowReader, venue: Venue): ScoreFields {
+  const isHome = venue === 'home';
+  return (
+    readScoreColumns(reader, 'scoreFor', 'scoreAgainst') ??
+    readScoreColumns(reader, isHome ? 'homeScore' : 'awayScore', isHome ? 'awayScore' : 'homeScore') ??
+    readCombinedScore(reader, venue)
+  );
 }

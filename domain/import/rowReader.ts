@@ -1,5 +1,6 @@
 import { isBlank } from './cellWords';
 import { getColumnLabel } from './columnMapping';
+import { parseDate, type ParsedDate } from './parseDate';
 import {
   createQuestion,
   findAnswer,
@@ -19,6 +20,7 @@ export class RowError extends Error {
 
 /** Reads the cells of one row by field, and records the questions and defaults on which the result depends. */
 export class RowReader {
+  readonly date: ParsedDate;
   readonly questions: Question[] = [];
   readonly openQuestionIds: string[] = [];
   readonly defaultedFields: (keyof ImportDefaults)[] = [];
@@ -27,7 +29,9 @@ export class RowReader {
     readonly sheet: Sheet,
     readonly row: SheetRow,
     readonly settings: ImportSettings,
-  ) {}
+  ) {
+    this.date = parseDate(this.getText('date'));
+  }
 
   hasColumn(field: ImportField): boolean {
     return this.settings.mapping.includes(field);

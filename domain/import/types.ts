@@ -4,16 +4,20 @@ import type { Competition, FixtureFields, GameFields, Venue } from '../schemas';
 import type { Tally } from '../tally';
 import type { Answers } from './questions';
 
-export const ATTEMPT_FIELDS = ['shotAttempts', 'passAttempts', 'dribbleAttempts'] as const;
+const ATTEMPT_FIELDS = ['shotAttempts', 'passAttempts', 'dribbleAttempts'] as const;
 export const COUNT_FIELDS = [...ACTION_TYPES, ...ATTEMPT_FIELDS] as const;
 export const IMPORT_FIELDS = [
   'date',
   'opponent',
+  'homeTeam',
+  'awayTeam',
   'competition',
   'homeAway',
   'score',
   'scoreFor',
   'scoreAgainst',
+  'homeScore',
+  'awayScore',
   'outcome',
   'minutesPlayed',
   'rating',
@@ -97,6 +101,7 @@ export type SkipReason =
   | 'opponentTooLong'
   | 'otherPlayer'
   | 'otherTable'
+  | 'otherTeams'
   | 'repeatedHeader'
   | 'tooManyActions'
   | 'totalRow';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findAnswer, type Answers, type Question } from '../../../domain/import/questions';
+import { ALL_ROWS, findAnswer, type Answers, type Question } from '../../../domain/import/questions';
 import { ATTEMPT_GROUPS } from '../../../domain/import/readTotals';
 import { createStyles } from '../../hooks/createStyles';
 import { describeQuestion } from '../../utils/importText';
@@ -14,7 +14,8 @@ const MAX_VISIBLE_OPEN_QUESTIONS = 10;
 function createOptions(t: TFunction<['transfer', 'games']>, question: Question): SelectOption<string>[] {
   switch (question.kind) {
     case 'player':
-      return question.options.map((value) => ({ value, label: value }));
+    case 'ownTeam':
+      return question.options.map((value) => ({ value, label: value === ALL_ROWS ? t('answer.allRows') : value }));
     case 'competition':
       return question.options.map((value) => ({ value, label: t(`games:competition.${value}`) }));
     case 'venue':
@@ -45,8 +46,8 @@ function QuestionCard({ question, answer, onAnswer }: QuestionCardProps): ReactE
   return (
     <Card accent={answer === undefined ? 'warning' : 'primary'} style={styles.card}>
       <AppText variant="bodyStrong">{label}</AppText>
-      {question.kind === 'player' ? (
-        <SelectField label={t('questions.playerField')} {...selection} />
+      {question.kind === 'player' || question.kind === 'ownTeam' ? (
+        <SelectField label={t('questions.nameField')} {...selection} />
       ) : (
         <SegmentedControl hideLabel label={label} {...selection} />
       )}
