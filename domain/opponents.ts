@@ -6,7 +6,7 @@ const APOSTROPHE_PATTERN = /['’]/g;
 /** Opponent names, keyed by their search form, most recently played first. */
 export type OpponentIndex = ReadonlyMap<string, string>;
 
-function toSearchKey(name: string): string {
+export function toSearchKey(name: string): string {
   return name.trim().toLowerCase().normalize('NFD').replace(COMBINING_MARK_PATTERN, '').replace(APOSTROPHE_PATTERN, '');
 }
 

@@ -99,6 +99,22 @@ test('a 16-player match on a small phone gives a game only to those who came on'
   });
 });
 
+test('"Last line-up" selects the players of the previous match, late arrival included', async ({ page, client }) => {
+  const [mayaId] = await seedPlayers(client, ['Maya', 'Theo', 'Una', 'Zoe']);
+  await openNewGame(page, client.email);
+  const lineup = page.getByRole('group', { name: 'Who is playing?' });
+  await lineup.getByRole('checkbox', { name: 'Theo' }).click();
+  await submitNewGame(page, 'Oakfield');
+  await pressButtons(page, 'Goal', 'Substitutions', 'Zoe', 'Done', 'Stop', 'Finish game');
+  await expectServerGames(client.uid, { 'Maya v Oakfield': { status: 'finished' } });
+
+  await page.goto(`/new-game?playerId=${mayaId}`);
+  await pressButtons(page, 'Last line-up');
+
+  await expect(lineup.getByRole('checkbox', { checked: true })).toContainText(['Maya', 'Theo', 'Zoe']);
+  await expect(lineup.getByRole('checkbox', { name: 'Una' })).not.toBeChecked();
+});
+
 test('five tournament games are logged in one day wholly offline', async ({ page, context, client }) => {
   const opponents = ['Oakfield', 'Mill Lane', 'Northgate', 'Brookside', 'Parkview'];
   await seedPlayers(client, ['Maya']);

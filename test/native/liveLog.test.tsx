@@ -98,6 +98,16 @@ test('a tap in a match goes to the selected player', async () => {
   await waitFor(() => expect(getServerGames(server)).toMatchObject([{ playerId: theo.payload.id, points: 10 }]));
 });
 
+test('a game started by mistake is discarded after a confirmation', async () => {
+  const server = await renderLiveLog();
+  pressButton('Stop');
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard game' }));
+  pressButton('Discard');
+
+  await waitFor(() => expect(getServerGames(server)).toEqual([]));
+  expect(screen.getByRole('heading', { name: 'Players' })).toBeOnTheScreen();
+});
+
 test('a tap answers with a haptic', async () => {
   await renderLiveLog();
   pressButton('Goal');
@@ -114,7 +124,7 @@ test('a tap renders only Points, its tally, its button and the last-action line'
   pressButton('Goal');
 
   expect(recordRenders(() => pressButton('Assist'))).toEqual({
-    texts: ['16', '2', '1', '+6', 'Assist', expect.stringMatching(/^0′\sAssist$/), '+6'],
+    texts: ['16', '2', '1', '+6', 'Assist', '0′', 'Assist', '+6'],
     controls: ['Assist'],
   });
 });

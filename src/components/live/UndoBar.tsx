@@ -23,12 +23,23 @@ function LastAction({ fixture }: LastActionProps): ReactElement {
   const styles = useStyles();
   const getActionLabel = useActionLabel(fixture);
   const action = useUndoTarget(fixture.id);
+  if (!action) {
+    return (
+      <AppText {...TEXT_PROPS} color="muted" style={styles.shrink}>
+        {t('log.noActions')}
+      </AppText>
+    );
+  }
+  const { minute, type } = action;
   return (
     <>
-      <AppText {...TEXT_PROPS} color={action ? 'text' : 'muted'} style={styles.shrink}>
-        {action ? t('log.lastAction', { minute: action.minute, action: getActionLabel(action) }) : t('log.noActions')}
+      <AppText {...TEXT_PROPS} color="muted">
+        {t('minute', { minute })}
       </AppText>
-      {action && <ActionWeight type={action.type} variant="body" />}
+      <AppText {...TEXT_PROPS} style={styles.shrink}>
+        {getActionLabel(action)}
+      </AppText>
+      <ActionWeight type={type} variant="body" />
     </>
   );
 }
