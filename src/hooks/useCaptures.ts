@@ -39,7 +39,7 @@ function useCaptureItem(): (file: LocalFile | null) => void {
   const library = useMediaLibrary();
   const showToast = useToast();
   return (file) => {
-    if (file && library.createRecoveredItems([file]) > 0) showToast(t(`capture.saved.${file.kind}`));
+    if (file && library.createStandaloneItems([file]) > 0) showToast(t(`capture.saved.${file.kind}`));
   };
 }
 

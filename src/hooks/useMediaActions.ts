@@ -11,7 +11,7 @@ interface MediaActions {
   updateItem: (id: string, fields: Partial<MediaFields>) => boolean;
   /** Asks first. */
   deleteItem: (item: MediaItem) => Promise<void>;
-  retryUpload: (item: MediaItem) => void;
+  retryUpload: (item: Pick<MediaItem, 'id'>) => void;
   /** Asks first, then deletes the item, which stops its transfer and releases its bytes. */
   cancelUpload: (item: MediaItem) => Promise<void>;
 }

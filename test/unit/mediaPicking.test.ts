@@ -197,7 +197,7 @@ describe('the camera', () => {
     const [oldId] = await fillStorage();
     await phone.pickFiles([phone.createPickedFile()], 'videoCamera');
     const file = await phone.library.captures.keepRefusedCapture(phone.library.store.getState().refusedCaptures[0]!);
-    phone.library.createRecoveredItems([file!]);
+    phone.library.createStandaloneItems([file!]);
     await phone.sync();
     expect(phone.getServerItem(file!.id).status).toBe('pending');
 

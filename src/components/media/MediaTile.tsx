@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MediaQuery } from '../../../domain/media/mediaQuery';
 import type { MediaItem } from '../../../domain/records';
+import { ThemeProvider } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useMediaActions } from '../../hooks/useMediaActions';
 import { useMediaText } from '../../hooks/useMediaText';
 import { useUploadState } from '../../hooks/useUploads';
+import { addAlpha } from '../../utils/color';
 import { Button, ProgressBar, Touchable } from '../ui';
 import { MediaThumbnail } from './MediaThumbnail';
 import { STATUS_APPEARANCES } from './statusAppearance';
-import { TileBadge } from './TileBadge';
+import { BADGE_ALPHA, TileBadge } from './TileBadge';
 
 interface MediaTileProps {
   item: MediaItem;
@@ -63,15 +65,17 @@ export function MediaTile({ item, query }: MediaTileProps): ReactElement {
         </View>
       )}
       {status === 'uploading' && (
-        <View style={[styles.overlay, styles.passive]}>
-          <ProgressBar label={t('upload.progress', { name })} progress={progress} />
+        <View style={[styles.overlay, styles.progress]}>
+          <ThemeProvider scheme="dark">
+            <ProgressBar label={t('upload.progress', { name })} progress={progress} />
+          </ThemeProvider>
         </View>
       )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   // The picture would cover an inset focus ring.
   target: { outlineOffset: 0 },
   overlay: {
@@ -81,6 +85,10 @@ const useStyles = createStyles(({ spacing }) => ({
     padding: spacing.smd,
     pointerEvents: 'box-none',
   },
-  passive: { pointerEvents: 'none' },
+  progress: {
+    borderRadius: radii.picture,
+    backgroundColor: addAlpha(colors.media, BADGE_ALPHA / 2),
+    pointerEvents: 'none',
+  },
   retry: { paddingHorizontal: spacing.xs },
 }));

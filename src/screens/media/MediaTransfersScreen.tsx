@@ -6,6 +6,7 @@ import { TransferRow } from '../../components/media/TransferRow';
 import { AppText, Button, Divider, EmptyState, FormHeader, Screen, ScreenList } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useMediaActions } from '../../hooks/useMediaActions';
 import { useMediaText } from '../../hooks/useMediaText';
 import { useMediaItems } from '../../hooks/useRecords';
 import { useWaitingFiles } from '../../hooks/useUploads';
@@ -15,6 +16,7 @@ import { joinFacts } from '../../utils/format';
 export function MediaTransfersScreen({ navigation }: ScreenProps<'MediaTransfers'>): ReactElement {
   const { t } = useTranslation(['media', 'common']);
   const { getItemName } = useMediaText();
+  const { retryUpload } = useMediaActions();
   const styles = useStyles();
   const waitingFiles = useWaitingFiles();
 
@@ -26,10 +28,10 @@ export function MediaTransfersScreen({ navigation }: ScreenProps<'MediaTransfers
 
   const items = selectMediaItems(useMediaItems(), { mediaIds: [...namesById.keys()].join(',') });
   const completedCount = items.filter((item) => item.status === 'ready').length;
-  const failedCount = waitingFiles.filter((file) => file.failure).length;
+  const failedFiles = waitingFiles.filter((file) => file.failure);
   const summary = joinFacts([
     t('upload.completedCount', { completed: completedCount, total: items.length }),
-    failedCount > 0 ? t('upload.failedCount', { count: failedCount }) : null,
+    failedFiles.length > 0 ? t('upload.failedCount', { count: failedFiles.length }) : null,
   ]);
   useAnnouncement(items.length > 0 ? summary : undefined);
 
@@ -46,7 +48,14 @@ export function MediaTransfersScreen({ navigation }: ScreenProps<'MediaTransfers
 
   const footer = (
     <>
-      {waitingFiles.some((file) => file.failure === 'storageFull') && (
+      {failedFiles.length > 1 && (
+        <Button
+          variant="secondary"
+          label={t('upload.retryAll')}
+          onPress={() => failedFiles.forEach((file) => retryUpload(file))}
+        />
+      )}
+      {failedFiles.some((file) => file.failure === 'storageFull') && (
         <Button
           variant="secondary"
           label={t('common:actions.upgrade')}

@@ -61,7 +61,7 @@ export class DraftSession {
     if (!this.library.isRunning) return;
     const captures = drafts.filter((draft) => draft.isFromCamera);
     const shouldKeepCaptures = captures.length > 0 && !(await confirmDeletion(captures.length));
-    if (shouldKeepCaptures) this.library.createRecoveredItems(captures);
+    if (shouldKeepCaptures) this.library.createStandaloneItems(captures);
     for (const { id, isFromCamera } of drafts) {
       if (!isFromCamera || !shouldKeepCaptures) await this.library.localFiles.removeFile(id);
     }

@@ -64,8 +64,8 @@ export class MediaLibrary {
     return ids.flatMap((id) => (id !== null && !view.getRecord(id) && this.localFiles.getFile(id)) || []);
   }
 
-  /** Creates an item for each file that has recovery fields, and returns how many it created. */
-  createRecoveredItems(files: readonly LocalFile[]): number {
+  /** Creates items with no form, from each file's recovery fields. Returns how many it created. */
+  createStandaloneItems(files: readonly LocalFile[]): number {
     const changes = files.flatMap((file) => (file.recoveryFields ? createItemChange(file, file.recoveryFields) : []));
     return changes.length > 0 && this.dependencies.replica.commit(changes).outcome === 'queued' ? changes.length : 0;
   }
@@ -74,12 +74,12 @@ export class MediaLibrary {
   private async recoverFiles(): Promise<number> {
     const isViewComplete = this.dependencies.replica.getConfirmed().syncedAt !== null;
     const drafts = this.getDrafts(this.localFiles.listFiles().map((file) => file.id));
-    const draftCount = this.createRecoveredItems(drafts);
+    const draftCount = this.createStandaloneItems(drafts);
     for (const draft of drafts) {
       if (!draft.recoveryFields) await this.localFiles.removeFile(draft.id);
     }
     const capturedFiles = await this.captures.recoverCaptures();
-    const captureCount = this.createRecoveredItems(this.getDrafts(capturedFiles.map((file) => file.id)));
+    const captureCount = this.createStandaloneItems(this.getDrafts(capturedFiles.map((file) => file.id)));
     return captureCount + (isViewComplete ? draftCount : 0);
   }
 

@@ -11,8 +11,10 @@ import { joinFacts } from '../../../utils/format';
 import { AppText, InlineAction, Row } from '../../ui';
 import { UploadStatusLine } from '../UploadStatusLine';
 
-/** Fixed, so that the picture keeps its size from one item to the next. A longer caption scrolls. */
-const DETAILS_HEIGHT = 92;
+/** Fits a short caption, so that the picture keeps its size from one item to the next. */
+const MIN_DETAILS_HEIGHT = 76;
+/** A longer caption scrolls, which the half line shows. */
+const MAX_CAPTION_LINES = 4.5;
 
 interface ViewerDetailsProps {
   item: MediaItem;
@@ -35,7 +37,7 @@ export function ViewerDetails({ item }: ViewerDetailsProps): ReactElement {
   ]);
 
   return (
-    <ScrollView tabIndex={0} style={styles.frame} contentContainerStyle={styles.content}>
+    <View style={styles.frame}>
       {uploadState.status !== 'ready' && (
         <Row>
           <View style={styles.status}>
@@ -46,22 +48,26 @@ export function ViewerDetails({ item }: ViewerDetailsProps): ReactElement {
           )}
         </Row>
       )}
-      {item.caption ? <AppText>{item.caption}</AppText> : null}
+      {item.caption ? (
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.caption}>
+          <AppText>{item.caption}</AppText>
+        </ScrollView>
+      ) : null}
       <AppText variant="caption" color="muted">
         {facts}
       </AppText>
-    </ScrollView>
+    </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  frame: { flexGrow: 0, height: DETAILS_HEIGHT },
-  content: {
-    flexGrow: 1,
+const useStyles = createStyles(({ spacing, typography }) => ({
+  frame: {
+    minHeight: MIN_DETAILS_HEIGHT,
     justifyContent: 'flex-end',
     gap: spacing.xxs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  caption: { flexGrow: 0, maxHeight: typography.body.lineHeight * MAX_CAPTION_LINES },
   status: { flex: 1 },
 }));

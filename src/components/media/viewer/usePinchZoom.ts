@@ -59,16 +59,24 @@ export function usePinchZoom({ frame, content, isActive, isZoomed, onZoomChange 
   };
 
   const pinch = Gesture.Pinch()
-    .onStart(() => scheduleOnRN(onZoomChange, true))
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(onZoomChange, true);
+    })
     .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
       transform.set(scaleAroundPoint(clamp(transform.get().scale * scaleChange, 1, MAX_SCALE), focalX, focalY));
     })
-    .onEnd(() => scheduleOnRN(onZoomChange, transform.get().scale > 1));
+    .onEnd(() => {
+      'worklet';
+      scheduleOnRN(onZoomChange, transform.get().scale > 1);
+    });
 
   const pan = Gesture.Pan()
     .enabled(isZoomed)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       const { x, y, scale } = transform.get();
       transform.set(constrainTransform({ x: x + changeX, y: y + changeY, scale }));
     });
@@ -77,6 +85,7 @@ export function usePinchZoom({ frame, content, isActive, isZoomed, onZoomChange 
     .numberOfTaps(2)
     .maxDistance(MAX_TAP_DISTANCE)
     .onEnd(({ x, y }) => {
+      'worklet';
       const scale = transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
       transform.set(withTiming({ ...scaleAroundPoint(scale, x, y) }));
       scheduleOnRN(onZoomChange, scale > 1);
