@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { MoveTarget } from '../../domain/actionForm';
+import { decodeActionLog } from '../../domain/actionLog';
 import { createActionMoveChanges } from '../../domain/gameChanges';
 import type { Game, GameAction } from '../../domain/records';
 import type { ActionFields } from '../../domain/schemas';
 import { getChangedFields } from '../../domain/sync/changes';
-import { createId } from '../utils/createId';
 import { useCommit } from './useCommit';
+import { useNewRecordId } from './useNewRecordId';
 import { useToast } from './useToast';
 
 /** Each returns false when the change is refused. */
@@ -16,13 +17,15 @@ interface ActionEdits {
   readonly deleteAction: (action: GameAction) => boolean;
 }
 
-export function useActionEdits({ id: gameId }: Game): ActionEdits {
+/** Serves one form, which creates at most one action. */
+export function useActionEdits({ id: gameId, actions: actionLog }: Game): ActionEdits {
   const { t } = useTranslation(['games', 'common']);
   const commit = useCommit();
   const showToast = useToast();
+  const newActionId = useNewRecordId();
 
   function addAction({ type, minute }: ActionFields): boolean {
-    const payload = { id: createId(), gameId, type, minute };
+    const payload = { id: newActionId, gameId, type, minute };
     if (!commit([{ entity: 'action', op: 'create', payload }])) return false;
     showToast(t('actionForm.added', { action: t(`action.${type}`) }));
     return true;
@@ -34,7 +37,7 @@ export function useActionEdits({ id: gameId }: Game): ActionEdits {
   }
 
   function moveAction(action: GameAction, target: MoveTarget, targetPlayerName: string): boolean {
-    const moveChanges = createActionMoveChanges(action, gameId, target.gameId, createId());
+    const moveChanges = createActionMoveChanges(action, gameId, target.gameId, newActionId);
     if (!commit([...target.setupChanges, ...moveChanges])) return false;
     showToast(t('actionForm.moved', { action: t(`action.${action.type}`), name: targetPlayerName }));
     return true;
@@ -42,8 +45,9 @@ export function useActionEdits({ id: gameId }: Game): ActionEdits {
 
   function deleteAction(action: GameAction): boolean {
     if (!commit([{ entity: 'action', op: 'delete', payload: { id: action.id, gameId } }])) return false;
-    // A delete is final, so Undo adds a copy under a new id.
-    const undoAction = { label: t('common:actions.undo'), onPress: () => addAction(action) };
+    // A delete is final, so Undo adds a copy. It takes the minute as logged, which `action` may show at the limit.
+    const loggedAction = decodeActionLog(actionLog).find(({ id }) => id === action.id) ?? action;
+    const undoAction = { label: t('common:actions.undo'), onPress: () => addAction(loggedAction) };
     showToast(t('actionForm.deleted', { action: t(`action.${action.type}`) }), { action: undoAction });
     return true;
   }

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import type { JournalEntry } from '../../domain/records';
 import type { EntryFields } from '../../domain/schemas';
 import { createDeleteChange, getChangedFields, type Change } from '../../domain/sync/changes';
-import { createId } from '../utils/createId';
 import { useCommit } from './useCommit';
 import { useConfirm } from './useConfirm';
+import { useNewRecordId } from './useNewRecordId';
 
 interface EntrySubmission {
   /** Undefined for a new entry, and for one deleted while its form was open, which is then saved as new. */
@@ -24,11 +24,12 @@ export function useEntryEdits(): EntryEdits {
   const { t } = useTranslation(['journal', 'common']);
   const commit = useCommit();
   const confirm = useConfirm();
+  const newEntryId = useNewRecordId();
 
   function saveEntry({ entry, initialValues, values, mediaChanges }: EntrySubmission): boolean {
     const entryChange: Change = entry
       ? { entity: 'entry', op: 'update', payload: { id: entry.id, ...getChangedFields(initialValues, values) } }
-      : { entity: 'entry', op: 'create', payload: { id: createId(), ...values } };
+      : { entity: 'entry', op: 'create', payload: { id: newEntryId, ...values } };
     return commit([entryChange, ...mediaChanges]);
   }
 

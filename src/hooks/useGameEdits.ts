@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   createGameDeleteChanges,
@@ -16,15 +15,15 @@ import { useCommit } from './useCommit';
 import { useConfirm } from './useConfirm';
 import { useGameMedia } from './useGameMedia';
 import { useGameTitle, useTeammateGames } from './useGames';
+import { useNewRecordId } from './useNewRecordId';
 import { useRecord } from './useRecords';
 
 /** Returns a function that saves a past game and returns its id, or null when the change is refused. */
 export function useCreatePastGame(match: PastMatch | null): (values: PastGameValues) => string | null {
   const commit = useCommit();
-  // One id for the life of the form, so that a second press of Save cannot create a second game.
-  const [randomId] = useState(createId);
+  const newGameId = useNewRecordId();
   return (values) => {
-    const gameId = match ? getMatchGameId(match.id, values.playerId) : randomId;
+    const gameId = match ? getMatchGameId(match.id, values.playerId) : newGameId;
     return commit(createPastGameChanges(values, gameId, match)) ? gameId : null;
   };
 }

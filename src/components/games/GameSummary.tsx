@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -14,7 +13,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useRefresh } from '../../hooks/useSyncStatus';
 import { useToast } from '../../hooks/useToast';
 import { PlayerBackdrop } from '../players/PlayerBackdrop';
-import { AppText, BackHeader, IconButton, Screen, useRefreshControl } from '../ui';
+import { AppText, BackHeader, IconButton, Screen, ScreenList, useRefreshControl } from '../ui';
 import { ActionSheet, type ActionSelection } from './ActionSheet';
 import { GameOverview } from './GameOverview';
 import { TimelineRow } from './TimelineRow';
@@ -71,7 +70,7 @@ export function GameSummary({ game }: GameSummaryProps): ReactElement {
       header={<BackHeader borderless={!isScrolled} title={title} right={headerActions} />}
       backdrop={<Animated.View style={backdropStyle}>{player && <PlayerBackdrop player={player} />}</Animated.View>}
     >
-      <FlashList
+      <ScreenList
         data={timelineItems}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}

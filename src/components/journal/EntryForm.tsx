@@ -38,7 +38,6 @@ export function EntryForm({ entryId, defaultValues }: EntryFormProps): ReactElem
   const { isDirty } = useFormState({ control });
   const { allowLeave } = useDiscardGuard(isDirty);
   const { isRestored, discardDraft } = useEntryDraft(entryId ?? `new/${initialValues.title}`, form, initialValues);
-  const [isSaved, setSaved] = useState(false);
 
   const submitForm = handleSubmit((values) => {
     const mediaChanges = mediaDrafts.getCreateChanges(values.mediaIds, {
@@ -46,7 +45,6 @@ export function EntryForm({ entryId, defaultValues }: EntryFormProps): ReactElem
       date: values.date,
     });
     if (!saveEntry({ entry, initialValues, values, mediaChanges })) return;
-    setSaved(true);
     showToast(t('saved'));
     allowLeave();
     navigation.goBack();
@@ -56,7 +54,7 @@ export function EntryForm({ entryId, defaultValues }: EntryFormProps): ReactElem
     <FormHeader
       title={t(entryId ? 'editEntry' : 'newEntry')}
       onSave={submitForm}
-      saveDisabled={isSaved || mediaDrafts.isPreparing}
+      saveDisabled={mediaDrafts.isPreparing}
     />
   );
   return (

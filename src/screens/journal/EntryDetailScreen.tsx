@@ -14,6 +14,8 @@ import { useLeaveWhenDeleted } from '../../hooks/useLeaveWhenDeleted';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
+const ATTACHMENT_COLUMN_COUNT = 2;
+
 export function EntryDetailScreen({ navigation, route }: ScreenProps<'EntryDetail'>): ReactElement | null {
   const { t } = useTranslation('journal');
   const format = useFormat();
@@ -53,7 +55,7 @@ export function EntryDetailScreen({ navigation, route }: ScreenProps<'EntryDetai
           {entry.note}
         </AppText>
       )}
-      <AttachmentStrip mediaIds={entry.mediaIds} />
+      <AttachmentStrip mediaIds={entry.mediaIds} columnCount={ATTACHMENT_COLUMN_COUNT} />
       <EntryGames entry={entry} />
     </Screen>
   );
