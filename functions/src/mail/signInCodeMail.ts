@@ -1,3 +1,4 @@
+import { escapeHtml } from '../../../domain/escapeHtml';
 import { CODE_LIFETIME_MINUTES } from '../../../domain/signIn';
 import en from './locales/en.json';
 import type { MailMessage } from './mailer';
@@ -9,10 +10,6 @@ const COPY_BY_LANGUAGE = new Map<string, MailCopy>([['en', en]]);
 
 const COLORS = { page: '#f5f4f1', card: '#ffffff', text: '#14181c', muted: '#596066', brand: '#00e054' };
 const FONT_FAMILY = "Barlow,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 /** Tables and inline styles, since mail clients drop style sheets and most CSS layout. */
 function renderHtml(copy: MailCopy, code: string, language: string): string {

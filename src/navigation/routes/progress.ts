@@ -1,4 +1,21 @@
 import type { ProgressParamList } from '../../types/navigation/progress';
 import type { RouteTable } from './types';
 
-export const progressRoutes: RouteTable<ProgressParamList> = {};
+export const progressRoutes: RouteTable<ProgressParamList> = {
+  ShareGame: {
+    path: 'share-game/:gameId',
+    placement: 'aboveTabs',
+    getComponent: () => require('../../screens/share/ShareGameScreen').ShareGameScreen,
+  },
+  SharePlayer: {
+    path: 'share-player/:playerId',
+    placement: 'aboveTabs',
+    getComponent: () => require('../../screens/share/SharePlayerScreen').SharePlayerScreen,
+  },
+  SeasonBook: {
+    path: 'season-book/:playerId/:seasonYear',
+    parse: { seasonYear: Number },
+    placement: 'aboveTabs',
+    getComponent: () => require('../../screens/share/SeasonBookScreen').SeasonBookScreen,
+  },
+};

@@ -1,4 +1,5 @@
 export type ProgressParamList = {
   ShareGame: { gameId: string };
   SharePlayer: { playerId: string };
+  SeasonBook: { playerId: string; seasonYear: number };
 };

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import type { Game, Player } from '../../../domain/records';
+import { buildGameReport } from '../../../domain/share/reports';
+import { useGameMedia } from '../../hooks/useGameMedia';
+import { usePhotoChoice } from '../../hooks/usePhotoChoice';
+import { useRecord } from '../../hooks/useRecords';
+import { useReportSource } from '../../hooks/useReportSource';
+import { useShareText } from '../../hooks/useShareText';
+import { DisclosureToggles } from './DisclosureToggles';
+import { createGamePosterContent } from './posterContent';
+import { PosterScreen } from './PosterScreen';
+
+interface GamePosterScreenProps {
+  player: Player;
+  game: Game;
+}
+
+export function GamePosterScreen({ player, game }: GamePosterScreenProps): ReactElement {
+  const text = useShareText();
+  const { source, setDisclosure } = useReportSource(player);
+  const gameMedia = useGameMedia(game.id);
+  const portrait = useRecord('media', player.photoMediaId);
+  const photoChoice = usePhotoChoice([...gameMedia, portrait]);
+  const content = createGamePosterContent(text, buildGameReport(source, game));
+
+  return (
+    <PosterScreen title={text.t('share:gameTitle')} content={content} photoChoice={photoChoice}>
+      <DisclosureToggles value={source.disclosure} onChange={setDisclosure} />
+    </PosterScreen>
+  );
+}

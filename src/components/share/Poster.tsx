@@ -1,0 +1,104 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { darkTheme } from '../../config/theme';
+import { addAlpha } from '../../utils/color';
+import { Logo } from '../brand/Logo';
+import { Wordmark } from '../brand/Wordmark';
+import { Artwork } from './Artwork';
+import { PosterChart } from './PosterChart';
+import type { Highlight, PosterContent } from './posterContent';
+import { createPosterStyles, POSTER_DESIGN_WIDTH, type PosterStyles } from './posterStyles';
+import { PosterText } from './PosterText';
+
+const { colors } = darkTheme;
+const LOGO_SIZE = 18;
+const WORDMARK_SIZE = 13;
+const TOP_SCRIM_COLORS = [addAlpha(colors.page, 0.75), addAlpha(colors.page, 0)] as const;
+const BODY_SCRIM_COLORS = [addAlpha(colors.page, 0), addAlpha(colors.page, 0.6), colors.page] as const;
+const BODY_SCRIM_LOCATIONS = [0, 0.25, 0.55] as const;
+
+interface HighlightRowProps {
+  highlight: Highlight;
+  styles: PosterStyles;
+}
+
+function HighlightRow({ highlight: { fact, comparison, color }, styles }: HighlightRowProps): ReactElement {
+  return (
+    <View style={styles.highlight}>
+      <View style={[styles.marker, { backgroundColor: colors[color] }]} />
+      <PosterText style={styles.fact}>{fact}</PosterText>
+      {comparison !== null && (
+        <PosterText style={styles.label} color="rating">
+          {comparison}
+        </PosterText>
+      )}
+    </View>
+  );
+}
+
+interface PosterProps {
+  content: PosterContent;
+  /** A square image. */
+  photoUri: string | null;
+  width: number;
+}
+
+export function Poster({ content, photoUri, width }: PosterProps): ReactElement {
+  const { player, heading, badges, subtitles, figures, highlights, chartValues } = content;
+  const scale = width / POSTER_DESIGN_WIDTH;
+  const styles = createPosterStyles(scale, player.firstName);
+
+  return (
+    <View aria-hidden style={styles.poster}>
+      <Artwork player={player} photoUri={photoUri} size={width} />
+      {photoUri !== null && <LinearGradient colors={TOP_SCRIM_COLORS} style={styles.topScrim} />}
+      <View style={styles.header}>
+        <PosterText style={styles.label}>{heading}</PosterText>
+        <View style={styles.brand}>
+          <Logo size={LOGO_SIZE * scale} color="onMedia" />
+          <Wordmark size={WORDMARK_SIZE * scale} color="onMedia" />
+        </View>
+      </View>
+      <LinearGradient colors={BODY_SCRIM_COLORS} locations={BODY_SCRIM_LOCATIONS} style={styles.body}>
+        <View style={styles.badges}>
+          {badges.map((badge) => (
+            <View key={badge} style={styles.badge}>
+              <PosterText style={styles.label} color="onPrimary">
+                {badge}
+              </PosterText>
+            </View>
+          ))}
+        </View>
+        <PosterText style={styles.name}>{player.firstName}</PosterText>
+        {subtitles.map((subtitle) => (
+          <PosterText key={subtitle} style={styles.subtitle} color="text">
+            {subtitle}
+          </PosterText>
+        ))}
+        <View style={styles.figures}>
+          {figures.map(({ label, value, color }) => (
+            <View key={label}>
+              <PosterText style={styles.figure} color={color}>
+                {value}
+              </PosterText>
+              <PosterText style={styles.label} color="muted">
+                {label}
+              </PosterText>
+            </View>
+          ))}
+        </View>
+        {highlights.length > 0 && (
+          <View style={styles.footer}>
+            <View style={styles.highlights}>
+              {highlights.map((highlight) => (
+                <HighlightRow key={highlight.fact} highlight={highlight} styles={styles} />
+              ))}
+            </View>
+            <PosterChart values={chartValues} scale={scale} />
+          </View>
+        )}
+      </LinearGradient>
+    </View>
+  );
+}

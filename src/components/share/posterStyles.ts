@@ -1,0 +1,90 @@
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { calculateNameScale } from '../../config/shareArtwork';
+import { darkTheme } from '../../config/theme';
+
+/** The width for which the sizes below are given. */
+export const POSTER_DESIGN_WIDTH = 360;
+export const POSTER_ASPECT_RATIO = 4 / 5;
+
+const FONT_SIZES = { label: 10, subtitle: 13, highlight: 14, figure: 40, name: 60 };
+const LINE_HEIGHT_RATIO = 1.2;
+/** At this height, the scrim of the body is opaque where the artwork ends. */
+const MIN_BODY_HEIGHT = 204;
+
+const { borders, colors, fonts, radii, spacing } = darkTheme;
+
+type ViewName =
+  | 'poster'
+  | 'topScrim'
+  | 'header'
+  | 'brand'
+  | 'body'
+  | 'badges'
+  | 'badge'
+  | 'figures'
+  | 'footer'
+  | 'highlights'
+  | 'highlight'
+  | 'marker';
+
+export type PosterStyles = Record<ViewName, ViewStyle> &
+  Record<'label' | 'name' | 'subtitle' | 'figure' | 'fact', TextStyle>;
+
+/** Every size is multiplied by `scale`, so that the preview and the exported image have the same layout. */
+export function createPosterStyles(scale: number, playerName: string): PosterStyles {
+  function createTextStyle(fontFamily: string, fontSize: number): TextStyle {
+    return { fontFamily, fontSize: fontSize * scale, lineHeight: fontSize * scale * LINE_HEIGHT_RATIO };
+  }
+
+  function createRowStyle(gap: number): ViewStyle {
+    return { flexDirection: 'row', alignItems: 'center', gap: gap * scale };
+  }
+
+  const width = POSTER_DESIGN_WIDTH * scale;
+  const padding = spacing.lg * scale;
+  return StyleSheet.create({
+    poster: { width, height: width / POSTER_ASPECT_RATIO, overflow: 'hidden', backgroundColor: colors.page },
+    topScrim: { position: 'absolute', width, height: padding * 4 },
+    header: {
+      ...createRowStyle(spacing.sm),
+      position: 'absolute',
+      width,
+      justifyContent: 'space-between',
+      padding,
+      paddingTop: spacing.md * scale,
+    },
+    brand: createRowStyle(spacing.xs),
+    body: {
+      position: 'absolute',
+      bottom: 0,
+      width,
+      minHeight: MIN_BODY_HEIGHT * scale,
+      justifyContent: 'flex-end',
+      padding,
+      paddingTop: padding * 2,
+    },
+    badges: { ...createRowStyle(spacing.xs), flexWrap: 'wrap' },
+    badge: {
+      paddingHorizontal: spacing.sm * scale,
+      paddingVertical: spacing.xs * scale,
+      borderRadius: radii.picture * scale,
+      backgroundColor: colors.rating,
+    },
+    figures: { ...createRowStyle(spacing.lg), alignItems: 'flex-start', marginTop: spacing.xs * scale },
+    footer: {
+      ...createRowStyle(spacing.smd),
+      marginTop: spacing.smd * scale,
+      paddingTop: spacing.smd * scale,
+      borderTopWidth: borders.thin * scale,
+      borderTopColor: colors.lineStrong,
+    },
+    highlights: { flex: 1, gap: spacing.xs * scale },
+    highlight: createRowStyle(spacing.sm),
+    marker: { width: borders.accent * scale, height: FONT_SIZES.highlight * scale },
+    label: { ...createTextStyle(fonts.semibold, FONT_SIZES.label), letterSpacing: scale, textTransform: 'uppercase' },
+    name: createTextStyle(fonts.condensed, FONT_SIZES.name * calculateNameScale(playerName)),
+    subtitle: createTextStyle(fonts.regular, FONT_SIZES.subtitle),
+    figure: createTextStyle(fonts.condensed, FONT_SIZES.figure),
+    fact: { ...createTextStyle(fonts.semibold, FONT_SIZES.highlight), flex: 1 },
+  });
+}

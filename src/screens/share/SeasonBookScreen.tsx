@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlayerNotFound } from '../../components/players/PlayerNotFound';
+import { BookEditor } from '../../components/share/BookEditor';
+import { NothingToShare } from '../../components/share/NothingToShare';
+import { useRecord } from '../../hooks/useRecords';
+import { useSeasonYears } from '../../hooks/useSeasonRecords';
+import type { ScreenProps } from '../../types/navigation';
+
+export function SeasonBookScreen({ route }: ScreenProps<'SeasonBook'>): ReactElement {
+  const { t } = useTranslation('share');
+  const { playerId, seasonYear } = route.params;
+  const player = useRecord('player', playerId);
+  const seasonYears = useSeasonYears(playerId);
+  if (!player) return <PlayerNotFound />;
+  if (!seasonYears.includes(seasonYear)) return <NothingToShare title={t('book.title')} player={player} />;
+  return <BookEditor key={playerId} player={player} seasonYear={seasonYear} />;
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlayerNotFound } from '../../components/players/PlayerNotFound';
+import { NothingToShare } from '../../components/share/NothingToShare';
+import { SeasonPosterScreen } from '../../components/share/SeasonPosterScreen';
+import { useRecord } from '../../hooks/useRecords';
+import { useSeasonYears } from '../../hooks/useSeasonRecords';
+import type { ScreenProps } from '../../types/navigation';
+
+export function SharePlayerScreen({ route }: ScreenProps<'SharePlayer'>): ReactElement {
+  const { t } = useTranslation('share');
+  const { playerId } = route.params;
+  const player = useRecord('player', playerId);
+  const seasonYears = useSeasonYears(playerId);
+  const [latestSeasonYear] = seasonYears;
+  if (!player) return <PlayerNotFound />;
+  if (latestSeasonYear === undefined) return <NothingToShare title={t('seasonTitle')} player={player} />;
+  return (
+    <SeasonPosterScreen key={playerId} player={player} seasonYears={seasonYears} initialSeasonYear={latestSeasonYear} />
+  );
+}
