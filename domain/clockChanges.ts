@@ -1,5 +1,5 @@
 import { correctClock, getElapsedMs, isClockRunning, MAX_CLOCK_MS, pauseClock, startClock, type Clock } from './clock';
-import { findParticipant, type LiveFixture, type Participant } from './liveFixture';
+import { findParticipant, getBenchPlayerIds, type LiveFixture, type Participant } from './liveFixture';
 import { createMissingGameChanges } from './matchGames';
 import type { Change } from './sync/changes';
 
@@ -10,10 +10,6 @@ function createPlayerClockChanges(fixture: LiveFixture, participant: Participant
     ...createMissingGameChanges(fixture, participant),
     { entity: 'game', op: 'update', payload: { id: participant.gameId, clock } },
   ];
-}
-
-function getBenchPlayerIds(fixture: LiveFixture): string[] {
-  return fixture.participants.filter(({ isOnBench }) => isOnBench).map(({ playerId }) => playerId);
 }
 
 /** Applies `transformClock` to the match clock, if there is one, and to the clock of each of `participants`. */
@@ -27,7 +23,7 @@ function createClockChanges(
     createPlayerClockChanges(fixture, participant, transformClock(participant.clock)),
   );
   if (entity === 'game') return playerChanges;
-  const payload = { id, clock: transformClock(clock), benchPlayerIds: getBenchPlayerIds(fixture) };
+  const payload = { id, clock: transformClock(clock), benchPlayerIds: getBenchPlayerIds(fixture.participants) };
   return [{ entity, op: 'update', payload }, ...playerChanges];
 }
 
@@ -80,7 +76,7 @@ export function createSubstitutionChanges(
   const participant = findParticipant(fixture, playerId);
   if (!participant || record.entity === 'game') return [];
 
-  const otherBenchIds = getBenchPlayerIds(fixture).filter((id) => id !== playerId);
+  const otherBenchIds = getBenchPlayerIds(fixture.participants).filter((id) => id !== playerId);
   const benchPlayerIds = destination === 'bench' ? [...otherBenchIds, playerId] : otherBenchIds;
   const isPlaying = destination === 'pitch' && isClockRunning(record.clock);
   const clock = isPlaying ? startClock(participant.clock, now) : pauseClock(participant.clock, now);

@@ -42,6 +42,20 @@ export function findParticipant(fixture: LiveFixture, playerId: string): Partici
   return fixture.participants.find((participant) => participant.playerId === playerId);
 }
 
+type Lineup = readonly Pick<Participant, 'playerId' | 'isOnBench'>[];
+
+export function getBenchPlayerIds(lineup: Lineup): string[] {
+  return lineup.filter(({ isOnBench }) => isOnBench).map(({ playerId }) => playerId);
+}
+
+/** If `playerId` was taken off between the two line-ups, returns the first player who came on. */
+export function findReplacementId(playerId: string, previousLineup: Lineup, lineup: Lineup): string | undefined {
+  const previousBenchIds = getBenchPlayerIds(previousLineup);
+  const benchIds = getBenchPlayerIds(lineup);
+  const wasTakenOff = benchIds.includes(playerId) && !previousBenchIds.includes(playerId);
+  return wasTakenOff ? previousBenchIds.find((id) => !benchIds.includes(id)) : undefined;
+}
+
 /** Returns undefined for a player whose game a person has finished or deleted. */
 function readParticipant(match: Match, playerId: string, getRecord: RecordLookup): Participant | undefined {
   const gameId = getMatchGameId(match.id, playerId);

@@ -45,6 +45,7 @@ test('twins share a match with a substitution and a moved action', async ({ page
 
   await advanceMinutes(page, 35);
   await pressButtons(page, 'Substitutions', 'Take off Maya', 'Bring on Theo', 'Done');
+  await expect(getPlayerTab(page, 'Theo')).toBeChecked();
   await advanceMinutes(page, 20);
   await expect(getPlayerTab(page, 'Maya')).toHaveAccessibleName('Maya, 35 minutes, on the bench');
   await expect(getPlayerTab(page, 'Theo')).toHaveAccessibleName('Theo, 20 minutes, on the pitch');

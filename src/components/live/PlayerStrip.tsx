@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { findReplacementId } from '../../../domain/liveFixture';
 import { splitIntoChunks } from '../../../domain/splitIntoChunks';
 import { MINUTE_MS } from '../../../domain/time';
 import { useTheme } from '../../context/ThemeContext';
@@ -81,7 +82,8 @@ export function PlayerStrip({ fixture, selectedPlayerId, onSelect, canSubstitute
   const { spacing } = useTheme();
   const { height } = useWindowDimensions();
   const [viewportWidth, setViewportWidth] = useState(0);
-  const [isSubstituting, setIsSubstituting] = useState(false);
+  // The line-up when the substitution sheet opened; null while it is closed.
+  const [previousLineup, setPreviousLineup] = useState<readonly LineupPlayer[] | null>(null);
 
   const { lineup } = fixture;
   const isScrolled = lineup.length > MAX_UNSCROLLED_PLAYER_COUNT;
@@ -107,6 +109,12 @@ export function PlayerStrip({ fixture, selectedPlayerId, onSelect, canSubstitute
     </View>
   );
 
+  function closeSubstitutions(): void {
+    const replacementId = findReplacementId(selectedPlayerId, previousLineup ?? lineup, lineup);
+    if (replacementId !== undefined) onSelect(replacementId);
+    setPreviousLineup(null);
+  }
+
   return (
     <View style={styles.strip}>
       <View style={styles.fill} onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}>
@@ -123,11 +131,11 @@ export function PlayerStrip({ fixture, selectedPlayerId, onSelect, canSubstitute
           filled
           icon="swap-vertical"
           label={t('lineup.substitutions')}
-          onPress={() => setIsSubstituting(true)}
+          onPress={() => setPreviousLineup(lineup)}
           style={styles.substituteButton}
         />
       )}
-      {isSubstituting && <SubstitutionSheet fixture={fixture} onClose={() => setIsSubstituting(false)} />}
+      {previousLineup && <SubstitutionSheet fixture={fixture} onClose={closeSubstitutions} />}
     </View>
   );
 }

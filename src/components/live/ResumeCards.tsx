@@ -30,7 +30,7 @@ function ResumeCard({ fixture: { record, participants }, playerId }: ResumeCardP
     !isClockRunning(record.clock) && t(hasClockStarted(record.clock) ? 'clock.paused' : 'clock.notStarted'),
     record.entity === 'game'
       ? t('games:pointsCount', { count: Math.abs(record.points), points: format.integer(record.points) })
-      : t('lineup.playerCount', { count: participants.length }),
+      : t('resume.pitchCount', { count: participants.filter(({ isOnBench }) => !isOnBench).length }),
   ]);
 
   return (
