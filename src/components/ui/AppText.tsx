@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName, TextVariant } from '../../config/theme';
-import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
 
 export const MAX_FONT_SCALE = 2;
@@ -13,15 +12,24 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
   const styles = useStyles();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], colorStyles[color], align && styles[align], style]}
       {...textProps}
     />
   );
 }
 
-const useStyles = createStyles((theme) => theme.typography);
+const useStyles = createStyles(({ typography }) => ({
+  ...typography,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+}));
+
+const useColorStyles = createStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
