@@ -1,0 +1,29 @@
+import { expect, type Page } from '@playwright/test';
+import { buildPlayer } from '../../dev/client/changeBuilders';
+import { decodeActionLog } from '../../domain/actionLog';
+import { getButton } from './controls';
+import { readServerRecords } from './serverData';
+import { signIn } from './signIn';
+
+export const maya = buildPlayer();
+export const theo = buildPlayer({ firstName: 'Theo', position: 'GK' });
+
+export async function openGames(page: Page, email: string) {
+  await signIn(page, email);
+  await page.getByRole('tab', { name: 'Games' }).click();
+}
+
+export async function openSummary(page: Page, email: string) {
+  await openGames(page, email);
+  await getButton(page, /^Maya v Oakfield · /).click();
+}
+
+export function expectPoints(page: Page, points: string) {
+  return expect(page.getByRole('group', { name: `Points: ${points}`, exact: true })).toBeVisible();
+}
+
+/** Returns the player's only game, with its actions as the server logged them. */
+export async function readServerGame(uid: string, playerId = maya.payload.id) {
+  const game = (await readServerRecords(uid, 'game')).find((record) => record.playerId === playerId);
+  return game && { ...game, actions: decodeActionLog(game.actions) };
+}
