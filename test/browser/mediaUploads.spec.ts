@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs';
 import { buildEntry, buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
 import { adminFirestore } from '../support/admin';
+import { listBrowserFiles } from '../support/browserStorage';
 import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { chooseFiles, createPhotoFile, listDeviceFiles, pickFiles, writeLargeVideo } from '../support/mediaFiles';
+import { chooseFiles, createPhotoFile, pickFiles, writeLargeVideo } from '../support/mediaFiles';
 import { readServerAccount, readServerRecords } from '../support/serverData';
 import { signIn } from '../support/signIn';
 import { buildVideo, LOCATION_TEXT } from '../support/videoFiles';
@@ -39,7 +40,7 @@ test('acceptance 7: a 250 MB video is rejected with the size message, and nothin
 
   await getButton(page, 'Upload').click();
   await expect(page.getByText('Add at least one photo or video.')).toBeVisible();
-  expect(await listDeviceFiles(page)).toEqual([]);
+  expect(await listBrowserFiles(page)).toEqual([]);
   expect(await readServerRecords(client.uid, 'media')).toEqual([]);
 });
 
@@ -52,7 +53,7 @@ test('acceptance 8: with 1.95 GB used on Bronze, a 100 MB video is refused', asy
 
   await expect(page.getByText('Storage full for your plan', { exact: true })).toBeVisible();
   await expect(page.getByText('final.mp4 needs 100 MB, and 50 MB is free.')).toBeVisible();
-  expect(await listDeviceFiles(page)).toEqual([]);
+  expect(await listBrowserFiles(page)).toEqual([]);
   expect((await readServerAccount(client.uid)).storageUsedBytes).toBe(1.95e9);
 });
 
@@ -99,7 +100,7 @@ test('acceptance 11: deleting a player removes their games, entries and media, a
   await expect.poll(() => readServerAccount(client.uid)).toMatchObject({ storageUsedBytes: 0 });
   for (const entity of ['game', 'entry', 'media'] as const)
     expect(await readServerRecords(client.uid, entity)).toEqual([]);
-  await expect.poll(() => listDeviceFiles(page)).toEqual([]);
+  await expect.poll(() => listBrowserFiles(page)).toEqual([]);
 });
 
 test('each file shows its failure and progress, and can be retried or cancelled', async ({ page, email, client }) => {
@@ -126,7 +127,7 @@ test('each file shows its failure and progress, and can be retried or cancelled'
   await expect.poll(() => readServerRecords(client.uid, 'media')).toMatchObject([{ kind: 'photo', status: 'ready' }]);
   const [item] = await readServerRecords(client.uid, 'media');
   expect((await readServerAccount(client.uid)).storageUsedBytes).toBe(item!.sizeBytes);
-  await expect.poll(async () => (await listDeviceFiles(page)).sort()).toEqual([item!.url, item!.thumbUrl]);
+  await expect.poll(async () => (await listBrowserFiles(page)).sort()).toEqual([`/${item!.url}`, `/${item!.thumbUrl}`]);
 });
 
 test('a photo added with no signal shows at once, survives a reload and then uploads', async ({

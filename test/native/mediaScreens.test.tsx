@@ -101,6 +101,22 @@ describe('the upload form', () => {
     expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('file://');
   });
 
+  test('retries all failed files with one tap', async () => {
+    const assets = [JPEG_BYTES, JPEG_BYTES].flatMap((bytes) => createPickerResult(bytes).assets);
+    picker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
+    const mediaStore = createMemoryMediaStore();
+    jest
+      .spyOn(mediaStore, 'upload')
+      .mockRejectedValueOnce(new Error('refused'))
+      .mockRejectedValueOnce(new Error('refused'));
+    await renderApp({ path: 'add-media', services: { mediaStore } });
+    await pressButton('Choose from gallery');
+    await screen.findByRole('button', { name: 'Remove File 2' });
+    await pressButton('Upload');
+    await pressButton('Retry all');
+    expect(await screen.findByText('2 of 2 uploaded')).toBeOnTheScreen();
+  });
+
   test('explains a denied camera and opens the settings', async () => {
     picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false } as never);
     await renderUploadForm();

@@ -41,21 +41,6 @@ export function writeLargeVideo(name: string, sizeBytes: number) {
   return filePath;
 }
 
-/** The paths of all files in the browser's private file system: waiting files and the local store's. */
-export function listDeviceFiles(page: Page) {
-  return page.evaluate(async () => {
-    const paths: string[] = [];
-    const directories = [{ prefix: '', directory: await navigator.storage.getDirectory() }];
-    for (const { prefix, directory } of directories) {
-      for await (const entry of directory.values()) {
-        if (entry.kind === 'file') paths.push(prefix + entry.name);
-        else directories.push({ prefix: `${prefix}${entry.name}/`, directory: entry });
-      }
-    }
-    return paths;
-  });
-}
-
 /** Reads the bytes that the local store holds for `remoteId`. */
 export async function readStoredFile(page: Page, remoteId: string) {
   const dataUrl = await page.evaluate(async (name) => {

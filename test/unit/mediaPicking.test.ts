@@ -1,4 +1,6 @@
+import { buildMediaItem } from '../../dev/client/changeBuilders';
 import { createDeleteChange } from '../../domain/sync/changes';
+import { getImageGeometry } from '../../src/services/media/imageGeometry';
 import { MediaPhone, runPendingWork } from '../support/mediaPhone';
 import { ENCODED_PHOTO_BYTES, JPEG_BYTES } from '../support/memoryMediaPlatform';
 import { createMemoryServer } from '../support/memoryServer';
@@ -90,6 +92,26 @@ describe('checks', () => {
   });
 });
 
+describe('reading an item', () => {
+  test('opens a file that is still waiting', async () => {
+    await phone.addVideo(5e6);
+    expect(await phone.library.reader.openMediaFile(listItems()[0]!)).toMatchObject({ sizeBytes: 5e6 });
+  });
+
+  test('gives null for a file that is on another phone', async () => {
+    await phone.device.commit(buildMediaItem());
+    expect(await phone.library.reader.openMediaFile(listItems()[0]!)).toBeNull();
+    expect(await phone.library.reader.readImageDataUri(listItems()[0]!, { maxEdge: 100 })).toBeNull();
+  });
+
+  test('crops to the centre, and never scales up', () => {
+    expect(getImageGeometry({ width: 400, height: 300 }, { maxEdge: 1000, aspectRatio: 1, quality: 1 })).toEqual({
+      crop: { originX: 50, originY: 0, width: 300, height: 300 },
+      output: { width: 300, height: 300 },
+    });
+  });
+});
+
 describe('the storage check', () => {
   test('counts waiting files, and allows exactly the limit', async () => {
     phone.device.network = 'offline';
@@ -148,6 +170,14 @@ describe('an unsaved form', () => {
     expect(listItems()).toMatchObject([{ id: ids[0], status: 'ready' }]);
     expect(phone.platform.listUris('')).toEqual([]);
   });
+});
+
+test('the app explains its use of the photos, the camera and the microphone', () => {
+  const explanation = expect.stringContaining('Bootnotes');
+  expect(jest.requireActual('../../app.config').plugins).toContainEqual([
+    'expo-image-picker',
+    { photosPermission: explanation, cameraPermission: explanation, microphonePermission: explanation },
+  ]);
 });
 
 describe('the camera', () => {
