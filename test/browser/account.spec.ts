@@ -91,6 +91,11 @@ test('deleting the account wipes both phones, and the address can start afresh w
   await openAccountTab(page);
   await getButton(page, 'Delete account').click();
   await expect(page.getByText('Store billing doesn’t stop')).toBeVisible();
+  await getButton(page, 'Export').click();
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Export full copy').click();
+  expect(await (await download).failure()).toBeNull();
+  await getButton(page, 'Back').click();
   await submitDeletion(page, ` ${email.toUpperCase()} `);
   await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
   await secondPage.context().setOffline(false);
@@ -140,6 +145,26 @@ test('the phone is wiped only once the server has deleted the account, even if i
   await page.route('**/deleteAccount', (route) => route.fetch().then(() => route.abort()));
   await submitDeletion(page, email);
   await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
+});
+
+test('an interrupted wipe resumes at the next start, with no server', async ({ page, email, client, consoleGuard }) => {
+  consoleGuard.allow(/ERR_FAILED/);
+  consoleGuard.allow(/status of 400 .*identitytoolkit/);
+  await sendChanges(client, [buildPlayer()]);
+  await signIn(page, email);
+  await page.goto('/account/delete-account');
+  // Stalls the wipe at its removal of files.
+  await page.evaluate(() => {
+    navigator.storage.getDirectory = () => new Promise(() => undefined);
+  });
+  await submitDeletion(page, email);
+  await expect(page.getByText('Removing your data from this phone…')).toBeVisible();
+
+  await page.route('**/demo-bootnotes/**', (route) => route.abort());
+  await page.reload();
+
+  await expect(getEmailField(page)).toBeVisible();
+  await expect.poll(() => dumpBrowserStorage(page)).not.toContain(client.uid);
 });
 
 test('preferences are remembered', async ({ page, email, client }) => {

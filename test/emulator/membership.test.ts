@@ -3,9 +3,11 @@ import { buildFinishedGame, buildMediaItem, buildPlayer } from '../../dev/client
 import { commitOrThrow, openNodeReplica, restoreReplica, sendChanges } from '../../dev/client/nodeReplica';
 import { buildReceipt } from '../../dev/client/receipts';
 import { settle } from '../../dev/functions';
+import { localInboxMailer, RELAXED_SIGN_IN_LIMITS } from '../../dev/functions/localSignIn';
 import { GIGABYTE } from '../../domain/limits';
 import { HOUR_MS } from '../../domain/time';
 import { handleRedeemReceipt } from '../../functions/src/billing/handleRedeemReceipt';
+import { createFunctions } from '../../functions/src/createFunctions';
 import { handleSync } from '../../functions/src/sync/handleSync';
 import { createSignedInClient } from '../support/accounts';
 import { adminFirestore } from '../support/admin';
@@ -70,6 +72,18 @@ describe('redeemReceipt', () => {
     await redeemReceipt(buildReceipt('silver'));
     expect((await redeemReceipt(oldReceipt)).account.plan).toBe('silver');
   });
+});
+
+test('the verifier’s secrets are bound to the functions that can call it', () => {
+  const receiptVerifier = { ...createEmulatorDependencies().receiptVerifier, secrets: ['STORE_KEY'] };
+  const functions = createFunctions({
+    mailer: localInboxMailer,
+    signInLimits: RELAXED_SIGN_IN_LIMITS,
+    receiptVerifier,
+  });
+  for (const name of ['sync', 'settle', 'startUpload', 'finishUpload', 'redeemReceipt']) {
+    expect(functions[name].__endpoint.secretEnvironmentVariables).toEqual([{ key: 'STORE_KEY' }]);
+  }
 });
 
 describe('at expiry', () => {

@@ -5,7 +5,9 @@ import { Linking, Platform } from 'react-native';
 import { createLocalBilling } from '../../dev/billing/localBilling';
 import { buildPlayer } from '../../dev/client/changeBuilders';
 import { createMemoryStorage } from '../../dev/client/memoryStorage';
+import { buildReceipt } from '../../dev/client/receipts';
 import { ACTION_TYPES } from '../../domain/actionTypes';
+import { readLegalLinks } from '../../src/config/legalLinks';
 import { deviceFiles } from '../../src/services/media/deviceFiles';
 import { addAccountHandlers } from '../support/accountHandlers';
 import { renderApp } from '../support/renderApp';
@@ -21,6 +23,15 @@ test('buying Silver returns to Account, which shows the plan', async () => {
   await pressButton('Upgrade');
   await pressButton('Buy Silver');
   expect(await screen.findByRole('button', { name: 'Storage: 0 B of 5 GB' })).toBeTruthy();
+});
+
+test('a downgrade that the store defers says when it starts', async () => {
+  const entitlement = { plan: 'gold', receipt: buildReceipt('gold') };
+  const billing = { ...createBilling(), purchase: async () => ({ status: 'purchased', entitlement }) };
+  addAccountHandlers(await renderApp({ plan: 'gold', path: 'account/upgrade', services: { billing } }));
+  await fireEventAsync.press(await screen.findByRole('radio', { name: /^Silver/ }));
+  await pressButton('Switch to Silver');
+  expect(await screen.findByText('You’ll move to Silver when the period you paid for ends.')).toBeTruthy();
 });
 
 test('a build with no billing service says so, and offers no purchase', async () => {
@@ -81,4 +92,13 @@ test('What is stored opens from Account', async () => {
   await renderApp({ path: 'account' });
   await pressButton('What is stored');
   expect(await screen.findByRole('heading', { name: 'About your players' })).toBeTruthy();
+});
+
+test.each([
+  [' https://example.test/terms ', 'https://example.test/terms'],
+  ['', undefined],
+  ['example.test/terms', undefined],
+])('EXPO_PUBLIC_TERMS_URL=%j gives termsUrl=%j', (value, expectedUrl) => {
+  process.env.EXPO_PUBLIC_TERMS_URL = value;
+  expect(readLegalLinks().termsUrl).toBe(expectedUrl);
 });

@@ -24,7 +24,7 @@ import {
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
 
-export function UpgradeScreen({ navigation, route }: ScreenProps<'Upgrade'>): ReactElement {
+export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const styles = useStyles();
   const membership = useMembership();
