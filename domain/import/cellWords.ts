@@ -63,6 +63,10 @@ export function isBlank(text: string): boolean {
   return /^[-–—?]*$/.test(text) || isMissingValueMarker(text);
 }
 
+export function isSummaryWord(text: string): boolean {
+  return SUMMARY_WORDS.has(toLookupKey(text));
+}
+
 export function isSummaryLabel(text: string): boolean {
   return splitWords(text).some((word) => SUMMARY_WORDS.has(word));
 }

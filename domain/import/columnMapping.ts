@@ -1,10 +1,10 @@
 import { isAbsenceMarker, isBlank, parseVenue } from './cellWords';
 import { AMBIGUOUS_NAMES, FIELDS_BY_EXACT_NAME } from './columnNames';
-import { isDate } from './parseDate';
+import { isDate, parseDate } from './parseDate';
 import { parseCount, parseRating } from './parseNumbers';
 import { parseOutcome, parseScore } from './parseScore';
 import { parseTerms, splitWords, toLookupKey } from './text';
-import type { ColumnMapping, ImportField, SheetColumn } from './types';
+import { COUNT_FIELDS, type ColumnMapping, type ImportField, type SheetColumn } from './types';
 
 /** A unit or a ten-point scale. Any other number changes the meaning, as in "Rating (1-5)" and "Goals (per 90)". */
 const ANNOTATION_PATTERN = /[([](?:\D*|.*\b10)[)\]]|(?:\/|out of|1-) ?10$/gi;
@@ -13,6 +13,12 @@ const FILLER_WORDS = new Set(
     'number, no, num, of, the, how, many, made, played, match, game, número, n, de, del, jugados, anzahl, nombre, nb, jouées, di, giocati, jogados',
   ),
 );
+const TEAM_GROUPS = new Set(
+  parseTerms(
+    'team, opponent, opposition, against, equipo, rival, mannschaft, gegner, équipe, adversaire, squadra, avversario, equipa, adversário',
+  ),
+);
+const PERSONAL_FIELDS: readonly ImportField[] = ['minutesPlayed', 'rating', ...COUNT_FIELDS];
 const SCORE_PAIRS: readonly (readonly ImportField[])[] = [
   ['scoreFor', 'scoreAgainst'],
   ['homeScore', 'awayScore'],
@@ -43,7 +49,8 @@ function isPlausibleValue(field: ImportField, text: string): boolean {
     case 'date':
       return isDate(text);
     case 'score':
-      return parseScore(text) !== null;
+      // A spreadsheet turns "3-1" into a date. Reading the column lets each such row say so.
+      return parseScore(text) !== null || (parseRating(text) === null && parseDate(text).kind !== 'invalidDate');
     case 'outcome':
       return parseOutcome(text) !== null;
     case 'homeAway':
@@ -95,12 +102,30 @@ function fitsOtherColumns(
   return field !== 'opponent' || !TEAM_PAIR.every((teamField) => mapping.includes(teamField));
 }
 
+/** True for a column under a team's heading, or one whose name recurs under another heading, such as a sibling's. */
+function mayBelongToOthers(index: number, columns: readonly SheetColumn[], mapping: ColumnMapping): boolean {
+  const column = columns[index];
+  if (!column?.group) return false;
+  const isTeamColumn = ({ group }: SheetColumn): boolean => TEAM_GROUPS.has(toLookupKey(group));
+  if (isTeamColumn(column)) return true;
+  if (FIELDS_BY_EXACT_NAME.has(toLookupKey(getColumnLabel(column)))) return false;
+  return columns.some(
+    (other, otherIndex) =>
+      mapping[otherIndex] === null &&
+      other.name === column.name &&
+      other.group !== column.group &&
+      !isTeamColumn(other),
+  );
+}
+
 export function guessMapping(columns: readonly SheetColumn[]): ColumnMapping {
   const mapping: (ImportField | null)[] = columns.map(() => null);
   const keysByForm = NAME_FORMS.map((getName) => columns.map((column) => toLookupKey(getName(column))));
 
   function assignIfFree(index: number, field: ImportField | undefined): void {
-    if (field && mapping[index] === null && !mapping.includes(field)) mapping[index] = field;
+    if (!field || mapping[index] !== null || mapping.includes(field)) return;
+    if (PERSONAL_FIELDS.includes(field) && mayBelongToOthers(index, columns, mapping)) return;
+    mapping[index] = field;
   }
 
   for (const keys of keysByForm) keys.forEach((key, index) => assignIfFree(index, FIELDS_BY_EXACT_NAME.get(key)));

@@ -36,9 +36,9 @@ function createColumns(
     const values = dataRows.map((row) => row.cells[index] ?? '').filter(Boolean);
     const samples = [...new Set(values)].slice(0, MAX_SAMPLE_COUNT);
     // A merged cell is saved in its first column and first row only.
-    group = groupCells[index] || group;
     const name = nameCells[index];
-    return name ? { group, name, samples } : { group: '', name: groupCells[index] ?? '', samples };
+    group = name ? groupCells[index] || group : '';
+    return { group, name: name || groupCells[index] || '', samples };
   });
 }
 
@@ -71,12 +71,23 @@ export function findHeader(rows: readonly SheetRow[]): Header | null {
       0,
     );
 
-  // A neighbouring row is part of the header only if it makes more columns recognisable.
-  const candidates = [
-    createHeader([], headerCells, headerIndex + 1),
-    createHeader(getCells(headerIndex - 1), headerCells, headerIndex + 1),
-  ];
-  if (!nextCells.some((cell) => /\d/.test(cell)))
-    candidates.push(createHeader(headerCells, nextCells, headerIndex + 2));
+  const groupedHeader = createHeader(getCells(headerIndex - 1), headerCells, headerIndex + 1);
+  const names = headerCells.filter(Boolean);
+  const hasRepeatedNames = new Set(names).size < names.length;
+  if (
+    hasRepeatedNames &&
+    getCells(headerIndex - 1)
+      .slice(1)
+      .some(Boolean)
+  )
+    return groupedHeader;
+
+  // Otherwise, a neighbouring row is part of the header only if it makes more columns recognisable.
+  const candidates = [createHeader([], headerCells, headerIndex + 1), groupedHeader];
+  if (!nextCells.some((cell) => /\d/.test(cell))) {
+    const twoRowHeader = createHeader(headerCells, nextCells, headerIndex + 2);
+    if (nextCells.filter((cell) => FIELDS_BY_EXACT_NAME.has(toLookupKey(cell))).length > 1) return twoRowHeader;
+    candidates.push(twoRowHeader);
+  }
   return candidates.reduce((best, header) => (countMappedColumns(header) > countMappedColumns(best) ? header : best));
 }

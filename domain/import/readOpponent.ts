@@ -1,5 +1,5 @@
 import { fixtureFieldsSchema, type Venue } from '../schemas';
-import { parseVenue } from './cellWords';
+import { isSummaryWord, parseVenue } from './cellWords';
 import { RowError, type RowReader } from './rowReader';
 import type { SheetFacts } from './sheetFacts';
 import { toLookupKey } from './text';
@@ -30,6 +30,7 @@ function readFromTeamColumns(reader: RowReader, options: readonly string[]): Wri
 function readFromOpponentColumn(reader: RowReader, hasVenueSuffixes: boolean): WrittenOpponent {
   const text = reader.getText('opponent');
   if (reader.sheet.isOwnExport) return { name: text, venue: null };
+  if (isSummaryWord(text)) throw new RowError({ reason: 'totalRow' });
   if (AWAY_PREFIX_PATTERN.test(text)) return { name: text.replace(AWAY_PREFIX_PATTERN, ''), venue: 'away' };
 
   const name = text.replace(VERSUS_PREFIX_PATTERN, '');

@@ -145,6 +145,14 @@ describe('columns', () => {
     },
   );
 
+  test.each([
+    ['the team’s', ',,Team,Team,Ella\nDate,Opponent,Goals,Shots,Goals', [null, null, 'goal']],
+    ['a sibling’s, named above', ',,Ella,Sam,Jo\nDate,Opponent,Goals,Goals,Goals', [null, null, null]],
+    ['a sibling’s, in merged cells', 'Date,Opponent,Ella,Sam,Jo\n,,Goals,Goals,Goals', [null, null, null]],
+  ])('figures that may be %s are not given to the player', (_name, header, expected) => {
+    expect(guessFields(`${header}\n2025-09-06,Oak,4,12,1`).slice(2)).toEqual(expected);
+  });
+
   test('a file with no header keeps its first row', () => {
     expect(readSheet(Buffer.from('2025-09-06,Oak\n2025-09-13,Elm')).rows).toHaveLength(2);
   });
@@ -234,6 +242,7 @@ describe('cells', () => {
     ['2025-02-30,Elm,1-0,60,1,7', 'invalidDate'],
     ['13-Sep,Elm,1-0,60,1,7', 'missingYear'],
     [',Elm,1-0,60,1,7', 'missingDate'],
+    ['2025-09-30,Total,,60,1,', 'totalRow'],
     ['2026-03-07,Elm,,,,', 'futureDate'],
     ['2025-09-13,,1-0,60,1,7', 'missingOpponent'],
     [`2025-09-13,${'x'.repeat(61)},1-0,60,1,7`, 'opponentTooLong'],
