@@ -150,3 +150,17 @@ test('deleting a player lists what goes, and returns to Players', async ({ page,
   await expect(page.getByRole('heading', { name: 'Add your first player' })).toBeVisible();
   await expect.poll(() => readServerRecords(client.uid, 'game')).toEqual([]);
 });
+
+test('deleting one of two players leaves the other on Players', async ({ page, email, client }) => {
+  await setServerPlan(client, 'silver');
+  await sendChanges(client, [buildPlayer(), buildPlayer({ firstName: 'Theo' })]);
+  await signIn(page, email);
+  await page.getByRole('button', { name: /^Maya/ }).click();
+  await page.getByRole('button', { name: 'Edit player' }).click();
+
+  await page.getByRole('button', { name: 'Delete player' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByRole('button', { name: /^Theo/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Maya/ })).toBeHidden();
+});

@@ -1,23 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { Activity, type ReactElement, type ReactNode } from 'react';
-
-interface FocusActivityProps {
-  children: ReactNode;
-}
-
-function FocusActivity({ children }: FocusActivityProps): ReactElement {
-  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
-}
+import { Activity, useLayoutEffect, useState, type ReactElement } from 'react';
 
 /**
  * In browsers a covered screen has `display: none`, so FlashList would measure every row as 0 high and render all of
  * them to fill its viewport. A hidden `Activity` stops the effects that measure.
  */
 export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
+  const isFocused = useIsFocused();
+  const [renderedProps, setRenderedProps] = useState(props);
+
+  // FlashList throws if `data` shrinks before its effects have run again, or while its rows' layout events are pending.
+  // A layout effect passes the props between the two: after the commit that shows the list, and before the paint.
+  useLayoutEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- The second, synchronous render is the purpose.
+    if (isFocused) setRenderedProps(props);
+  }, [isFocused, props]);
+
   return (
-    <FocusActivity>
-      <FlashList {...props} />
-    </FocusActivity>
+    <Activity mode={isFocused ? 'visible' : 'hidden'}>
+      <FlashList {...renderedProps} />
+    </Activity>
   );
 }
