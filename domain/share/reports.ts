@@ -5,7 +5,7 @@ import { findMilestones, type Milestone } from '../progress/milestones';
 import { selectPraise, type Praise } from '../progress/praise';
 import type { Game, Player } from '../records';
 import { buildScorecard, type Scorecard } from '../scorecard';
-import { formatSeasonYear, getSeasonYear } from '../seasons';
+import { formatSeasonYear } from '../seasons';
 import { redactGame, redactPlayer, redactPoints, redactPraise, type Disclosure } from './disclosure';
 
 // Posters and the book are rendered from reports alone, and every record in a report is already redacted.
@@ -71,6 +71,14 @@ function countOutcomes(games: readonly Game[]): SeasonReport['outcomeCounts'] {
   return counts;
 }
 
+/** Returns them oldest first, with only the last of the season's successive Points bests. */
+function findSeasonMilestones(playerGames: readonly Game[], seasonGames: readonly Game[]): Milestone[] {
+  const seasonGameSet = new Set(seasonGames);
+  const milestones = findMilestones(playerGames).filter(({ game }) => seasonGameSet.has(game));
+  const lastPointsBest = milestones.find(({ kind }) => kind === 'mostPoints');
+  return milestones.filter((milestone) => milestone.kind !== 'mostPoints' || milestone === lastPointsBest).reverse();
+}
+
 export function buildSeasonReport(source: ReportSource, seasonYear: number): SeasonReport {
   const { player, seasonStartMonth, disclosure } = source;
   const playerGames = source.playerGames.map((game) => redactGame(game, disclosure));
@@ -101,10 +109,9 @@ export function buildSeasonReport(source: ReportSource, seasonYear: number): Sea
     outcomeCounts: countOutcomes(games),
     // The season's totals are ranked by the rule that ranks a single game's.
     praiseItems: latestGame ? selectUncomparedPraise({ ...latestGame, tally, minutesPlayed }) : [],
-    bests: findPersonalBests(games),
-    milestones: findMilestones(playerGames)
-      .filter(({ game }) => getSeasonYear(game.date, seasonStartMonth) === seasonYear)
-      .reverse(),
+    // A single game's bests would repeat its scorecard.
+    bests: games.length > 1 ? findPersonalBests(games) : [],
+    milestones: findSeasonMilestones(playerGames, games),
   };
 }
 

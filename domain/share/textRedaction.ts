@@ -1,3 +1,4 @@
+import { toSearchKey } from '../opponents';
 import type { Disclosure } from './disclosure';
 
 export const REDACTION_MARK = '[…]';
@@ -33,11 +34,7 @@ interface Word {
 
 /** Ignores case, accents and a plural or possessive ending. */
 function createWordKey(word: string): string {
-  return word
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\p{M}'’]/gu, '')
-    .replace(/(..)s$/, '$1');
+  return toSearchKey(word).replace(/(..)s$/, '$1');
 }
 
 function createNameIndex(teamNames: readonly string[]): NameIndex {

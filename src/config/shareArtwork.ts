@@ -3,10 +3,10 @@ export const POSTER_PIXEL_WIDTH = 1080;
 /** The square artwork of a poster or book cover with no photo: a tilted pitch behind the shirt number. */
 export const ARTWORK = {
   size: 100,
-  transform: 'translate(68 36) rotate(14)',
+  transform: 'translate(71 34) rotate(14)',
   markingsPath: [
-    'M0 -80V-27M0 27V90', // halfway line
-    'M-27 0a27 27 0 1 0 54 0a27 27 0 1 0 -54 0', // centre circle
+    'M0 -80V-22M0 22V90', // halfway line
+    'M-22 0a22 22 0 1 0 44 0a22 22 0 1 0 -44 0', // centre circle
     'M-90 -38H-56V38H-90', // penalty area
     'M-56 -14a17 17 0 0 1 0 28', // penalty arc
   ].join(''),
@@ -15,7 +15,7 @@ export const ARTWORK = {
   stripesPath: [-84, -56, -28, 0, 28].map((x) => `M${x} -80h14V90h-14Z`).join(''),
   stripesOpacity: 0.04,
   /** The box encloses the centre circle. */
-  monogram: { left: 41, top: 9, boxSize: 54, fontSize: 38 },
+  monogram: { left: 49, top: 12, boxSize: 44, fontSize: 30 },
 } as const;
 
 const FULL_SIZE_NAME_LENGTH = 10;

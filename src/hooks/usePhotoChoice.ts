@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import type { MediaItem } from '../../domain/records';
+import type { MediaItem, Player } from '../../domain/records';
+import { getSeasonYear } from '../../domain/seasons';
+import { useMediaItems, useSettings } from './useRecords';
 
 const MAX_OPTION_COUNT = 24;
 
@@ -9,12 +11,23 @@ export interface PhotoChoice {
   selectPhoto: (photoId: string | null) => void;
 }
 
-/** The first photo of `candidates` is selected until the user chooses, or if the chosen one is no longer among them. */
-export function usePhotoChoice(candidates: readonly (MediaItem | undefined)[]): PhotoChoice {
+/**
+ * Offers the photos of `gameId`, the player's portrait, then the player's photos of the season. One of the last kind
+ * is never the default, since it can show anything.
+ */
+export function usePhotoChoice(player: Player, seasonYear: number, gameId?: string): PhotoChoice {
+  const { seasonStartMonth } = useSettings();
+  const photos = useMediaItems().filter(({ kind }) => kind === 'photo');
   const [selectedId, selectPhoto] = useState<string | null>();
-  const options = [...new Set(candidates)]
-    .filter((item): item is MediaItem => item?.kind === 'photo')
-    .slice(0, MAX_OPTION_COUNT);
-  const selectedPhoto = options.find(({ id }) => id === selectedId) ?? options[0] ?? null;
-  return { options, photo: selectedId === null ? null : selectedPhoto, selectPhoto };
+
+  const preferredPhotos = [
+    ...photos.filter((photo) => photo.gameId === gameId),
+    ...photos.filter(({ id }) => id === player.photoMediaId),
+  ];
+  const seasonPhotos = photos.filter(
+    ({ playerId, date }) => playerId === player.id && getSeasonYear(date, seasonStartMonth) === seasonYear,
+  );
+  const options = [...new Set([...preferredPhotos, ...seasonPhotos])].slice(0, MAX_OPTION_COUNT);
+  const photo = selectedId === undefined ? preferredPhotos[0] : options.find(({ id }) => id === selectedId);
+  return { options, photo: photo ?? null, selectPhoto };
 }

@@ -1,6 +1,6 @@
-import type { JournalEntry, MediaItem, Player } from '../../domain/records';
+import type { JournalEntry } from '../../domain/records';
 import { getSeasonYear } from '../../domain/seasons';
-import { useEntries, useFinishedGames, useMediaItems, useRecord, useSettings } from './useRecords';
+import { useEntries, useFinishedGames, useSettings } from './useRecords';
 
 /** Returns each season in which the player has a finished game or a journal entry, newest first. */
 export function useSeasonYears(playerId: string): number[] {
@@ -17,14 +17,4 @@ export function useSeasonEntries(playerId: string, seasonYear: number): JournalE
   return useEntries()
     .filter((entry) => entry.playerId === playerId && getSeasonYear(entry.date, seasonStartMonth) === seasonYear)
     .reverse();
-}
-
-/** Returns the player's own photo, then their media of the season, newest first. */
-export function useSeasonMedia(player: Player, seasonYear: number): MediaItem[] {
-  const { seasonStartMonth } = useSettings();
-  const portrait = useRecord('media', player.photoMediaId);
-  const items = useMediaItems().filter(
-    (item) => item.playerId === player.id && getSeasonYear(item.date, seasonStartMonth) === seasonYear,
-  );
-  return portrait ? [portrait, ...items] : items;
 }

@@ -3,6 +3,7 @@ import type { Player } from '../../domain/records';
 import type { GameReport, SeasonReport } from '../../domain/share/reports';
 import type { ColorName } from '../config/theme';
 import { joinFacts, type Formatters } from './format';
+import type { SuccessRateName } from './scorecardText';
 
 /** `progress` is first, so that `t` can be passed to the functions of progressText.ts. */
 export const SHARE_NAMESPACES = ['progress', 'share', 'games', 'journal', 'common'] as const;
@@ -14,6 +15,7 @@ export interface ShareText {
 }
 
 export interface Figure {
+  readonly name: 'points' | 'games' | 'minutes' | 'rating' | SuccessRateName;
   readonly label: string;
   readonly value: string;
   readonly color: ColorName;
@@ -36,6 +38,7 @@ function createCountFigure(
 ): Figure | null {
   if (count === null || count === 0) return null;
   return {
+    name,
     label: t(`share:figure.${name}`, { count: Math.abs(count) }),
     value: format.integer(count),
     color: name === 'points' ? 'primary' : 'text',
@@ -43,7 +46,7 @@ function createCountFigure(
 }
 
 function createRatingFigure({ format }: ShareText, label: string, rating: number | null): Figure | null {
-  return rating === null ? null : { label, value: format.decimal(rating), color: 'rating' };
+  return rating === null ? null : { name: 'rating', label, value: format.decimal(rating), color: 'rating' };
 }
 
 export function listGameFigures(text: ShareText, { game, points }: GameReport): Figure[] {

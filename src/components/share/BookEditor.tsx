@@ -7,7 +7,6 @@ import { createStyles } from '../../hooks/createStyles';
 import { useBookJournal } from '../../hooks/useBookJournal';
 import { usePhotoChoice } from '../../hooks/usePhotoChoice';
 import { useReportSource } from '../../hooks/useReportSource';
-import { useSeasonMedia } from '../../hooks/useSeasonRecords';
 import type { BookRequest } from '../../services/book/loadBook';
 import { FormHeader, Screen } from '../ui';
 import { ScreenList } from '../ui/ScreenList';
@@ -27,7 +26,7 @@ export function BookEditor({ player, seasonYear }: BookEditorProps): ReactElemen
   const { t } = useTranslation('share');
   const styles = useStyles();
   const { source, setDisclosure } = useReportSource(player);
-  const coverChoice = usePhotoChoice(useSeasonMedia(player, seasonYear));
+  const coverChoice = usePhotoChoice(player, seasonYear);
   const journal = useBookJournal(source, seasonYear);
   const request: BookRequest = {
     report: buildSeasonReport(source, seasonYear),

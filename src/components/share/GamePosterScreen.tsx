@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Game, Player } from '../../../domain/records';
+import { getSeasonYear } from '../../../domain/seasons';
 import { buildGameReport } from '../../../domain/share/reports';
-import { useGameMedia } from '../../hooks/useGameMedia';
 import { usePhotoChoice } from '../../hooks/usePhotoChoice';
-import { useRecord } from '../../hooks/useRecords';
 import { useReportSource } from '../../hooks/useReportSource';
 import { useShareText } from '../../hooks/useShareText';
 import { DisclosureToggles } from './DisclosureToggles';
@@ -18,9 +17,7 @@ interface GamePosterScreenProps {
 export function GamePosterScreen({ player, game }: GamePosterScreenProps): ReactElement {
   const text = useShareText();
   const { source, setDisclosure } = useReportSource(player);
-  const gameMedia = useGameMedia(game.id);
-  const portrait = useRecord('media', player.photoMediaId);
-  const photoChoice = usePhotoChoice([...gameMedia, portrait]);
+  const photoChoice = usePhotoChoice(player, getSeasonYear(game.date, source.seasonStartMonth), game.id);
   const content = createGamePosterContent(text, buildGameReport(source, game));
 
   return (

@@ -48,11 +48,19 @@ export function Poster({ content, photoUri, width }: PosterProps): ReactElement 
   const { player, heading, badges, subtitles, figures, highlights, chartValues } = content;
   const scale = width / POSTER_DESIGN_WIDTH;
   const styles = createPosterStyles(scale, player.firstName);
+  const hasPhoto = photoUri !== null;
+  const badgeViews = badges.map((badge) => (
+    <View key={badge} style={styles.badge}>
+      <PosterText style={styles.label} color="onPrimary">
+        {badge}
+      </PosterText>
+    </View>
+  ));
 
   return (
     <View aria-hidden style={styles.poster}>
       <Artwork player={player} photoUri={photoUri} size={width} />
-      {photoUri !== null && <LinearGradient colors={TOP_SCRIM_COLORS} style={styles.topScrim} />}
+      {hasPhoto && <LinearGradient colors={TOP_SCRIM_COLORS} style={styles.topScrim} />}
       <View style={styles.header}>
         <PosterText style={styles.label}>{heading}</PosterText>
         <View style={styles.brand}>
@@ -60,16 +68,10 @@ export function Poster({ content, photoUri, width }: PosterProps): ReactElement 
           <Wordmark size={WORDMARK_SIZE * scale} color="onMedia" />
         </View>
       </View>
+      {!hasPhoto && <View style={styles.cornerBadges}>{badgeViews}</View>}
       <LinearGradient colors={BODY_SCRIM_COLORS} locations={BODY_SCRIM_LOCATIONS} style={styles.body}>
-        <View style={styles.badges}>
-          {badges.map((badge) => (
-            <View key={badge} style={styles.badge}>
-              <PosterText style={styles.label} color="onPrimary">
-                {badge}
-              </PosterText>
-            </View>
-          ))}
-        </View>
+        {/* In the corner of a photo, the badges could cover a face. */}
+        {hasPhoto && <View style={styles.inlineBadges}>{badgeViews}</View>}
         <PosterText style={styles.name}>{player.firstName}</PosterText>
         {subtitles.map((subtitle) => (
           <PosterText key={subtitle} style={styles.subtitle} color="text">

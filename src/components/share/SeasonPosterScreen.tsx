@@ -5,7 +5,6 @@ import { buildSeasonReport } from '../../../domain/share/reports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePhotoChoice } from '../../hooks/usePhotoChoice';
 import { useReportSource } from '../../hooks/useReportSource';
-import { useSeasonMedia } from '../../hooks/useSeasonRecords';
 import { useShareText } from '../../hooks/useShareText';
 import { SelectField } from '../ui';
 import { DisclosureToggles } from './DisclosureToggles';
@@ -23,7 +22,7 @@ export function SeasonPosterScreen({ player, seasonYears, initialSeasonYear }: S
   const navigation = useAppNavigation();
   const [seasonYear, setSeasonYear] = useState(initialSeasonYear);
   const { source, setDisclosure } = useReportSource(player);
-  const photoChoice = usePhotoChoice(useSeasonMedia(player, seasonYear));
+  const photoChoice = usePhotoChoice(player, seasonYear);
   const { t } = text;
 
   const content = createSeasonPosterContent(text, buildSeasonReport(source, seasonYear));

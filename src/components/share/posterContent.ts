@@ -16,6 +16,7 @@ import {
 } from '../../utils/shareText';
 
 const MAX_BADGE_COUNT = 2;
+const MAX_FIGURE_COUNT = 3;
 
 export interface Highlight {
   readonly fact: string;
@@ -78,6 +79,7 @@ export function createGamePosterContent(text: ShareText, report: GameReport): Po
 export function createSeasonPosterContent(text: ShareText, report: SeasonReport): PosterContent {
   const { t } = text;
   const { player, seasonLabel, outcomeCounts, praiseItems } = report;
+  const figures = listSeasonFigures(text, report);
   const outcomes = outcomeCounts ? t('share:outcomes', { ...outcomeCounts }) : '';
   return {
     player,
@@ -85,7 +87,7 @@ export function createSeasonPosterContent(text: ShareText, report: SeasonReport)
     heading: t('filters.season', { season: seasonLabel }),
     badges: [],
     subtitles: [describeSharedPlayer(text, player), outcomes].filter(Boolean),
-    figures: listSeasonFigures(text, report),
+    figures: figures.length > MAX_FIGURE_COUNT ? figures.filter(({ name }) => name !== 'minutes') : figures,
     highlights: createHighlights(text, praiseItems),
     chartValues: listDisclosedPoints(report),
   };

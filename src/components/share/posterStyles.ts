@@ -19,7 +19,8 @@ type ViewName =
   | 'header'
   | 'brand'
   | 'body'
-  | 'badges'
+  | 'cornerBadges'
+  | 'inlineBadges'
   | 'badge'
   | 'figures'
   | 'footer'
@@ -63,7 +64,14 @@ export function createPosterStyles(scale: number, playerName: string): PosterSty
       padding,
       paddingTop: padding * 2,
     },
-    badges: { ...createRowStyle(spacing.xs), flexWrap: 'wrap' },
+    inlineBadges: { ...createRowStyle(spacing.xs), flexWrap: 'wrap' },
+    cornerBadges: {
+      position: 'absolute',
+      top: padding * 2,
+      left: padding,
+      alignItems: 'flex-start',
+      gap: spacing.xs * scale,
+    },
     badge: {
       paddingHorizontal: spacing.sm * scale,
       paddingVertical: spacing.xs * scale,

@@ -52,7 +52,7 @@ export function renderMilestones(text: ShareText, { milestones, player }: Season
     `,
   );
   return html`
-    <section>
+    <section class="milestones">
       <h2>${t('milestones.title')}</h2>
       ${rows}
     </section>

@@ -6,7 +6,7 @@ import type { ShareText } from '../../utils/shareText';
 import { html, type Html } from './html';
 
 const { colors, opacity } = lightTheme;
-const FRAME = { width: 650, height: 170, inset: 8 };
+const FRAME = { width: 650, height: 200, inset: 8 };
 const AXIS_WIDTH = 30;
 
 function renderHorizontalLine(y: number, color: string, dashPattern = 'none'): Html {

@@ -36,7 +36,9 @@ function describeResult({ t }: ShareText, game: Game): string | null {
 
 function describeHighlights({ t }: ShareText, { praiseItems }: ReportedGame): string | null {
   const highlights = praiseItems.filter(({ metric }) => metric !== 'minutesPlayed').slice(0, HIGHLIGHTS_PER_GAME);
-  return highlights.length === 0 ? null : joinFacts(highlights.map((praise) => describePraise(t, praise)));
+  // No-break spaces make the cell wrap between two facts, not inside one.
+  const facts = highlights.map((praise) => describePraise(t, praise).replaceAll(' ', '\u00a0'));
+  return facts.length === 0 ? null : joinFacts(facts);
 }
 
 function listColumns(text: ShareText): Column[] {

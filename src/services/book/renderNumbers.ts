@@ -36,13 +36,17 @@ function renderTiles(figures: readonly Figure[]): Html {
 
 function listRateFigures({ t, format }: ShareText, { scorecard }: SeasonReport): Figure[] {
   return SUCCESS_RATES.filter(({ name }) => scorecard[name].ratio !== null).map(({ name, color }) => ({
+    name,
     label: t(`scorecard.rate.${name}`),
     value: format.percent(scorecard[name].ratio),
     color,
   }));
 }
 
-function listScorecardRows({ t, format }: ShareText, { scorecard, includesMistakes }: SeasonReport): ScorecardRow[] {
+function listScorecardRows(
+  { t, format }: ShareText,
+  { player, scorecard, includesMistakes }: SeasonReport,
+): ScorecardRow[] {
   function describeTotal(category: ActionCategory): string {
     const { actionCount, points } = scorecard.categories[category];
     return joinFacts([
@@ -51,15 +55,14 @@ function listScorecardRows({ t, format }: ShareText, { scorecard, includesMistak
     ]);
   }
 
-  const rows: ScorecardRow[] = [
-    { label: t('games:totals.goalkeeping'), detail: null, color: 'text', types: ['save'] },
-    ...ACTION_CATEGORIES.map((category) => ({
-      label: t(`games:category.${category}`),
-      detail: includesMistakes ? describeTotal(category) : null,
-      color: category,
-      types: getActionTypes(category),
-    })),
-  ];
+  const savesRow: ScorecardRow = { label: t('games:totals.goalkeeping'), detail: null, color: 'text', types: ['save'] };
+  const categoryRows = ACTION_CATEGORIES.map((category) => ({
+    label: t(`games:category.${category}`),
+    detail: includesMistakes ? describeTotal(category) : null,
+    color: category,
+    types: getActionTypes(category),
+  }));
+  const rows = player.position === 'GK' ? [savesRow, ...categoryRows] : [...categoryRows, savesRow];
   return rows.filter(({ types }) => countActions(scorecard.tally, types) > 0);
 }
 
@@ -92,6 +95,7 @@ function renderScorecard(text: ShareText, report: SeasonReport): Html | null {
     <div class="block">
       <h3 class="label">${text.t('scorecard.title')}</h3>
       ${rows.map((row) => renderScorecardRow(text, row, report.scorecard.tally))}
+      <p class="detail footnote">${text.t('share:book.scorecardNote')}</p>
     </div>
   `;
 }
@@ -101,7 +105,7 @@ export function renderNumbers(text: ShareText, report: SeasonReport): Html | nul
   const { t } = text;
   const { outcomeCounts, includesMistakes } = report;
   return html`
-    <section>
+    <section class="${!includesMistakes && 'spacious'}">
       <h2>${t('share:book.numbersTitle')}</h2>
       ${renderTiles(listSeasonFigures(text, report))}
       ${outcomeCounts && html`<p><strong>${t('share:outcomes', { ...outcomeCounts })}</strong></p>`}
