@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { focusManager, notifyManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -26,6 +26,8 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
+notifyManager.setNotifyFunction((notify) => act(notify));
+
 const picker = jest.mocked(ImagePicker);
 
 function createPickerResult(bytes: Buffer, reported: Partial<ImagePicker.ImagePickerAsset> = {}) {
@@ -37,7 +39,8 @@ function listServerItems(server: MemoryServer) {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
 }
 
 /** The store never answers, so an uploaded file stays on the phone. */

@@ -48,7 +48,10 @@ export function MediaBrowser({ playerId }: MediaBrowserProps): ReactElement {
     <View style={styles.header}>
       <Row>
         {!playerId && <PlayerFilter value={filterPlayerId} onChange={setSelectedPlayerId} />}
-        <FilterButton label={t('filter.label')} options={eventOptions} value={eventType} onChange={setEventType} />
+        {/* The wrapper does not shrink, so a long player name is the one that is cut short. */}
+        <View>
+          <FilterButton label={t('filter.label')} options={eventOptions} value={eventType} onChange={setEventType} />
+        </View>
         <AppText variant="caption" color="muted" align="right" style={styles.count}>
           {t('itemCount', { count: items.length })}
         </AppText>

@@ -64,7 +64,7 @@ const useStyles = createStyles(({ spacing, typography }) => ({
   frame: {
     minHeight: MIN_DETAILS_HEIGHT,
     justifyContent: 'flex-end',
-    gap: spacing.xxs,
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },

@@ -32,6 +32,8 @@ export function ViewerPager({ items, index, frame, onIndexChange }: ViewerPagerP
   }, [index]);
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    // In a browser, a late event from a covered screen reports no size and an offset of 0.
+    if (nativeEvent.layoutMeasurement.width === 0) return;
     const scrolledIndex = Math.round(nativeEvent.contentOffset.x / frame.width);
     if (scrolledIndex === scrolledIndexRef.current || !items[scrolledIndex]) return;
     scrolledIndexRef.current = scrolledIndex;
