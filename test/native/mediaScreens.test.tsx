@@ -40,7 +40,7 @@ function listServerItems(server: MemoryServer) {
 
 async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 /** The store never answers, so an uploaded file stays on the phone. */
