@@ -1,4 +1,5 @@
 import { getGameResult, type GameOutcome } from '../gameResult';
+import { compareNewestFirst } from '../ordering';
 import { findPersonalBests, type PersonalBest } from '../progress/bests';
 import { filterGames } from '../progress/filters';
 import { findMilestones, type Milestone } from '../progress/milestones';
@@ -76,7 +77,9 @@ function findSeasonMilestones(playerGames: readonly Game[], seasonGames: readonl
   const seasonGameSet = new Set(seasonGames);
   const milestones = findMilestones(playerGames).filter(({ game }) => seasonGameSet.has(game));
   const lastPointsBest = milestones.find(({ kind }) => kind === 'mostPoints');
-  return milestones.filter((milestone) => milestone.kind !== 'mostPoints' || milestone === lastPointsBest).reverse();
+  return milestones
+    .filter((milestone) => milestone.kind !== 'mostPoints' || milestone === lastPointsBest)
+    .sort((left, right) => compareNewestFirst(right.game, left.game));
 }
 
 export function buildSeasonReport(source: ReportSource, seasonYear: number): SeasonReport {

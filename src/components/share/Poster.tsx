@@ -14,9 +14,11 @@ import { PosterText } from './PosterText';
 const { colors } = darkTheme;
 const LOGO_SIZE = 18;
 const WORDMARK_SIZE = 13;
-const TOP_SCRIM_COLORS = [addAlpha(colors.page, 0.75), addAlpha(colors.page, 0)] as const;
-const BODY_SCRIM_COLORS = [addAlpha(colors.page, 0), addAlpha(colors.page, 0.6), colors.page] as const;
-const BODY_SCRIM_LOCATIONS = [0, 0.25, 0.55] as const;
+const TRANSPARENT = addAlpha(colors.page, 0);
+// A browser's capture tiles each gradient, which leaves a line at its edge unless both ends are transparent.
+const TOP_SCRIM_COLORS = [TRANSPARENT, addAlpha(colors.page, 0.75), TRANSPARENT] as const;
+const BODY_SCRIM_COLORS = [TRANSPARENT, addAlpha(colors.page, 0.6), colors.page, colors.page, TRANSPARENT] as const;
+const BODY_SCRIM_LOCATIONS = [0, 0.25, 0.55, 0.95, 1] as const;
 
 interface HighlightRowProps {
   highlight: Highlight;
@@ -72,23 +74,27 @@ export function Poster({ content, photoUri, width }: PosterProps): ReactElement 
       <LinearGradient colors={BODY_SCRIM_COLORS} locations={BODY_SCRIM_LOCATIONS} style={styles.body}>
         {/* In the corner of a photo, the badges could cover a face. */}
         {hasPhoto && <View style={styles.inlineBadges}>{badgeViews}</View>}
-        <PosterText style={styles.name}>{player.firstName}</PosterText>
-        {subtitles.map((subtitle) => (
-          <PosterText key={subtitle} style={styles.subtitle} color="text">
-            {subtitle}
-          </PosterText>
-        ))}
-        <View style={styles.figures}>
-          {figures.map(({ label, value, color }) => (
-            <View key={label}>
-              <PosterText style={styles.figure} color={color}>
-                {value}
+        <View style={styles.headline}>
+          <View style={styles.identity}>
+            <PosterText style={styles.name}>{player.firstName}</PosterText>
+            {subtitles.map((subtitle) => (
+              <PosterText key={subtitle} style={styles.subtitle} color="text">
+                {subtitle}
               </PosterText>
-              <PosterText style={styles.label} color="muted">
-                {label}
-              </PosterText>
-            </View>
-          ))}
+            ))}
+          </View>
+          <View style={styles.figures}>
+            {figures.map(({ label, value, color }) => (
+              <View key={label}>
+                <PosterText style={styles.figure} color={color}>
+                  {value}
+                </PosterText>
+                <PosterText style={styles.label} color="muted">
+                  {label}
+                </PosterText>
+              </View>
+            ))}
+          </View>
         </View>
         {highlights.length > 0 && (
           <View style={styles.footer}>

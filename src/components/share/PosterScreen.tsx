@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, useWindowDimensions, View } from 'react-native';
-import { POSTER_PIXEL_WIDTH } from '../../config/shareArtwork';
 import { createStyles } from '../../hooks/createStyles';
 import type { PhotoChoice } from '../../hooks/usePhotoChoice';
 import { usePosterSharing } from '../../hooks/usePosterSharing';
@@ -10,7 +9,7 @@ import { Button, FormHeader, Notice, Row, Screen, type LabelledAction } from '..
 import { PhotoChooser } from './PhotoChooser';
 import { Poster } from './Poster';
 import { describePoster, type PosterContent } from './posterContent';
-import { POSTER_ASPECT_RATIO } from './posterStyles';
+import { calculateCaptureWidth, POSTER_ASPECT_RATIO } from './posterStyles';
 
 /** Leaves the start of the options in view below the preview. */
 const MAX_PREVIEW_HEIGHT_RATIO = 0.54;
@@ -53,7 +52,7 @@ export function PosterScreen({ title, content, photoChoice, bookAction, children
     <View style={styles.page}>
       {/* The captured copy lies behind the screen, at the width that gives every device the same image size. */}
       <View ref={posterRef} collapsable={false} style={styles.captureTarget}>
-        <Poster content={content} photoUri={photoUri ?? null} width={POSTER_PIXEL_WIDTH / PixelRatio.get()} />
+        <Poster content={content} photoUri={photoUri ?? null} width={calculateCaptureWidth(PixelRatio.get())} />
       </View>
       <Screen header={<FormHeader title={title} />} footer={footer}>
         <View

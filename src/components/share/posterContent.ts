@@ -15,7 +15,7 @@ import {
   type ShareText,
 } from '../../utils/shareText';
 
-const MAX_BADGE_COUNT = 2;
+const MAX_BADGE_COUNT = 3;
 const MAX_FIGURE_COUNT = 3;
 
 export interface Highlight {

@@ -1,10 +1,11 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
-import { calculateNameScale } from '../../config/shareArtwork';
+import { calculateNameScale, POSTER_PIXEL_WIDTH } from '../../config/shareArtwork';
 import { darkTheme } from '../../config/theme';
 
 /** The width for which the sizes below are given. */
 export const POSTER_DESIGN_WIDTH = 360;
-export const POSTER_ASPECT_RATIO = 4 / 5;
+const ASPECT = { width: 4, height: 5 };
+export const POSTER_ASPECT_RATIO = ASPECT.width / ASPECT.height;
 
 const FONT_SIZES = { label: 10, subtitle: 13, highlight: 14, figure: 40, name: 60 };
 const LINE_HEIGHT_RATIO = 1.2;
@@ -22,6 +23,8 @@ type ViewName =
   | 'cornerBadges'
   | 'inlineBadges'
   | 'badge'
+  | 'headline'
+  | 'identity'
   | 'figures'
   | 'footer'
   | 'highlights'
@@ -30,6 +33,11 @@ type ViewName =
 
 export type PosterStyles = Record<ViewName, ViewStyle> &
   Record<'label' | 'name' | 'subtitle' | 'figure' | 'fact', TextStyle>;
+
+/** Returns the layout width nearest to `POSTER_PIXEL_WIDTH` at which the width and height are both integers. */
+export function calculateCaptureWidth(pixelRatio: number): number {
+  return Math.round(POSTER_PIXEL_WIDTH / pixelRatio / ASPECT.width) * ASPECT.width;
+}
 
 /** Every size is multiplied by `scale`, so that the preview and the exported image have the same layout. */
 export function createPosterStyles(scale: number, playerName: string): PosterStyles {
@@ -45,7 +53,8 @@ export function createPosterStyles(scale: number, playerName: string): PosterSty
   const padding = spacing.lg * scale;
   return StyleSheet.create({
     poster: { width, height: width / POSTER_ASPECT_RATIO, overflow: 'hidden', backgroundColor: colors.page },
-    topScrim: { position: 'absolute', width, height: padding * 4 },
+    // Only its lower half is inside the poster.
+    topScrim: { position: 'absolute', top: -padding * 4, width, height: padding * 8 },
     header: {
       ...createRowStyle(spacing.sm),
       position: 'absolute',
@@ -78,6 +87,15 @@ export function createPosterStyles(scale: number, playerName: string): PosterSty
       borderRadius: radii.picture * scale,
       backgroundColor: colors.rating,
     },
+    // The figures go beside a short name, which leaves more of a photo uncovered.
+    headline: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'flex-end',
+      justifyContent: 'space-between',
+      columnGap: padding,
+    },
+    identity: { maxWidth: '100%' },
     figures: { ...createRowStyle(spacing.lg), alignItems: 'flex-start', marginTop: spacing.xs * scale },
     footer: {
       ...createRowStyle(spacing.smd),
