@@ -1,5 +1,8 @@
+const permissionCopy = require('./src/i18n/permissions/en.json').ios;
+
 const APP_ID = 'app.bootnotes';
 const PAGE_COLOR = '#14181c';
+const LANGUAGE_CODES = ['en', 'es', 'de', 'fr', 'it', 'pt'];
 
 // Firebase serves sign-in links from the project's own domain, which each platform must associate with the app.
 const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
@@ -16,6 +19,7 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   backgroundColor: PAGE_COLOR,
   icon: './assets/icon.png',
+  locales: Object.fromEntries(LANGUAGE_CODES.map((code) => [code, `./src/i18n/permissions/${code}.json`])),
   ios: {
     bundleIdentifier: APP_ID,
     associatedDomains: signInLinkHosts.map((host) => `applinks:${host}`),
@@ -41,16 +45,16 @@ module.exports = {
   experiments: { reactCompiler: true },
   plugins: [
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LANGUAGE_CODES }],
     'expo-video',
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: PAGE_COLOR }],
     '@react-native-community/datetimepicker',
     [
       'expo-image-picker',
       {
-        photosPermission: 'Bootnotes adds the photos and clips you choose to your players’ games and journals.',
-        cameraPermission: 'Bootnotes uses the camera to take photos and clips for your players’ games and journals.',
-        microphonePermission: 'Bootnotes uses the microphone to record sound with the clips you film.',
+        photosPermission: permissionCopy.NSPhotoLibraryUsageDescription,
+        cameraPermission: permissionCopy.NSCameraUsageDescription,
+        microphonePermission: permissionCopy.NSMicrophoneUsageDescription,
       },
     ],
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 200 }],

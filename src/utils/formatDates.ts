@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseCalendarDate } from '../../domain/calendarDate';
-import { i18n } from '../i18n';
-import { LANGUAGES, type Language } from '../i18n/languages';
+import { i18n, loadLocale } from '../i18n';
+import type { Language } from '../i18n/languages';
 
 const MINUTE_MS = 60_000;
 
@@ -31,7 +31,7 @@ export interface DateFormatters {
 }
 
 export function createDateFormatters(language: Language): DateFormatters {
-  const { dateLocale: locale, datePatterns } = LANGUAGES[language];
+  const { dateLocale: locale, datePatterns } = loadLocale(language);
 
   function createFormatter(pattern: string): (date: string) => string {
     return (date) => format(parseCalendarDate(date), pattern, { locale });

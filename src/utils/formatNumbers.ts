@@ -1,5 +1,5 @@
-import { i18n } from '../i18n';
-import { LANGUAGES, type Language } from '../i18n/languages';
+import { i18n, loadLocale } from '../i18n';
+import type { Language } from '../i18n/languages';
 
 const MINUS_SIGN = '\u2212';
 const MISSING_VALUE = '\u2013';
@@ -29,7 +29,7 @@ export interface NumberFormatters {
 }
 
 function createFormatter(language: Language, options: Intl.NumberFormatOptions): (value: number | null) => string {
-  const numberFormat = new Intl.NumberFormat(LANGUAGES[language].localeTag, options);
+  const numberFormat = new Intl.NumberFormat(loadLocale(language).localeTag, options);
   const zero = numberFormat.format(0);
   return (value) => {
     if (value === null) return MISSING_VALUE;

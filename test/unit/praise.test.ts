@@ -2,12 +2,13 @@ import fc from 'fast-check';
 import { ACTION_TYPES } from '../../domain/actionTypes';
 import { selectPraise, type Praise } from '../../domain/progress/praise';
 import type { Game } from '../../domain/records';
-import { i18n } from '../../src/i18n';
+import { i18n, loadLocale } from '../../src/i18n';
 import { describePraise } from '../../src/utils/progressText';
 import { buildGameHistory, repeatFields, type GameFields } from '../support/gameHistory';
 
 const SEASON_START_MONTH = 8;
 const SEASON_START_DATE = '2026-08-01';
+loadLocale('en');
 const t = i18n.getFixedT('en', 'progress');
 
 function praiseLatestGame(fieldsByGame: GameFields[]) {

@@ -1,12 +1,17 @@
 import { escapeHtml } from '../../../domain/escapeHtml';
 import { CODE_LIFETIME_MINUTES } from '../../../domain/signIn';
+import de from './locales/de.json';
 import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import it from './locales/it.json';
+import pt from './locales/pt.json';
 import type { MailMessage } from './mailer';
 
 type MailCopy = typeof en;
 
 /** Keyed by primary language subtag. */
-const COPY_BY_LANGUAGE = new Map<string, MailCopy>([['en', en]]);
+const COPY_BY_LANGUAGE = new Map<string, MailCopy>(Object.entries({ en, es, de, fr, it, pt }));
 
 const COLORS = { page: '#f5f4f1', card: '#ffffff', text: '#14181c', muted: '#596066', brand: '#00e054' };
 const FONT_FAMILY = "Barlow,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";

@@ -4,6 +4,7 @@ import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { parseCalendarDate, toCalendarDate } from '../../../domain/calendarDate';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
+import { loadLocale } from '../../i18n';
 import { PickerField } from './PickerField';
 import type { DateFieldProps } from './types';
 
@@ -12,7 +13,7 @@ function parseOptionalDate(date: string | undefined): Date | undefined {
 }
 
 export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldProps }: DateFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors, isDark } = useTheme();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
@@ -41,6 +42,10 @@ export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldP
         isDarkModeEnabled={isDark}
         themeVariant={isDark ? 'dark' : 'light'}
         buttonTextColorIOS={colors.primary}
+        // Only iOS reads `locale`. Android's calendar uses the app's language in the system settings.
+        locale={loadLocale(i18n.language).localeTag}
+        positiveButton={{ label: t('actions.ok') }}
+        negativeButton={{ label: t('actions.cancel') }}
         confirmTextIOS={t('actions.done')}
         cancelTextIOS={t('actions.cancel')}
         onConfirm={confirmDate}

@@ -1,4 +1,5 @@
 import { enGB } from 'date-fns/locale/en-GB';
+import type { AppLocale } from '../../types';
 import about from './about.json';
 import account from './account.json';
 import auth from './auth.json';
@@ -14,7 +15,6 @@ import sync from './sync.json';
 import transfer from './transfer.json';
 
 export const en = {
-  nativeName: 'English',
   localeTag: 'en-GB',
   dateLocale: enGB,
   datePatterns: {
@@ -25,4 +25,4 @@ export const en = {
     monthLabel: 'LLLL yyyy',
   },
   resources: { about, account, auth, common, games, journal, live, media, players, progress, share, sync, transfer },
-};
+} satisfies AppLocale;

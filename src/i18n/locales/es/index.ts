@@ -1,0 +1,28 @@
+import { es as esES } from 'date-fns/locale/es';
+import type { AppLocale } from '../../types';
+import about from './about.json';
+import account from './account.json';
+import auth from './auth.json';
+import common from './common.json';
+import games from './games.json';
+import journal from './journal.json';
+import live from './live.json';
+import media from './media.json';
+import players from './players.json';
+import progress from './progress.json';
+import share from './share.json';
+import sync from './sync.json';
+import transfer from './transfer.json';
+
+export const es = {
+  localeTag: 'es-ES',
+  dateLocale: esES,
+  datePatterns: {
+    dayMonth: 'd MMM',
+    short: 'EEE, d MMM',
+    medium: 'd MMM yyyy',
+    long: "d 'de' MMMM 'de' yyyy",
+    monthLabel: "LLLL 'de' yyyy",
+  },
+  resources: { about, account, auth, common, games, journal, live, media, players, progress, share, sync, transfer },
+} satisfies AppLocale;
