@@ -2,7 +2,7 @@ import { createInstance } from 'i18next';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { toCalendarDate } from '../domain/calendarDate';
+import { toCalendarDate } from '../domain/utils/calendarDate';
 import { assignField, findMissingFields, guessMapping } from '../domain/import/columnMapping';
 import { assertImportSize, ImportFileError } from '../domain/import/fileErrors';
 import { buildPreview } from '../domain/import/preview';

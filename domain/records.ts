@@ -8,7 +8,7 @@ import type {
   PlayerFields,
   SettingsFields,
 } from './schemas';
-import type { Tally } from './tally';
+import type { Tally } from './games/tally';
 
 export const RECORD_ENTITIES = ['player', 'game', 'match', 'entry', 'media', 'settings'] as const;
 export type RecordEntity = (typeof RECORD_ENTITIES)[number];

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { ACTION_TYPES } from './actionTypes';
-import { MAX_CLOCK_MS } from './clock';
+import { ACTION_TYPES } from './games/actionTypes';
+import { MAX_CLOCK_MS } from './live/clock';
 import {
   calendarDateSchema,
   createIntegerSchema,

@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendarDate';
+import type { CalendarDate } from './utils/calendarDate';
 
 export const DEFAULT_SEASON_START_MONTH = 8;
 

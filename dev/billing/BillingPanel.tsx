@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/utils/time';
 import { Button, SegmentedControl } from '../../src/components/ui';
 import type { LocalBilling, LocalBillingState } from './localBilling';
 import { DEFAULT_PERIOD_MS } from './localReceipt';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { PAID_PLANS, type PaidPlan } from '../../domain/billing';
+import { PAID_PLANS, type PaidPlan } from '../../domain/account/billing';
 import type { BillingService, Entitlement, PlanOffer } from '../../src/services/billing/billingService';
 import { parseStoredJson, type KeyValueStorage } from '../../src/services/sync/keyValueStorage';
 import {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { PAID_PLANS } from '../../domain/billing';
-import { DAY_MS } from '../../domain/time';
+import { PAID_PLANS } from '../../domain/account/billing';
+import { DAY_MS } from '../../domain/utils/time';
 
 export const DEFAULT_PERIOD_MS = 30 * DAY_MS;
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { ActionType } from '../../domain/actionTypes';
-import { toCalendarDate } from '../../domain/calendarDate';
+import type { ActionType } from '../../domain/games/actionTypes';
+import { toCalendarDate } from '../../domain/utils/calendarDate';
 import type { ActionFields } from '../../domain/schemas';
 import type { Change, ChangeOf, CreateFields } from '../../domain/sync/changes';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { PaidPlan } from '../../domain/billing';
+import type { PaidPlan } from '../../domain/account/billing';
 import { DEFAULT_PERIOD_MS, encodeLocalReceipt, type LocalPurchase } from '../billing/localReceipt';
 
 /** A receipt that the local verifier accepts. By default the purchase is made now, and renews. */

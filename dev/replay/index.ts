@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { buildScorecard, type Scorecard } from '../../domain/scorecard';
+import { buildScorecard, type Scorecard } from '../../domain/games/scorecard';
 import { signInByEmail } from '../client/signIn';
 import { RunnerError } from '../runner/RunnerError';
 import { getDevPorts, getLocalUrl } from '../runner/settings';

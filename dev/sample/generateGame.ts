@@ -1,10 +1,10 @@
-import { ACTION_TYPES } from '../../domain/actionTypes';
-import { parseCalendarDate, type CalendarDate } from '../../domain/calendarDate';
+import { ACTION_TYPES } from '../../domain/games/actionTypes';
+import { parseCalendarDate, type CalendarDate } from '../../domain/utils/calendarDate';
 import { MAX_RATING, RATING_STEP } from '../../domain/limits';
-import { calculatePoints } from '../../domain/points';
+import { calculatePoints } from '../../domain/games/points';
 import type { ActionFields } from '../../domain/schemas';
 import type { Change, ChangeOf } from '../../domain/sync/changes';
-import { countActions, createTally, type Tally } from '../../domain/tally';
+import { countActions, createTally, type Tally } from '../../domain/games/tally';
 import { buildLoggedGame } from '../client/changeBuilders';
 import { pickInteger, pickItem, type Random } from './random';
 

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns';
-import { parseCalendarDate, toCalendarDate } from '../../domain/calendarDate';
+import { parseCalendarDate, toCalendarDate } from '../../domain/utils/calendarDate';
 import { compareNewestFirst } from '../../domain/ordering';
 import type { Game, MediaItem, Player } from '../../domain/records';
 import type { EntryFields } from '../../domain/schemas';

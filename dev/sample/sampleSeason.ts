@@ -1,5 +1,5 @@
 import { previousDay, subWeeks, type Day } from 'date-fns';
-import { toCalendarDate } from '../../domain/calendarDate';
+import { toCalendarDate } from '../../domain/utils/calendarDate';
 import type { Change, CreateFields } from '../../domain/sync/changes';
 import { buildPlayer } from '../client/changeBuilders';
 import { generateGame, type PlayingProfile } from './generateGame';

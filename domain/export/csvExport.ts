@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
-import { ACTION_DEFINITIONS, ACTION_TYPES } from '../actionTypes';
-import { getGameResult } from '../gameResult';
+import { ACTION_DEFINITIONS, ACTION_TYPES } from '../games/actionTypes';
+import { getGameResult } from '../games/gameResult';
 import { compareNewestFirst } from '../ordering';
 import type { Game, Player } from '../records';
-import { splitIntoChunks } from '../splitIntoChunks';
-import { getTimeline } from '../timeline';
+import { splitIntoChunks } from '../utils/splitIntoChunks';
+import { getTimeline } from '../games/timeline';
 import { ACTION_HEADERS, FIXTURE_HEADERS, GAME_ID_HEADER, RESULT_HEADERS, TOTAL_HEADERS } from './csvHeaders';
 import { escapeFormulas } from './formulaEscape';
 import type { TextChunk } from './textChunk';

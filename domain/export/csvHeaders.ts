@@ -1,4 +1,4 @@
-import type { ActionType } from '../actionTypes';
+import type { ActionType } from '../games/actionTypes';
 
 // The headers are part of the documented format, and are the same in every language of the app.
 

@@ -1,10 +1,10 @@
-import { ACTION_DEFINITIONS } from '../actionTypes';
+import { ACTION_DEFINITIONS } from '../games/actionTypes';
 import { GIGABYTE } from '../limits';
 import { getFileExtension } from '../media/fileTypes';
 import type { ActiveRecord, Game, JournalEntry, Match, MediaItem, Player, Settings } from '../records';
-import { splitIntoChunks } from '../splitIntoChunks';
+import { splitIntoChunks } from '../utils/splitIntoChunks';
 import type { Account } from '../sync/protocol';
-import { getTimeline } from '../timeline';
+import { getTimeline } from '../games/timeline';
 import type { TextChunk } from './textChunk';
 
 const FORMAT_VERSION = 1;

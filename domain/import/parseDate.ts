@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { createCalendarDate, parseCalendarDate, toCalendarDate, type CalendarDate } from '../calendarDate';
+import { createCalendarDate, parseCalendarDate, toCalendarDate, type CalendarDate } from '../utils/calendarDate';
 import { calendarDateSchema } from '../fieldSchemas';
 import type { QuestionOption } from './questions';
 import { parseTerms, splitWords } from './text';

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../splitIntoChunks';
+import { splitIntoChunks } from '../utils/splitIntoChunks';
 import { isHeaderRow } from './header';
 import { createOverlapAnswers, type Question } from './questions';
 import { readGame } from './readGame';

@@ -1,8 +1,8 @@
-import type { CalendarDate } from '../calendarDate';
+import type { CalendarDate } from '../utils/calendarDate';
 import { MAX_MINUTES_PLAYED, MAX_RATING, MIN_RATING, RATING_STEP } from '../limits';
-import { calculatePoints } from '../points';
+import { calculatePoints } from '../games/points';
 import type { Competition, Venue } from '../schemas';
-import { countActions } from '../tally';
+import { countActions } from '../games/tally';
 import {
   isAbsenceMarker,
   isBlank,

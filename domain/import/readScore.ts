@@ -1,6 +1,6 @@
 import { MAX_SCORE } from '../limits';
 import type { Venue } from '../schemas';
-import type { ScoreFields } from '../sharedFields';
+import type { ScoreFields } from '../live/sharedFields';
 import { parseCount } from './parseNumbers';
 import { parseOutcome, parseScore } from './parseScore';
 import type { RowReader } from './rowReader';

@@ -1,6 +1,6 @@
-import { ACTION_TYPES, type ActionType } from '../actionTypes';
+import { ACTION_TYPES, type ActionType } from '../games/actionTypes';
 import { MAX_ACTIONS_PER_GAME } from '../limits';
-import { countActions, sumTallies, type Tally } from '../tally';
+import { countActions, sumTallies, type Tally } from '../games/tally';
 import { parseCount } from './parseNumbers';
 import type { OverlapKind } from './questions';
 import { RowError, type RowReader } from './rowReader';

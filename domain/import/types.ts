@@ -1,7 +1,7 @@
-import { ACTION_TYPES } from '../actionTypes';
-import type { CalendarDate } from '../calendarDate';
+import { ACTION_TYPES } from '../games/actionTypes';
+import type { CalendarDate } from '../utils/calendarDate';
 import type { Competition, FixtureFields, GameFields, Venue } from '../schemas';
-import type { Tally } from '../tally';
+import type { Tally } from '../games/tally';
 import type { Answers } from './questions';
 
 const ATTEMPT_FIELDS = ['shotAttempts', 'passAttempts', 'dribbleAttempts'] as const;

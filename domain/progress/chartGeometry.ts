@@ -1,4 +1,4 @@
-import { calculateAverage } from '../scorecard';
+import { calculateAverage } from '../games/scorecard';
 
 const MAX_TICK_INTERVAL_COUNT = 4;
 const TICK_STEP_FACTORS = [1, 2, 5];

@@ -1,5 +1,5 @@
 import type { Game } from '../records';
-import { calculateAverage } from '../scorecard';
+import { calculateAverage } from '../games/scorecard';
 import { filterGames } from './filters';
 import { buildRateBasis } from './rates';
 

@@ -1,6 +1,6 @@
-import type { ActionType } from '../actionTypes';
+import type { ActionType } from '../games/actionTypes';
 import type { Game } from '../records';
-import { countActions } from '../tally';
+import { countActions } from '../games/tally';
 
 /** The successful actions that each metric counts. As in the percentages, a goal is also a shot on target. */
 export const ACTION_TYPES_BY_METRIC = {

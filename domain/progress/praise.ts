@@ -1,6 +1,6 @@
-import { ACTION_DEFINITIONS } from '../actionTypes';
+import { ACTION_DEFINITIONS } from '../games/actionTypes';
 import type { Game } from '../records';
-import { buildScorecard, calculateAverage } from '../scorecard';
+import { buildScorecard, calculateAverage } from '../games/scorecard';
 import { getSeasonYear } from '../seasons';
 import { MIN_COMPARISON_GAME_COUNT } from './bests';
 import { filterGames } from './filters';

@@ -1,5 +1,5 @@
 import type { Game } from '../records';
-import { buildScorecard, type Scorecard } from '../scorecard';
+import { buildScorecard, type Scorecard } from '../games/scorecard';
 
 export const RATE_MINUTES = 60;
 

@@ -1,7 +1,7 @@
-import type { ActionType } from '../actionTypes';
+import type { ActionType } from '../games/actionTypes';
 import type { Praise } from '../progress/praise';
 import type { Game, Player } from '../records';
-import type { Tally } from '../tally';
+import type { Tally } from '../games/tally';
 
 export const DISCLOSURE_OPTIONS = ['names', 'score', 'ratings', 'mistakes'] as const;
 

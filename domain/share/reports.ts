@@ -1,11 +1,11 @@
-import { getGameResult, type GameOutcome } from '../gameResult';
+import { getGameResult, type GameOutcome } from '../games/gameResult';
 import { compareNewestFirst } from '../ordering';
 import { findPersonalBests, type PersonalBest } from '../progress/bests';
 import { filterGames } from '../progress/filters';
 import { findMilestones, type Milestone } from '../progress/milestones';
 import { selectPraise, type Praise } from '../progress/praise';
 import type { Game, Player } from '../records';
-import { buildScorecard, type Scorecard } from '../scorecard';
+import { buildScorecard, type Scorecard } from '../games/scorecard';
 import { formatSeasonYear } from '../seasons';
 import { redactGame, redactPlayer, redactPoints, redactPraise, type Disclosure } from './disclosure';
 

@@ -1,4 +1,4 @@
-import { toSearchKey } from '../opponents';
+import { toSearchKey } from '../games/opponents';
 import type { Disclosure } from './disclosure';
 
 export const REDACTION_MARK = '[…]';

@@ -1,8 +1,8 @@
-import { appendAction, containsAction, decodeActionLog, encodeActionLog } from '../actionLog';
-import { deriveGameTotals } from '../gameStatus';
+import { appendAction, containsAction, decodeActionLog, encodeActionLog } from '../games/actionLog';
+import { deriveGameTotals } from '../games/gameStatus';
 import { MAX_ACTION_IDS_PER_GAME, MAX_ACTIONS_PER_GAME } from '../limits';
 import { isActiveRecord, isTombstone, type Game, type GameAction, type RecordLookup } from '../records';
-import { countActions, createTally } from '../tally';
+import { countActions, createTally } from '../games/tally';
 import { acceptRecord, refuseOperation, UNCHANGED, type ApplyResult } from './applyResult';
 import type { PendingOp } from './operations';
 import { CREATE_SCHEMAS, UPDATE_SCHEMAS } from './payloadSchemas';

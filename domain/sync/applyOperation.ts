@@ -1,4 +1,4 @@
-import { deriveGameTotals } from '../gameStatus';
+import { deriveGameTotals } from '../games/gameStatus';
 import {
   createTombstone,
   isActiveRecord,

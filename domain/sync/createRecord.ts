@@ -1,9 +1,9 @@
-import { encodeActionLog } from '../actionLog';
-import { ACTION_TYPES, type ActionType } from '../actionTypes';
-import { deriveGameTotals } from '../gameStatus';
+import { encodeActionLog } from '../games/actionLog';
+import { ACTION_TYPES, type ActionType } from '../games/actionTypes';
+import { deriveGameTotals } from '../games/gameStatus';
 import { MAX_ACTIONS_PER_GAME, MAX_PHOTO_BYTES, MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS } from '../limits';
 import type { GameAction, Stamped } from '../records';
-import { countActions, createTally, type Tally } from '../tally';
+import { countActions, createTally, type Tally } from '../games/tally';
 import { acceptRecord, refuseOperation, type ApplyResult } from './applyResult';
 import type { PendingOp } from './operations';
 import { CREATE_SCHEMAS } from './payloadSchemas';

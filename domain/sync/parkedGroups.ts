@@ -1,5 +1,5 @@
-import { decodeActionLog } from '../actionLog';
-import { canAddPlayer } from '../plans';
+import { decodeActionLog } from '../games/actionLog';
+import { canAddPlayer } from '../account/plans';
 import { isTombstone, type ActiveRecord, type Game, type RecordLookup, type StoredRecord } from '../records';
 import { applyOperation } from './applyOperation';
 import { createDeleteChange, type Change } from './changes';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { ACTION_TYPES } from '../actionTypes';
-import { UNSTARTED_CLOCK } from '../clock';
+import { ACTION_TYPES } from '../games/actionTypes';
+import { UNSTARTED_CLOCK } from '../live/clock';
 import { idSchema, timestampSchema } from '../fieldSchemas';
 import {
   actionFieldsSchema,

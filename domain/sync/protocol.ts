@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { PLANS } from '../plans';
+import { PLANS } from '../account/plans';
 import { RECORD_ENTITIES, type StoredRecord } from '../records';
 import { REFUSAL_REASONS, type PendingOp } from './operations';
 

@@ -5,7 +5,7 @@ import { LaunchScreen } from '../components/app/LaunchScreen';
 import type { Theme } from '../config/theme';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
-import { useMediaRemovals } from '../hooks/useMediaRemovals';
+import { useMediaRemovals } from '../hooks/media/useMediaRemovals';
 import type { RootStackParamList } from '../types/navigation';
 import { linking } from './linking';
 import { MainStack } from './MainStack';

@@ -1,4 +1,4 @@
-import { userStatusReplySchema } from '../../domain/signIn';
+import { userStatusReplySchema } from '../../domain/account/signIn';
 import type { CallFunction } from '../services/callFunction';
 import { saveRemovalList, wipeAccountMedia } from '../services/media/accountMedia';
 import { removeCachedFiles } from '../services/removeCachedFiles';

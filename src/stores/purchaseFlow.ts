@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { PAID_PLANS, type PaidPlan } from '../../domain/billing';
+import { PAID_PLANS, type PaidPlan } from '../../domain/account/billing';
 import { getCallErrorReason } from '../../domain/errorReasons';
-import type { Plan } from '../../domain/plans';
+import type { Plan } from '../../domain/account/plans';
 import { accountReplySchema } from '../../domain/sync/protocol';
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS } from '../../domain/utils/time';
 import type { BillingService, Entitlement } from '../services/billing/billingService';
 import type { CallFunction } from '../services/callFunction';
 import { parseStoredJson, type KeyValueStorage } from '../services/sync/keyValueStorage';

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { parseCalendarDate } from '../../domain/calendarDate';
+import { parseCalendarDate } from '../../domain/utils/calendarDate';
 import { i18n, loadLocale } from '../i18n';
 import type { Language } from '../i18n/languages';
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { ActionCategory } from '../../domain/actionTypes';
-import type { Scorecard } from '../../domain/scorecard';
+import type { ActionCategory } from '../../domain/games/actionTypes';
+import type { Scorecard } from '../../domain/games/scorecard';
 import { joinFacts, type Formatters } from './format';
 
 export type SuccessRateName = 'shooting' | 'passing' | 'dribbling';

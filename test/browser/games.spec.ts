@@ -8,7 +8,7 @@ import {
 } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
 import { MAX_ACTIONS_PER_GAME } from '../../domain/limits';
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS } from '../../domain/utils/time';
 import { chooseOption, expectRowTexts, getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { expectPoints, maya, openGames, openSummary, readServerGame, theo } from '../support/gameScreens';

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { SignedInClient } from '../../dev/client/signIn';
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/utils/time';
 import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {

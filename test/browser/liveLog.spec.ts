@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { DAY_MS, MINUTE_MS } from '../../domain/time';
-import { getTimeline } from '../../domain/timeline';
+import { DAY_MS, MINUTE_MS } from '../../domain/utils/time';
+import { getTimeline } from '../../domain/games/timeline';
 import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 import { buildMediaItem, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { toCalendarDate } from '../../domain/calendarDate';
+import { toCalendarDate } from '../../domain/utils/calendarDate';
 import { chooseOption, getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { createPhotoFile, pickFiles } from '../support/mediaFiles';

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { buildLiveGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
 import type { SignedInClient } from '../../dev/client/signIn';
-import { HOUR_MS } from '../../domain/time';
+import { HOUR_MS } from '../../domain/utils/time';
 import { ports } from '../support/environment';
 import { expect, REFUSED_CALL_ERROR, test } from '../support/fixtures';
 import { readServerRecords } from '../support/serverData';

@@ -1,4 +1,4 @@
-import { PAID_PLANS, redeemRequestSchema } from '../../domain/billing';
+import { PAID_PLANS, redeemRequestSchema } from '../../domain/account/billing';
 import type { BillingService } from '../../src/services/billing/billingService';
 
 /** Drives one store account that has no purchase yet. */

@@ -1,4 +1,4 @@
-import { PAID_PLANS, type PaidPlan } from '../../domain/billing';
+import { PAID_PLANS, type PaidPlan } from '../../domain/account/billing';
 import type { ReceiptVerifier } from '../../functions/src/billing/receiptVerifier';
 
 export interface VerifierTestDriver {

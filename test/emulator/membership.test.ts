@@ -5,7 +5,7 @@ import { buildReceipt } from '../../dev/client/receipts';
 import { settle } from '../../dev/functions';
 import { localInboxMailer, RELAXED_SIGN_IN_LIMITS } from '../../dev/functions/localSignIn';
 import { GIGABYTE } from '../../domain/limits';
-import { HOUR_MS } from '../../domain/time';
+import { HOUR_MS } from '../../domain/utils/time';
 import { handleRedeemReceipt } from '../../functions/src/billing/handleRedeemReceipt';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { handleSync } from '../../functions/src/sync/handleSync';

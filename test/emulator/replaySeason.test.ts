@@ -1,4 +1,4 @@
-import { buildScorecard } from '../../domain/scorecard';
+import { buildScorecard } from '../../domain/games/scorecard';
 import { replaySeason } from '../../dev/replay/replaySeason';
 import { readSeasonFile } from '../../dev/replay/seasonFile';
 import { createSignedInClient } from '../support/accounts';

@@ -10,7 +10,7 @@ import {
 import { restoreReplica, sendChanges } from '../../dev/client/nodeReplica';
 import { MAX_ACTIONS_PER_GAME } from '../../domain/limits';
 import { createDeleteChange } from '../../domain/sync/changes';
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS } from '../../domain/utils/time';
 import { createFirestoreAccountStore } from '../../functions/src/account/firestoreAccountStore';
 import { CASCADE_CHUNK_SIZE } from '../../functions/src/settle/cascade';
 import { settleDueAccounts } from '../../functions/src/settle/settleDueAccounts';

@@ -6,7 +6,7 @@ import { createLocalBilling } from '../../dev/billing/localBilling';
 import { buildPlayer } from '../../dev/client/changeBuilders';
 import { createMemoryStorage } from '../../dev/client/memoryStorage';
 import { buildReceipt } from '../../dev/client/receipts';
-import { ACTION_TYPES } from '../../domain/actionTypes';
+import { ACTION_TYPES } from '../../domain/games/actionTypes';
 import { readLegalLinks } from '../../src/config/legalLinks';
 import { deviceFiles } from '../../src/services/media/deviceFiles';
 import { addAccountHandlers } from '../support/accountHandlers';

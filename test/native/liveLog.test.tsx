@@ -4,7 +4,7 @@ import { impactAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { buildAction, buildLiveGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { isActiveRecord } from '../../domain/records';
-import { SECOND_MS } from '../../domain/time';
+import { SECOND_MS } from '../../domain/utils/time';
 import { AppText } from '../../src/components/ui/AppText';
 import { Touchable } from '../../src/components/ui/Touchable';
 import type { MemoryServer } from '../support/memoryServer';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { decodeActionLog } from '../../domain/actionLog';
-import { ACTION_DEFINITIONS } from '../../domain/actionTypes';
+import { decodeActionLog } from '../../domain/games/actionLog';
+import { ACTION_DEFINITIONS } from '../../domain/games/actionTypes';
 import { isActiveRecord, isTombstone, type RecordEntity, type StoredRecord } from '../../domain/records';
 import { getDocumentId } from '../../domain/sync/operations';
 import type { AccountDocument } from '../../functions/src/account/accountDocument';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { PLANS, type Plan } from '../../domain/plans';
+import { PLANS, type Plan } from '../../domain/account/plans';
 import { createMoveChanges } from '../../domain/sync/parkedGroups';
 import type { SyncReply } from '../../domain/sync/protocol';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/time';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/utils/time';
 import type { AccountStore } from '../../functions/src/account/accountStore';
 import { runAccountTransaction } from '../../functions/src/account/accountTransaction';
 import { handleSync } from '../../functions/src/sync/handleSync';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { ACTION_TYPES } from '../../domain/actionTypes';
-import { PLANS } from '../../domain/plans';
-import { HOUR_MS } from '../../domain/time';
+import { ACTION_TYPES } from '../../domain/games/actionTypes';
+import { PLANS } from '../../domain/account/plans';
+import { HOUR_MS } from '../../domain/utils/time';
 
 export const PHONE_COUNT = 3;
 const MAX_CLOCK_OFFSET_MS = 2.5 * HOUR_MS;

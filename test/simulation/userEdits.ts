@@ -1,5 +1,5 @@
-import { decodeActionLog } from '../../domain/actionLog';
-import { createActionMoveChanges, createFinishChange } from '../../domain/gameChanges';
+import { decodeActionLog } from '../../domain/games/actionLog';
+import { createActionMoveChanges, createFinishChange } from '../../domain/games/gameChanges';
 import { MAX_VIDEO_BYTES } from '../../domain/limits';
 import { createDeleteChange, type Change } from '../../domain/sync/changes';
 import type { RecordView } from '../../src/services/sync/recordView';

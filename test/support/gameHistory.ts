@@ -1,5 +1,5 @@
 import { addWeeks } from 'date-fns';
-import { parseCalendarDate, toCalendarDate } from '../../domain/calendarDate';
+import { parseCalendarDate, toCalendarDate } from '../../domain/utils/calendarDate';
 import { compareNewestFirst } from '../../domain/ordering';
 import { isActiveRecord } from '../../domain/records';
 import { prepareChanges, type CreateFields } from '../../domain/sync/changes';

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { buildPlayer } from '../../dev/client/changeBuilders';
-import { decodeActionLog } from '../../domain/actionLog';
+import { decodeActionLog } from '../../domain/games/actionLog';
 import { getButton } from './controls';
 import { readServerRecords } from './serverData';
 import { signIn } from './signIn';

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { buildLiveGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
 import type { SignedInClient } from '../../dev/client/signIn';
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/utils/time';
 import type { CreateFields } from '../../domain/sync/changes';
 import { getButton, getField } from './controls';
 import { readServerRecords, setServerPlan } from './serverData';

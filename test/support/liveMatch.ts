@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { commitOrThrow, restoreReplica, sendChanges } from '../../dev/client/nodeReplica';
-import type { ActionType } from '../../domain/actionTypes';
-import { createSubstitutionChanges } from '../../domain/clockChanges';
-import { createLogChanges } from '../../domain/fixtureActions';
-import { createFixtureFinishChanges, getFinishDefaults, type FixtureResult } from '../../domain/fixtureFinish';
-import { listResumableFixtures, readLiveFixture, type LiveFixture } from '../../domain/liveFixture';
-import { createNewGameChange } from '../../domain/newGame';
+import type { ActionType } from '../../domain/games/actionTypes';
+import { createSubstitutionChanges } from '../../domain/live/clockChanges';
+import { createLogChanges } from '../../domain/live/fixtureActions';
+import { createFixtureFinishChanges, getFinishDefaults, type FixtureResult } from '../../domain/live/fixtureFinish';
+import { listResumableFixtures, readLiveFixture, type LiveFixture } from '../../domain/live/liveFixture';
+import { createNewGameChange } from '../../domain/live/newGame';
 import type { Change } from '../../domain/sync/changes';
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/utils/time';
 import type { Replica } from '../../src/stores/replica';
 import { createMemoryServer } from './memoryServer';
 

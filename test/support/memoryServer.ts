@@ -1,4 +1,4 @@
-import type { Plan } from '../../domain/plans';
+import type { Plan } from '../../domain/account/plans';
 import { createAccountDocument } from '../../functions/src/account/accountDocument';
 import { handleSync } from '../../functions/src/sync/handleSync';
 import type { PullLimits } from '../../functions/src/sync/pullRecords';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import { App } from '../../App';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import type { Plan } from '../../domain/plans';
+import type { Plan } from '../../domain/account/plans';
 import type { Change } from '../../domain/sync/changes';
 import type { AppServices } from '../../src/services/appServices';
 import type { AuthService } from '../../src/services/auth/authService';

@@ -1,6 +1,6 @@
-import { getAutoFinishTime } from '../../../domain/gameStatus';
+import { getAutoFinishTime } from '../../../domain/games/gameStatus';
 import { isActiveRecord, type StoredRecord } from '../../../domain/records';
-import { DAY_MS } from '../../../domain/time';
+import { DAY_MS } from '../../../domain/utils/time';
 import type { PlanFields } from '../billing/planFields';
 
 export const UPLOAD_RESERVATION_TIMEOUT_MS = DAY_MS;

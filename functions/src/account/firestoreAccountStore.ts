@@ -1,7 +1,7 @@
 import type { DocumentReference, DocumentSnapshot, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import type { StoredRecord } from '../../../domain/records';
-import { splitIntoChunks } from '../../../domain/splitIntoChunks';
+import { splitIntoChunks } from '../../../domain/utils/splitIntoChunks';
 import { deleteUser } from '../signIn/deleteUser';
 import type { AccountDocument } from './accountDocument';
 import { QUERY_OPERATORS, type AccountStore, type StoreTransaction } from './accountStore';

@@ -1,4 +1,4 @@
-import { MAX_RECEIPT_LENGTH, redeemRequestSchema } from '../../../domain/billing';
+import { MAX_RECEIPT_LENGTH, redeemRequestSchema } from '../../../domain/account/billing';
 import { CallError } from '../../../domain/errorReasons';
 import type { AccountReply } from '../../../domain/sync/protocol';
 import type { AccountDependencies } from '../account/accountDependencies';

@@ -1,4 +1,4 @@
-import type { Plan } from '../../../domain/plans';
+import type { Plan } from '../../../domain/account/plans';
 import type { VerifiedPurchase } from './receiptVerifier';
 
 /** The fields of the user document that change together with the plan. */

@@ -1,5 +1,5 @@
 import { warn as logWarning } from 'firebase-functions/logger';
-import { SECOND_MS } from '../../../domain/time';
+import { SECOND_MS } from '../../../domain/utils/time';
 import type { AccountDependencies } from '../account/accountDependencies';
 import type { ReceiptVerifier, VerifiedPurchase } from './receiptVerifier';
 

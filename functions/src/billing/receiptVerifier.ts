@@ -1,5 +1,5 @@
 import type { CallableOptions } from 'firebase-functions/https';
-import type { PaidPlan } from '../../../domain/billing';
+import type { PaidPlan } from '../../../domain/account/billing';
 
 /** A subscription as its store reports it now. */
 export interface VerifiedPurchase {

@@ -1,5 +1,5 @@
-import { escapeHtml } from '../../../domain/escapeHtml';
-import { CODE_LIFETIME_MINUTES } from '../../../domain/signIn';
+import { escapeHtml } from '../../../domain/utils/escapeHtml';
+import { CODE_LIFETIME_MINUTES } from '../../../domain/account/signIn';
 import de from './locales/de.json';
 import en from './locales/en.json';
 import es from './locales/es.json';

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '../../../domain/time';
+import { DAY_MS, HOUR_MS } from '../../../domain/utils/time';
 import type { AccountDependencies } from '../account/accountDependencies';
 import type { AccountDocument } from '../account/accountDocument';
 import { getPlanDueTime } from '../account/dueTimes';

@@ -1,4 +1,4 @@
-import { autoFinishGames, isLiveGame } from '../../../domain/gameStatus';
+import { autoFinishGames, isLiveGame } from '../../../domain/games/gameStatus';
 import { isActiveRecord } from '../../../domain/records';
 import type { AccountTransaction } from '../account/accountTransaction';
 import { getEarliestTime, getRecordDueTime } from '../account/dueTimes';

@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 
 import { CallError } from '../../../domain/errorReasons';
-import { requestSignInCodeSchema, verifySignInCodeSchema, type SignInReply } from '../../../domain/signIn';
+import { requestSignInCodeSchema, verifySignInCodeSchema, type SignInReply } from '../../../domain/account/signIn';
 import type { Mailer } from '../mail/mailer';
 import { createSignInCodeMail } from '../mail/signInCodeMail';
 import { createSignInToken } from './authUsers';

@@ -9,8 +9,8 @@ import {
 } from 'firebase-admin/firestore';
 
 import { CallError } from '../../../domain/errorReasons';
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES, MAX_ATTEMPTS_PER_CODE } from '../../../domain/signIn';
-import { DAY_MS, MINUTE_MS } from '../../../domain/time';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES, MAX_ATTEMPTS_PER_CODE } from '../../../domain/account/signIn';
+import { DAY_MS, MINUTE_MS } from '../../../domain/utils/time';
 import { hashEmail } from './hashEmail';
 import { consumeHourlyQuota } from './hourlyQuota';
 import type { SignInLimits } from './limits';

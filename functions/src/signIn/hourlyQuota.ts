@@ -1,7 +1,7 @@
 import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { CallError } from '../../../domain/errorReasons';
-import { HOUR_MS } from '../../../domain/time';
+import { HOUR_MS } from '../../../domain/utils/time';
 
 const FORMAT_VERSION = 1;
 

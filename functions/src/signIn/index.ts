@@ -1,4 +1,4 @@
-import type { SignInReply, UserStatusReply } from '../../../domain/signIn';
+import type { SignInReply, UserStatusReply } from '../../../domain/account/signIn';
 import { createPublicCallable, type Callable } from '../callable';
 import type { Mailer } from '../mail/mailer';
 import { requestSignInCode, verifySignInCode } from './codeSignIn';

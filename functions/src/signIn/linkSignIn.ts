@@ -1,8 +1,8 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 
 import { CallError } from '../../../domain/errorReasons';
-import { emailRequestSchema, type SignInReply } from '../../../domain/signIn';
-import { MINUTE_MS } from '../../../domain/time';
+import { emailRequestSchema, type SignInReply } from '../../../domain/account/signIn';
+import { MINUTE_MS } from '../../../domain/utils/time';
 import { createSignInToken, ensureServerCreatedUser, findUserByEmail, isServerCreatedUser } from './authUsers';
 import { consumeHourlyQuota } from './hourlyQuota';
 import type { SignInLimits } from './limits';

@@ -1,4 +1,4 @@
-import { userStatusRequestSchema, type UserStatusReply } from '../../../domain/signIn';
+import { userStatusRequestSchema, type UserStatusReply } from '../../../domain/account/signIn';
 import { findUserByUid } from './authUsers';
 import { parseSignInRequest } from './parseSignInRequest';
 

@@ -1,6 +1,6 @@
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import type { SyncReply } from '../../../domain/sync/protocol';
-import { MINUTE_MS } from '../../../domain/time';
+import { MINUTE_MS } from '../../../domain/utils/time';
 import { createAccountCallable } from '../account/accountCallable';
 import type { AccountDependencies } from '../account/accountDependencies';
 import type { Callable } from '../callable';

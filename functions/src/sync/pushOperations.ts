@@ -1,6 +1,6 @@
-import { autoFinishGames, isLiveGame } from '../../../domain/gameStatus';
+import { autoFinishGames, isLiveGame } from '../../../domain/games/gameStatus';
 import { MAX_DOCUMENTS_PER_ACCOUNT } from '../../../domain/limits';
-import { canAddPlayer } from '../../../domain/plans';
+import { canAddPlayer } from '../../../domain/account/plans';
 import { isActiveRecord, isTombstone } from '../../../domain/records';
 import { applyOperation } from '../../../domain/sync/applyOperation';
 import { getDependencyIds, type PendingOp, type RefusalReason } from '../../../domain/sync/operations';

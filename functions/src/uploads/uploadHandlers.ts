@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 import { CallError } from '../../../domain/errorReasons';
 import { finishUploadRequestSchema, startUploadRequestSchema } from '../../../domain/media/uploadProtocol';
-import { canStoreBytes } from '../../../domain/plans';
+import { canStoreBytes } from '../../../domain/account/plans';
 import { isActiveRecord, type MediaItem } from '../../../domain/records';
 import type { AccountReply } from '../../../domain/sync/protocol';
 import type { AccountDependencies } from '../account/accountDependencies';

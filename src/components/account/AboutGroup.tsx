@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useExternalLinks } from '../../hooks/account/useExternalLinks';
 import { SettingsGroup, SettingsRow } from '../ui';
 
 export function AboutGroup(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PurchaseContext } from '../../context/PurchaseContext';
-import { useAccountWipe } from '../../hooks/useAccountWipe';
-import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
+import { useAccountWipe } from '../../hooks/account/useAccountWipe';
+import { usePurchaseFlow } from '../../hooks/account/usePurchaseFlow';
 import { ErrorState, LoadingState, Screen } from '../ui';
 
 interface AccountGateProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { useEntries, useFinishedGames, useLiveGames, useMediaItems, usePlayers } from '../../hooks/useRecords';
+import { useEntries, useFinishedGames, useLiveGames, useMediaItems, usePlayers } from '../../hooks/data/useRecords';
 import { Row, StatTile } from '../ui';
 
 /** Counts what deleting the account removes. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OpenPurchase } from '../../hooks/usePurchases';
+import type { OpenPurchase } from '../../hooks/account/usePurchases';
 import { Notice } from '../ui';
 
 interface OpenPurchaseNoticeProps {

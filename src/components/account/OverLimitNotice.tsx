@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getExceededLimit, type Usage } from '../../../domain/billing';
-import type { Plan } from '../../../domain/plans';
+import { getExceededLimit, type Usage } from '../../../domain/account/billing';
+import type { Plan } from '../../../domain/account/plans';
 import { Notice } from '../ui';
 
 interface OverLimitNoticeProps {

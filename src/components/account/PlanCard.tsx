@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PLAN_LIMITS } from '../../../domain/plans';
+import { PLAN_LIMITS } from '../../../domain/account/plans';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import type { Membership } from '../../hooks/useMembership';
+import type { Membership } from '../../hooks/account/useMembership';
 import { AppText, Button, Card, Row } from '../ui';
 import { PlanMedal } from './PlanMedal';
 import { UsageMeter } from './UsageMeter';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isHigherPlan, type PaidPlan } from '../../../domain/billing';
-import type { Plan } from '../../../domain/plans';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
-import { usePlanOffers } from '../../hooks/usePurchases';
+import { isHigherPlan, type PaidPlan } from '../../../domain/account/billing';
+import type { Plan } from '../../../domain/account/plans';
+import { useExternalLinks } from '../../hooks/account/useExternalLinks';
+import { usePlanOffers } from '../../hooks/account/usePurchases';
 import { AppText, Button, Notice } from '../ui';
 
 interface PlanCheckoutProps {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Plan } from '../../../domain/plans';
+import type { Plan } from '../../../domain/account/plans';
 import type { ColorName, IconSize } from '../../config/theme';
 import { Icon } from '../ui';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PLAN_LIMITS, type Plan } from '../../../domain/plans';
+import { PLAN_LIMITS, type Plan } from '../../../domain/account/plans';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
-import type { PlanOffer } from '../../hooks/usePurchases';
+import type { PlanOffer } from '../../hooks/account/usePurchases';
 import { joinFacts } from '../../utils/format';
 import { AppText, Divider, Icon, Touchable } from '../ui';
 import { PlanMedal } from './PlanMedal';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { usePreferences, type Appearance } from '../../hooks/usePreferences';
-import { useSeasonStart } from '../../hooks/useSeasonStart';
+import { useSeasonStart } from '../../hooks/account/useSeasonStart';
 import { LANGUAGES, resolveLanguage, type Language, type LanguagePreference } from '../../i18n/languages';
 import { SettingsGroup } from '../ui';
 import { SelectRow } from './SelectRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useExternalLinks } from '../../hooks/account/useExternalLinks';
 import { AppText, InlineAction, Row } from '../ui';
 
 /** The renewal terms and legal links that the stores require beside a subscription's price. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CODE_LIFETIME_MINUTES, normalizeCode } from '../../../domain/signIn';
+import { CODE_LIFETIME_MINUTES, normalizeCode } from '../../../domain/account/signIn';
 import { createStyles } from '../../hooks/createStyles';
-import type { SignInRequests } from '../../hooks/useSignIn';
+import type { SignInRequests } from '../../hooks/auth/useSignIn';
 import { TextField } from '../ui';
 
 interface CodeFieldProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { SignInRequests } from '../../hooks/useSignIn';
+import type { SignInRequests } from '../../hooks/auth/useSignIn';
 import { TextField } from '../ui';
 
 interface EmailFieldProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SignInAction, SignInRequests } from '../../hooks/useSignIn';
+import type { SignInAction, SignInRequests } from '../../hooks/auth/useSignIn';
 import { Button } from '../ui';
 
 interface SignInButtonProps {

@@ -8,13 +8,13 @@ import {
   createGameTarget,
   type ActionFormValues,
   type MoveTarget,
-} from '../../../domain/actionForm';
-import { isEnteredAsTotals } from '../../../domain/gameTotals';
+} from '../../../domain/games/actionForm';
+import { isEnteredAsTotals } from '../../../domain/games/gameTotals';
 import type { Game, GameAction } from '../../../domain/records';
-import { useActionEdits } from '../../hooks/useActionEdits';
-import { useMoveTargets } from '../../hooks/useMoveTargets';
-import { usePlayerOptions } from '../../hooks/usePlayerOptions';
-import { useRecord } from '../../hooks/useRecords';
+import { useActionEdits } from '../../hooks/games/useActionEdits';
+import { useMoveTargets } from '../../hooks/games/useMoveTargets';
+import { usePlayerOptions } from '../../hooks/players/usePlayerOptions';
+import { useRecord } from '../../hooks/data/useRecords';
 import { useValidationMessage } from '../../hooks/useValidationMessage';
 import { AppText, BottomSheet, Button, Row } from '../ui';
 import { FormNumberField, FormSelectField } from '../ui/FormFields';

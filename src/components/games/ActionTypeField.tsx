@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACTION_CATEGORIES, getActionTypes, type ActionType } from '../../../domain/actionTypes';
+import { ACTION_CATEGORIES, getActionTypes, type ActionType } from '../../../domain/games/actionTypes';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
 import { AppText, FieldFrame, Row, Touchable } from '../ui';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getGameResult } from '../../../domain/gameResult';
+import { getGameResult } from '../../../domain/games/gameResult';
 import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/data/useRecords';
 import { joinFacts } from '../../utils/format';
 import { AppText, DiaryRow, Icon, PulsingDot, Row } from '../ui';
 

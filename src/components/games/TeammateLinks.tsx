@@ -5,8 +5,8 @@ import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import { useTeammateGames } from '../../hooks/useGames';
-import { usePlayers } from '../../hooks/useRecords';
+import { useTeammateGames } from '../../hooks/games/useGames';
+import { usePlayers } from '../../hooks/data/useRecords';
 import { joinFacts } from '../../utils/format';
 import { Chip, SectionLabel } from '../ui';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACTION_DEFINITIONS } from '../../../domain/actionTypes';
-import type { ActionGroupItem, ClipItem, TimedActionItem, TimelineItem } from '../../../domain/timelineItems';
+import { ACTION_DEFINITIONS } from '../../../domain/games/actionTypes';
+import type { ActionGroupItem, ClipItem, TimedActionItem, TimelineItem } from '../../../domain/games/timelineItems';
 import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';

@@ -2,12 +2,17 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACTION_CATEGORIES, ACTION_DEFINITIONS, getActionTypes, type ActionType } from '../../../domain/actionTypes';
-import type { EditGameValues } from '../../../domain/gameForms';
+import {
+  ACTION_CATEGORIES,
+  ACTION_DEFINITIONS,
+  getActionTypes,
+  type ActionType,
+} from '../../../domain/games/actionTypes';
+import type { EditGameValues } from '../../../domain/games/gameForms';
 import { MAX_ACTIONS_PER_GAME } from '../../../domain/limits';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/data/useRecords';
 import { AppText, Divider, SectionLabel, Stepper } from '../ui';
 
 interface TotalsInputsProps {

@@ -1,4 +1,4 @@
-import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/actionTypes';
+import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/games/actionTypes';
 import type { ColorName } from '../../config/theme';
 
 export function getActionColor(type: ActionType): ColorName {

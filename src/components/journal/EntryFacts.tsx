@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { JournalEntry } from '../../../domain/records';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/data/useRecords';
 import { joinFacts } from '../../utils/format';
 import { AppText, Icon, Row } from '../ui';
 import { ENTRY_CATEGORY_ICONS } from './entryCategories';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { JournalEntry } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
-import { useGames } from '../../hooks/useGames';
+import { useGames } from '../../hooks/games/useGames';
 import { GameRow } from '../games/GameRow';
 import { SectionLabel } from '../ui';
 

@@ -1,12 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACTION_CATEGORIES, getActionTypes, type ActionCategory, type ActionType } from '../../../domain/actionTypes';
+import {
+  ACTION_CATEGORIES,
+  getActionTypes,
+  type ActionCategory,
+  type ActionType,
+} from '../../../domain/games/actionTypes';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
-import { useCategoryCount } from '../../hooks/useGameFigures';
-import { useLiveCommands } from '../../hooks/useLiveCommands';
-import type { LineupPlayer } from '../../hooks/useLiveFixture';
+import { useCategoryCount } from '../../hooks/live/useGameFigures';
+import { useLiveCommands } from '../../hooks/live/useLiveCommands';
+import type { LineupPlayer } from '../../hooks/live/useLiveFixture';
 import { AppText } from '../ui';
 import { ActionButton, type ButtonDensity } from './ActionButton';
 import { MAX_CHROME_FONT_SCALE } from './layoutLimits';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/actionTypes';
+import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/games/actionTypes';
 import type { TextVariant } from '../../config/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { AppText } from '../ui';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { hasClockStarted, isClockRunning, type Clock } from '../../../domain/clock';
+import { hasClockStarted, isClockRunning, type Clock } from '../../../domain/live/clock';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLiveCommands } from '../../hooks/useLiveCommands';
+import { useLiveCommands } from '../../hooks/live/useLiveCommands';
 import { playHaptic } from '../../services/haptics';
 import { IconButton, Row } from '../ui';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_MINUTES_PLAYED } from '../../../domain/limits';
-import { MINUTE_MS } from '../../../domain/time';
-import { useClockReading } from '../../hooks/useClockReading';
-import { useLiveCommands } from '../../hooks/useLiveCommands';
-import type { FixtureOutline, LineupPlayer } from '../../hooks/useLiveFixture';
+import { MINUTE_MS } from '../../../domain/utils/time';
+import { useClockReading } from '../../hooks/live/useClockReading';
+import { useLiveCommands } from '../../hooks/live/useLiveCommands';
+import type { FixtureOutline, LineupPlayer } from '../../hooks/live/useLiveFixture';
 import { BottomSheet, Button, SegmentedControl, Stepper } from '../ui';
 
 type ClockTarget = 'match' | 'player';

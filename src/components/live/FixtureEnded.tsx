@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useOpenInTabs } from '../../hooks/useAppNavigation';
-import { useFinishedGames } from '../../hooks/useRecords';
+import { useFinishedGames } from '../../hooks/data/useRecords';
 import { RestoreGate } from '../sync/RestoreGate';
 import { BackHeader, EmptyState, Screen } from '../ui';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { ACTION_CATEGORIES, type ActionCategory } from '../../../domain/actionTypes';
-import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { ACTION_CATEGORIES, type ActionCategory } from '../../../domain/games/actionTypes';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/utils/time';
 import { createStyles } from '../../hooks/createStyles';
-import { useSyncedAt } from '../../hooks/useConfirmed';
+import { useSyncedAt } from '../../hooks/data/useConfirmed';
 import { useFormat } from '../../hooks/useFormat';
-import { useCategoryCount } from '../../hooks/useGameFigures';
-import { useLatestActions, type FixtureOutline } from '../../hooks/useLiveFixture';
+import { useCategoryCount } from '../../hooks/live/useGameFigures';
+import { useLatestActions, type FixtureOutline } from '../../hooks/live/useLiveFixture';
 import { useNow } from '../../hooks/useNow';
 import { AppText, Button, Icon, PulsingDot, Row, SectionLabel, StatTile } from '../ui';
 import { LatestActionRow } from './LatestActionRow';

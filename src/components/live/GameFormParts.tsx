@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_RATING, MIN_RATING, RATING_STEP } from '../../../domain/limits';
 import { COMPETITIONS, VENUES, type FixtureFields } from '../../../domain/schemas';
-import type { ScoreFields } from '../../../domain/sharedFields';
+import type { ScoreFields } from '../../../domain/live/sharedFields';
 import { Row } from '../ui';
 import { FormDateField, FormNumberField, FormSegmentedControl, FormStepSlider } from '../ui/FormFields';
 import { OpponentField } from './OpponentField';

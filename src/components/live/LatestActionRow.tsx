@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FixtureAction } from '../../../domain/fixtureActions';
+import type { FixtureAction } from '../../../domain/live/fixtureActions';
 import { createStyles } from '../../hooks/createStyles';
 import { AppText, Row } from '../ui';
 import { getActionColor } from './actionColors';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { FixtureAction } from '../../../domain/fixtureActions';
+import type { FixtureAction } from '../../../domain/live/fixtureActions';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useLiveCommands } from '../../hooks/useLiveCommands';
-import { useLatestActions, type FixtureOutline } from '../../hooks/useLiveFixture';
+import { useLiveCommands } from '../../hooks/live/useLiveCommands';
+import { useLatestActions, type FixtureOutline } from '../../hooks/live/useLiveFixture';
 import { AppText, BottomSheet, IconButton, InlineAction, SelectSheet } from '../ui';
 import { LatestActionRow } from './LatestActionRow';
 import { useActionLabel } from './useActionLabel';

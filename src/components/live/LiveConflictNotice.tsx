@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { LiveFixture } from '../../../domain/liveFixture';
-import { useFixtureTitle } from '../../hooks/useLiveFixture';
+import type { LiveFixture } from '../../../domain/live/liveFixture';
+import { useFixtureTitle } from '../../hooks/live/useLiveFixture';
 import { Button, Notice, Row } from '../ui';
 
 interface LiveConflictNoticeProps {

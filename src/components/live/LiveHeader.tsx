@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getElapsedMinutes } from '../../../domain/clock';
-import { findParticipant } from '../../../domain/liveFixture';
+import { getElapsedMinutes } from '../../../domain/live/clock';
+import { findParticipant } from '../../../domain/live/liveFixture';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { ClipTarget } from '../../hooks/useCaptures';
-import { useLiveCommands } from '../../hooks/useLiveCommands';
-import { useFixtureTitle, type FixtureOutline } from '../../hooks/useLiveFixture';
+import type { ClipTarget } from '../../hooks/media/useCaptures';
+import { useLiveCommands } from '../../hooks/live/useLiveCommands';
+import { useFixtureTitle, type FixtureOutline } from '../../hooks/live/useLiveFixture';
 import { ClipButton } from '../media/ClipButton';
 import { HeaderBar, IconButton } from '../ui';
 

@@ -1,8 +1,8 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFollowing } from '../../hooks/useFollowing';
-import type { FixtureOutline, LineupPlayer } from '../../hooks/useLiveFixture';
+import { useFollowing } from '../../hooks/live/useFollowing';
+import type { FixtureOutline, LineupPlayer } from '../../hooks/live/useLiveFixture';
 import { Screen } from '../ui';
 import { ActionGrid } from './ActionGrid';
 import { ClockBar } from './ClockBar';

@@ -3,10 +3,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
-import { createOpponentIndex, suggestOpponents } from '../../../domain/opponents';
+import { createOpponentIndex, suggestOpponents } from '../../../domain/games/opponents';
 import type { FixtureFields } from '../../../domain/schemas';
 import { createStyles } from '../../hooks/createStyles';
-import { useFinishedGames } from '../../hooks/useRecords';
+import { useFinishedGames } from '../../hooks/data/useRecords';
 import { AppText, Chip } from '../ui';
 import { FormTextField } from '../ui/FormFields';
 

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { findReplacementId } from '../../../domain/liveFixture';
-import { splitIntoChunks } from '../../../domain/splitIntoChunks';
-import { MINUTE_MS } from '../../../domain/time';
+import { findReplacementId } from '../../../domain/live/liveFixture';
+import { splitIntoChunks } from '../../../domain/utils/splitIntoChunks';
+import { MINUTE_MS } from '../../../domain/utils/time';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
-import { useClockReading } from '../../hooks/useClockReading';
-import type { FixtureOutline, LineupPlayer } from '../../hooks/useLiveFixture';
+import { useClockReading } from '../../hooks/live/useClockReading';
+import type { FixtureOutline, LineupPlayer } from '../../hooks/live/useLiveFixture';
 import { playHaptic } from '../../services/haptics';
 import { joinFacts } from '../../utils/format';
 import { AppText, IconButton, Row, Touchable } from '../ui';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_PLAYERS_PER_MATCH } from '../../../domain/limits';
-import { MINUTE_MS } from '../../../domain/time';
+import { MINUTE_MS } from '../../../domain/utils/time';
 import { createStyles } from '../../hooks/createStyles';
-import { useClockReading } from '../../hooks/useClockReading';
-import { useLiveCommands } from '../../hooks/useLiveCommands';
-import { useResumableFixtures, type FixtureOutline, type LineupPlayer } from '../../hooks/useLiveFixture';
-import { usePlayers } from '../../hooks/useRecords';
+import { useClockReading } from '../../hooks/live/useClockReading';
+import { useLiveCommands } from '../../hooks/live/useLiveCommands';
+import { useResumableFixtures, type FixtureOutline, type LineupPlayer } from '../../hooks/live/useLiveFixture';
+import { usePlayers } from '../../hooks/data/useRecords';
 import { playHaptic } from '../../services/haptics';
 import { AppText, BottomSheet, Button, Chip, ProgressBar, Row, SectionLabel } from '../ui';
 

@@ -1,4 +1,4 @@
-import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/actionTypes';
+import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/games/actionTypes';
 import type { ColorName } from '../../config/theme';
 
 /** The category's colour, or the error colour for an action that costs Points. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ACTION_TYPES } from '../../../domain/actionTypes';
-import type { FixtureAction } from '../../../domain/fixtureActions';
-import type { FixtureOutline } from '../../hooks/useLiveFixture';
+import { ACTION_TYPES } from '../../../domain/games/actionTypes';
+import type { FixtureAction } from '../../../domain/live/fixtureActions';
+import type { FixtureOutline } from '../../hooks/live/useLiveFixture';
 
 /** Returns a function that names an action: "Goal", or "Maya: Goal" in a match. */
 export function useActionLabel({ isMatch, lineup }: FixtureOutline): (action: FixtureAction) => string {

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { countLateActions, getRaisedMinutes, type MinutesEntry } from '../../../domain/lateActions';
+import { countLateActions, getRaisedMinutes, type MinutesEntry } from '../../../domain/games/lateActions';
 import { EXTRA_TIME_MINUTES } from '../../../domain/limits';
-import { getActionMinuteLimit } from '../../../domain/timeline';
-import { usePlayers } from '../../hooks/useRecords';
+import { getActionMinuteLimit } from '../../../domain/games/timeline';
+import { usePlayers } from '../../hooks/data/useRecords';
 import { AppText, BottomSheet, Button } from '../ui';
 
 interface LateActionsSheetProps {

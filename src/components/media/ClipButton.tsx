@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClipCapture, type ClipTarget } from '../../hooks/useCaptures';
+import { useClipCapture, type ClipTarget } from '../../hooks/media/useCaptures';
 import { IconButton } from '../ui';
 import { MediaSourceSheet } from './MediaSourceSheet';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { MediaDrafts } from '../../hooks/useMediaDrafts';
+import type { MediaDrafts } from '../../hooks/media/useMediaDrafts';
 import { AppText, Button, Row } from '../ui';
 import { RefusalNotice } from './RefusalNotice';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocalFile } from '../../hooks/useUploads';
+import { useLocalFile } from '../../hooks/media/useUploads';
 import { IconButton } from '../ui';
 import { FileRow } from './FileRow';
 

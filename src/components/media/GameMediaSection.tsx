@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useGameMedia } from '../../hooks/useGameMedia';
-import { useCanUpload } from '../../hooks/useUploads';
+import { useGameMedia } from '../../hooks/media/useGameMedia';
+import { useCanUpload } from '../../hooks/media/useUploads';
 import { AppText, Button, SectionLabel } from '../ui';
 import { AttachmentStrip } from './AttachmentStrip';
 

@@ -5,9 +5,9 @@ import { selectMediaItems, type MediaQuery } from '../../../domain/media/mediaQu
 import { EVENT_TYPES, type EventType } from '../../../domain/schemas';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMediaItems, useRecord } from '../../hooks/useRecords';
-import { useRefresh } from '../../hooks/useSyncStatus';
-import { useCanUpload } from '../../hooks/useUploads';
+import { useMediaItems, useRecord } from '../../hooks/data/useRecords';
+import { useRefresh } from '../../hooks/data/useSyncStatus';
+import { useCanUpload } from '../../hooks/media/useUploads';
 import { PlayerFilter } from '../players/PlayerFilter';
 import { AppText, EmptyState, FilterButton, Row } from '../ui';
 import { MediaGrid } from './MediaGrid';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_CAPTION_LENGTH } from '../../../domain/limits';
 import { EVENT_TYPES, type MediaFields } from '../../../domain/schemas';
 import { useFormat } from '../../hooks/useFormat';
-import { useFinishedGames, useLiveGames, usePlayers } from '../../hooks/useRecords';
+import { useFinishedGames, useLiveGames, usePlayers } from '../../hooks/data/useRecords';
 import { SelectField } from '../ui';
 import { FormDateField, FormNumberField, FormSegmentedControl, FormTextField } from '../ui/FormFields';
 

@@ -2,7 +2,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../../hooks/createStyles';
-import { useMediaUri } from '../../hooks/useMediaUri';
+import { useMediaUri } from '../../hooks/media/useMediaUri';
 import type { FileVariant } from '../../services/media/mediaStore';
 import { Icon } from '../ui';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { MediaContext } from '../../context/MediaContext';
-import { useMediaLifecycle } from '../../hooks/useMediaLifecycle';
+import { useMediaLifecycle } from '../../hooks/media/useMediaLifecycle';
 import { RefusedCaptureSheet } from './RefusedCaptureSheet';
 
 interface MediaProviderProps {

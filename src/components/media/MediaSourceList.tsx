@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCanUpload } from '../../hooks/useUploads';
+import { useCanUpload } from '../../hooks/media/useUploads';
 import { mediaPicker } from '../../services/media/mediaPicker';
 import type { MediaSource, PickFailure } from '../../services/media/pickerTypes';
 import { AppText, Button, Notice, SettingsGroup, SettingsRow, type IconName } from '../ui';

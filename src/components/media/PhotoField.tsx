@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../hooks/createStyles';
-import type { MediaDrafts } from '../../hooks/useMediaDrafts';
-import { useCanUpload } from '../../hooks/useUploads';
+import type { MediaDrafts } from '../../hooks/media/useMediaDrafts';
+import { useCanUpload } from '../../hooks/media/useUploads';
 import { Button, FieldFrame, Icon, IconButton, Row } from '../ui';
 import { DraftNotices } from './DraftNotices';
 import { MediaImage } from './MediaImage';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FileRefusal } from '../../../domain/media/fileRefusals';
 import { useFormat } from '../../hooks/useFormat';
-import { useMediaText } from '../../hooks/useMediaText';
+import { useMediaText } from '../../hooks/media/useMediaText';
 import { Notice } from '../ui';
 
 interface RefusalNoticeProps {

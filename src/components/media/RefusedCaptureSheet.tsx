@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefusedCaptureActions } from '../../hooks/useCaptures';
+import { useRefusedCaptureActions } from '../../hooks/media/useCaptures';
 import type { RefusedCapture } from '../../stores/media/mediaState';
 import { AppText, BottomSheet, Button, Notice } from '../ui';
 import { RefusalNotice } from './RefusalNotice';

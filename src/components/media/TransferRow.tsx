@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MediaItem } from '../../../domain/records';
-import { useMediaActions } from '../../hooks/useMediaActions';
-import { useUploadState } from '../../hooks/useUploads';
+import { useMediaActions } from '../../hooks/media/useMediaActions';
+import { useUploadState } from '../../hooks/media/useUploads';
 import { Button, IconButton, Row } from '../ui';
 import { FileRow } from './FileRow';
 import { UploadStatusLine } from './UploadStatusLine';

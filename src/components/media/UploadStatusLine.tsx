@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import type { UploadState } from '../../hooks/useUploads';
+import type { UploadState } from '../../hooks/media/useUploads';
 import { AppText, Icon, ProgressBar, Row } from '../ui';
 import { STATUS_APPEARANCES } from './statusAppearance';
 

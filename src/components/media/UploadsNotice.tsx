@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useWaitingFiles } from '../../hooks/useUploads';
+import { useWaitingFiles } from '../../hooks/media/useUploads';
 import { Notice } from '../ui';
 
 /** Leads to the files that are still to upload, whose tiles can be far down the grid. */

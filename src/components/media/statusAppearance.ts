@@ -1,5 +1,5 @@
 import type { ColorName } from '../../config/theme';
-import type { UploadStatus } from '../../hooks/useUploads';
+import type { UploadStatus } from '../../hooks/media/useUploads';
 import type { IconName } from '../ui';
 
 export const STATUS_APPEARANCES: Readonly<Record<UploadStatus, { icon: IconName; color: ColorName }>> = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../hooks/createStyles';
-import { usePlayerLimit } from '../../hooks/usePlayerLimit';
+import { usePlayerLimit } from '../../hooks/players/usePlayerLimit';
 import { joinFacts } from '../../utils/format';
 import { AppText, Icon, Touchable } from '../ui';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Game, Player } from '../../../domain/records';
-import { buildScorecard } from '../../../domain/scorecard';
+import { buildScorecard } from '../../../domain/games/scorecard';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlayers } from '../../hooks/useRecords';
+import { usePlayers } from '../../hooks/data/useRecords';
 import { describePlayer } from '../../utils/playerText';
 import { FilterButton } from '../ui';
 

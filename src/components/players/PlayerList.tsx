@@ -4,9 +4,9 @@ import { filterGames, groupGamesByPlayerId } from '../../../domain/progress/filt
 import type { Player } from '../../../domain/records';
 import { formatSeasonYear } from '../../../domain/seasons';
 import { createStyles } from '../../hooks/createStyles';
-import { useCurrentSeasonYear } from '../../hooks/useCurrentSeasonYear';
-import { useFinishedGames, useSettings } from '../../hooks/useRecords';
-import { useRefresh } from '../../hooks/useSyncStatus';
+import { useCurrentSeasonYear } from '../../hooks/players/useCurrentSeasonYear';
+import { useFinishedGames, useSettings } from '../../hooks/data/useRecords';
+import { useRefresh } from '../../hooks/data/useSyncStatus';
 import { ResumeCards } from '../live/ResumeCards';
 import { useRefreshControl } from '../ui';
 import { ScreenList } from '../ui/ScreenList';

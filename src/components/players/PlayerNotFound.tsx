@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenPlayers } from '../../hooks/useOpenPlayers';
+import { useOpenPlayers } from '../../hooks/players/useOpenPlayers';
 import { RestoreGate } from '../sync/RestoreGate';
 import { BackHeader, EmptyState, Screen } from '../ui';
 

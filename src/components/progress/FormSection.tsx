@@ -6,7 +6,7 @@ import { compareRecentGames, compareSeasons, FORM_GAME_COUNT } from '../../../do
 import type { Game } from '../../../domain/records';
 import { formatSeasonYear } from '../../../domain/seasons';
 import { createStyles } from '../../hooks/createStyles';
-import { useSettings } from '../../hooks/useRecords';
+import { useSettings } from '../../hooks/data/useRecords';
 import { AppText, SectionLabel } from '../ui';
 import { ComparisonCard } from './ComparisonCard';
 

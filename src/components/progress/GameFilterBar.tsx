@@ -6,7 +6,7 @@ import type { Game } from '../../../domain/records';
 import { COMPETITIONS } from '../../../domain/schemas';
 import { formatSeasonYear } from '../../../domain/seasons';
 import { useFormat } from '../../hooks/useFormat';
-import { useSettings } from '../../hooks/useRecords';
+import { useSettings } from '../../hooks/data/useRecords';
 import { joinFacts, type Formatters } from '../../utils/format';
 import { FilterButton, Row, type SelectOption } from '../ui';
 

@@ -4,7 +4,7 @@ import { findMilestones } from '../../../domain/progress/milestones';
 import { selectPraise } from '../../../domain/progress/praise';
 import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
-import { useFinishedGames, useSettings } from '../../hooks/useRecords';
+import { useFinishedGames, useSettings } from '../../hooks/data/useRecords';
 import { MilestoneCard } from './MilestoneCard';
 import { PraiseCard } from './PraiseCard';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Milestone } from '../../../domain/progress/milestones';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
-import { useMilestoneJournal } from '../../hooks/useMilestoneJournal';
+import { useMilestoneJournal } from '../../hooks/players/useMilestoneJournal';
 import { AppText, Card, Icon, Touchable, type IconName } from '../ui';
 
 const ICONS: Record<Milestone['kind'], IconName> = {

@@ -1,11 +1,11 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Game, Player } from '../../../domain/records';
-import { buildScorecard } from '../../../domain/scorecard';
+import { buildScorecard } from '../../../domain/games/scorecard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
-import { useGameFilter } from '../../hooks/useGameFilter';
-import { useFinishedGames } from '../../hooks/useRecords';
+import { useGameFilter } from '../../hooks/players/useGameFilter';
+import { useFinishedGames } from '../../hooks/data/useRecords';
 import { ScorecardSection } from '../scorecard/ScorecardSection';
 import { Button, EmptyState, Row, StatTile } from '../ui';
 import { BestsSection } from './BestsSection';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getActionTypes, type ActionCategory } from '../../../domain/actionTypes';
-import { calculateActionPoints } from '../../../domain/points';
-import type { Scorecard } from '../../../domain/scorecard';
+import { getActionTypes, type ActionCategory } from '../../../domain/games/actionTypes';
+import { calculateActionPoints } from '../../../domain/games/points';
+import type { Scorecard } from '../../../domain/games/scorecard';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { describeCategory, RATE_NAMES } from '../../utils/scorecardText';

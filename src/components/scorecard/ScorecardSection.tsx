@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACTION_CATEGORIES } from '../../../domain/actionTypes';
-import { MINUTES_PER_POINT } from '../../../domain/points';
+import { ACTION_CATEGORIES } from '../../../domain/games/actionTypes';
+import { MINUTES_PER_POINT } from '../../../domain/games/points';
 import { buildRateBasis } from '../../../domain/progress/rates';
 import type { Game } from '../../../domain/records';
-import { buildScorecard } from '../../../domain/scorecard';
+import { buildScorecard } from '../../../domain/games/scorecard';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
 import { AppText, Divider, SectionLabel } from '../ui';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../hooks/createStyles';
-import { useBookSharing } from '../../hooks/useBookSharing';
+import { useBookSharing } from '../../hooks/share/useBookSharing';
 import type { BookRequest } from '../../services/book/loadBook';
 import { AppText, Button, ProgressBar, Row } from '../ui';
 

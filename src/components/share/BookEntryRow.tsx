@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { JournalEntry } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
-import type { BookJournal } from '../../hooks/useBookJournal';
+import type { BookJournal } from '../../hooks/share/useBookJournal';
 import { useFormat } from '../../hooks/useFormat';
 import { AttachmentStrip } from '../media/AttachmentStrip';
 import { AppText, Toggle } from '../ui';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_BOOK_PHOTO_COUNT } from '../../../domain/share/bookJournal';
 import { REDACTION_MARK } from '../../../domain/share/textRedaction';
-import type { BookJournal } from '../../hooks/useBookJournal';
+import type { BookJournal } from '../../hooks/share/useBookJournal';
 import { AppText, Notice } from '../ui';
 import { ToggleGroup } from './ToggleGroup';
 

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import type { Player } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
-import type { PhotoChoice } from '../../hooks/usePhotoChoice';
+import type { PhotoChoice } from '../../hooks/share/usePhotoChoice';
 import { MediaImage } from '../media/MediaImage';
 import { SectionLabel, Touchable } from '../ui';
 import { Artwork } from './Artwork';

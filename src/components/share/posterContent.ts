@@ -1,5 +1,5 @@
-import { ACTION_DEFINITIONS } from '../../../domain/actionTypes';
-import { getGameResult } from '../../../domain/gameResult';
+import { ACTION_DEFINITIONS } from '../../../domain/games/actionTypes';
+import { getGameResult } from '../../../domain/games/gameResult';
 import { ACTION_TYPES_BY_METRIC } from '../../../domain/progress/metrics';
 import type { Praise } from '../../../domain/progress/praise';
 import type { Player } from '../../../domain/records';

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReplicaContext } from '../../context/ReplicaContext';
-import { useReplicaLifecycle } from '../../hooks/useReplicaLifecycle';
+import { useReplicaLifecycle } from '../../hooks/data/useReplicaLifecycle';
 import { LaunchScreen } from '../app/LaunchScreen';
 import { EmptyState, ErrorState, Screen } from '../ui';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRestoreProgress } from '../../hooks/useConfirmed';
+import { useRestoreProgress } from '../../hooks/data/useConfirmed';
 import { useFormat } from '../../hooks/useFormat';
-import { useReplicaSelector } from '../../hooks/useReplicaSelector';
-import { useRefresh } from '../../hooks/useSyncStatus';
+import { useReplicaSelector } from '../../hooks/data/useReplicaSelector';
+import { useRefresh } from '../../hooks/data/useSyncStatus';
 import { ErrorState, LoadingState } from '../ui';
 
 interface RestoreStateProps {

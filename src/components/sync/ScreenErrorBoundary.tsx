@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useCacheRepair } from '../../hooks/useCacheRepair';
+import { useCacheRepair } from '../../hooks/data/useCacheRepair';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 
 export function ScreenErrorBoundary(props: ComponentProps<typeof ErrorBoundary>): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { Icon, Touchable } from '../ui';
 import { SyncStatusLine } from './SyncStatusLine';
 

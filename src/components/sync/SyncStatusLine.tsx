@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { createStyles } from '../../hooks/createStyles';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { AppText, Icon, Row } from '../ui';
 import { STATUS_APPEARANCE } from './statusAppearance';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MINUTE_MS } from '../../../domain/time';
+import { MINUTE_MS } from '../../../domain/utils/time';
 import { createStyles } from '../../hooks/createStyles';
-import { useSyncedAt } from '../../hooks/useConfirmed';
+import { useSyncedAt } from '../../hooks/data/useConfirmed';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { useRefresh, useSyncStatus } from '../../hooks/useSyncStatus';
+import { useRefresh, useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { AppText, Button, Card, Icon, Row } from '../ui';
 import { STATUS_APPEARANCE } from './statusAppearance';
 

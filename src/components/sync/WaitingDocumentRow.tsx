@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { WaitingDocument } from '../../../domain/sync/waitingDocuments';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecord } from '../../hooks/useRecords';
-import { useRecordTitle } from '../../hooks/useSyncQueue';
+import { useRecord } from '../../hooks/data/useRecords';
+import { useRecordTitle } from '../../hooks/data/useSyncQueue';
 import { joinFacts } from '../../utils/format';
 import { AppText, Row } from '../ui';
 

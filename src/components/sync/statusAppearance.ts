@@ -1,5 +1,5 @@
 import type { ColorName } from '../../config/theme';
-import type { SyncStatusKind } from '../../hooks/useSyncStatus';
+import type { SyncStatusKind } from '../../hooks/data/useSyncStatus';
 import type { IconName } from '../ui/Icon';
 
 export const STATUS_APPEARANCE: Record<SyncStatusKind, { icon: IconName; color: ColorName }> = {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/actionTypes';
+import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/games/actionTypes';
 import { assignField } from '../../../domain/import/columnMapping';
 import { IMPORT_FIELDS, type ColumnMapping, type ImportField, type SheetColumn } from '../../../domain/import/types';
 import { joinFacts } from '../../utils/format';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ImportRun } from '../../hooks/useImport';
+import type { ImportRun } from '../../hooks/transfer/useImport';
 import { Screen } from '../ui';
 import { StepHeader } from './StepHeader';
 import { TaskProgress } from './TaskProgress';

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toCalendarDate } from '../../../domain/calendarDate';
+import { toCalendarDate } from '../../../domain/utils/calendarDate';
 import { findMissingFields, guessMapping } from '../../../domain/import/columnMapping';
 import { findOpenQuestions } from '../../../domain/import/questions';
 import { INITIAL_DEFAULTS, type ImportSettings, type Sheet } from '../../../domain/import/types';
 import { useConfirm } from '../../hooks/useConfirm';
-import type { Importer } from '../../hooks/useImport';
-import { useImportPreview } from '../../hooks/useImportPreview';
-import { useInitialPlayerId, usePlayerOptions } from '../../hooks/usePlayerOptions';
+import type { Importer } from '../../hooks/transfer/useImport';
+import { useImportPreview } from '../../hooks/transfer/useImportPreview';
+import { useInitialPlayerId, usePlayerOptions } from '../../hooks/players/usePlayerOptions';
 import type { PickedSheet } from '../../services/transfer/pickSheet';
 import { AppText, Button, Notice, Screen, SelectField } from '../ui';
 import { ColumnList, useFieldLabel } from './ColumnList';

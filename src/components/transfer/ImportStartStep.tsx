@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createStyles } from '../../hooks/createStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenInTabs } from '../../hooks/useAppNavigation';
-import type { Importer, ImportRun } from '../../hooks/useImport';
+import type { Importer, ImportRun } from '../../hooks/transfer/useImport';
 import { describeFileError } from '../../utils/importText';
 import { RestoreGate } from '../sync/RestoreGate';
 import { BackHeader, Button, EmptyState, Notice, Screen } from '../ui';

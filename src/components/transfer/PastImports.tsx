@@ -4,8 +4,8 @@ import { isEditedSinceImport, listPastImports, type PastImport } from '../../../
 import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
-import type { Importer } from '../../hooks/useImport';
-import { useFinishedGames, useRecord } from '../../hooks/useRecords';
+import type { Importer } from '../../hooks/transfer/useImport';
+import { useFinishedGames, useRecord } from '../../hooks/data/useRecords';
 import { joinFacts } from '../../utils/format';
 import { AppText, BottomSheet, Button, InlineAction, Notice, Row, RowLabel, SettingsGroup } from '../ui';
 

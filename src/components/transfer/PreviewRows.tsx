@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ACTION_TYPES } from '../../../domain/actionTypes';
-import { getGameResult } from '../../../domain/gameResult';
+import { ACTION_TYPES } from '../../../domain/games/actionTypes';
+import { getGameResult } from '../../../domain/games/gameResult';
 import type { ImportedGame, SkippedRow } from '../../../domain/import/types';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
-import { parseCalendarDate, toCalendarDate } from '../../../domain/calendarDate';
+import { parseCalendarDate, toCalendarDate } from '../../../domain/utils/calendarDate';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormat } from '../../hooks/useFormat';
 import { loadLocale } from '../../i18n';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AboutTopic } from '../../components/about/AboutTopic';
 import { AppText, BackHeader, Button, Screen } from '../../components/ui';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useExternalLinks } from '../../hooks/account/useExternalLinks';
 
 const TOPICS = [
   ['you', 'mail-outline'],

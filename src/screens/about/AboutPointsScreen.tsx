@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ACTION_CATEGORIES, ACTION_DEFINITIONS, getActionTypes, type ActionType } from '../../../domain/actionTypes';
-import { calculateMinutePoints, calculatePoints, MINUTES_PER_POINT } from '../../../domain/points';
+import {
+  ACTION_CATEGORIES,
+  ACTION_DEFINITIONS,
+  getActionTypes,
+  type ActionType,
+} from '../../../domain/games/actionTypes';
+import { calculateMinutePoints, calculatePoints, MINUTES_PER_POINT } from '../../../domain/games/points';
 import { AboutTopic } from '../../components/about/AboutTopic';
 import { WeightRow } from '../../components/about/WeightRow';
 import { AppText, BackHeader, Notice, Screen, SettingsGroup } from '../../components/ui';

@@ -8,11 +8,11 @@ import { PreferencesGroup } from '../../components/account/PreferencesGroup';
 import { RestoreGate } from '../../components/sync/RestoreGate';
 import { Button, Screen, SettingsGroup, SettingsRow, TabHeader } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
-import { useMembership } from '../../hooks/useMembership';
-import { usePurchases, usePurchaseToast } from '../../hooks/usePurchases';
-import { useSignOut } from '../../hooks/useSignOut';
-import { useRefresh, useSyncStatus } from '../../hooks/useSyncStatus';
+import { useExternalLinks } from '../../hooks/account/useExternalLinks';
+import { useMembership } from '../../hooks/account/useMembership';
+import { usePurchases, usePurchaseToast } from '../../hooks/account/usePurchases';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useRefresh, useSyncStatus } from '../../hooks/data/useSyncStatus';
 import type { ScreenProps } from '../../types/navigation';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {

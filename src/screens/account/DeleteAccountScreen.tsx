@@ -6,8 +6,8 @@ import { RestoreGate } from '../../components/sync/RestoreGate';
 import { AppText, BackHeader, Button, Notice, Screen } from '../../components/ui';
 import { FormTextField } from '../../components/ui/FormFields';
 import { useSession } from '../../context/SessionContext';
-import { useDeleteAccount, type DeletionOutcome } from '../../hooks/useDeleteAccount';
-import { useExternalLinks } from '../../hooks/useExternalLinks';
+import { useDeleteAccount, type DeletionOutcome } from '../../hooks/account/useDeleteAccount';
+import { useExternalLinks } from '../../hooks/account/useExternalLinks';
 import type { ScreenProps } from '../../types/navigation';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isHigherPlan, suggestPlan, type PaidPlan } from '../../../domain/billing';
-import { PLANS, type Plan } from '../../../domain/plans';
+import { isHigherPlan, suggestPlan, type PaidPlan } from '../../../domain/account/billing';
+import { PLANS, type Plan } from '../../../domain/account/plans';
 import { OpenPurchaseNotice } from '../../components/account/OpenPurchaseNotice';
 import { OverLimitNotice } from '../../components/account/OverLimitNotice';
 import { PlanCheckout } from '../../components/account/PlanCheckout';
@@ -11,8 +11,8 @@ import { SubscriptionTerms } from '../../components/account/SubscriptionTerms';
 import { RestoreGate } from '../../components/sync/RestoreGate';
 import { AppText, BackHeader, Button, Notice, Row, Screen } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
-import { useGoBackOnPurchase } from '../../hooks/useGoBackOnPurchase';
-import { useMembership } from '../../hooks/useMembership';
+import { useGoBackOnPurchase } from '../../hooks/account/useGoBackOnPurchase';
+import { useMembership } from '../../hooks/account/useMembership';
 import {
   getFailureTone,
   usePlanOffers,
@@ -20,7 +20,7 @@ import {
   usePurchaseToast,
   type PurchaseFailure,
   type PurchaseOutcome,
-} from '../../hooks/usePurchases';
+} from '../../hooks/account/usePurchases';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
 

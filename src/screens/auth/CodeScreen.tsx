@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { verifySignInCodeSchema } from '../../../domain/signIn';
+import { verifySignInCodeSchema } from '../../../domain/account/signIn';
 import { AuthHeading } from '../../components/auth/AuthHeading';
 import { CodeField } from '../../components/auth/CodeField';
 import { ResendActions } from '../../components/auth/ResendActions';
 import { SignInButton } from '../../components/auth/SignInButton';
 import { BackHeader, Screen } from '../../components/ui';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignIn } from '../../hooks/auth/useSignIn';
 import type { AuthScreenProps } from '../../types/navigation/auth';
 
 const codeFormSchema = verifySignInCodeSchema.pick({ code: true });

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { emailRequestSchema } from '../../../domain/signIn';
+import { emailRequestSchema } from '../../../domain/account/signIn';
 import { AuthHeading } from '../../components/auth/AuthHeading';
 import { EmailField } from '../../components/auth/EmailField';
 import { SignInButton } from '../../components/auth/SignInButton';
 import { BackHeader, Button, LoadingState, Screen } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignIn } from '../../hooks/auth/useSignIn';
 import type { AuthScreenProps } from '../../types/navigation/auth';
 
 /** Signs in at once on the device that requested the link, and asks for the address on any other. */

@@ -4,7 +4,7 @@ import { AuthHeading } from '../../components/auth/AuthHeading';
 import { ResendActions } from '../../components/auth/ResendActions';
 import { SignInButton } from '../../components/auth/SignInButton';
 import { BackHeader, Notice, Screen } from '../../components/ui';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useSignIn } from '../../hooks/auth/useSignIn';
 import type { AuthScreenProps } from '../../types/navigation/auth';
 
 export function LinkSentScreen({ navigation, route }: AuthScreenProps<'LinkSent'>): ReactElement {

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type ScrollView } from 'react-native';
-import { emailRequestSchema } from '../../../domain/signIn';
+import { emailRequestSchema } from '../../../domain/account/signIn';
 import { EmailField } from '../../components/auth/EmailField';
 import { PitchBackdrop } from '../../components/auth/PitchBackdrop';
 import { SignInButton } from '../../components/auth/SignInButton';
@@ -12,8 +12,8 @@ import { Wordmark } from '../../components/brand/Wordmark';
 import { AppText, Notice, Screen } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { createStyles } from '../../hooks/createStyles';
-import { useSignIn } from '../../hooks/useSignIn';
-import { useSignInLinkListener } from '../../hooks/useSignInLinkListener';
+import { useSignIn } from '../../hooks/auth/useSignIn';
+import { useSignInLinkListener } from '../../hooks/auth/useSignInLinkListener';
 import type { AuthScreenProps } from '../../types/navigation/auth';
 
 /** How far the fading pitch reaches behind the logo. */

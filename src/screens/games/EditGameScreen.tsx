@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditGameForm } from '../../components/games/EditGameForm';
 import { RecordNotFound } from '../../components/sync/RecordNotFound';
-import { useLeaveWhenDeleted } from '../../hooks/useLeaveWhenDeleted';
-import { useRecord } from '../../hooks/useRecords';
+import { useLeaveWhenDeleted } from '../../hooks/data/useLeaveWhenDeleted';
+import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 export function EditGameScreen({ route }: ScreenProps<'EditGame'>): ReactElement | null {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GameSummary } from '../../components/games/GameSummary';
 import { RecordNotFound } from '../../components/sync/RecordNotFound';
-import { useLeaveWhenDeleted } from '../../hooks/useLeaveWhenDeleted';
-import { useRecord } from '../../hooks/useRecords';
+import { useLeaveWhenDeleted } from '../../hooks/data/useLeaveWhenDeleted';
+import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 export function GameSummaryScreen({ route }: ScreenProps<'GameSummary'>): ReactElement | null {

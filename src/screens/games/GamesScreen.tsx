@@ -4,7 +4,7 @@ import { GameList } from '../../components/games/GameList';
 import { PlayerFilter } from '../../components/players/PlayerFilter';
 import { RestoreGate } from '../../components/sync/RestoreGate';
 import { Screen, TabHeader } from '../../components/ui';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 export function GamesScreen({ navigation }: ScreenProps<'Games'>): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GameList } from '../../components/games/GameList';
 import { PlayerListScreen } from '../../components/players/PlayerListScreen';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 export function PlayerGamesScreen({ navigation, route: { params } }: ScreenProps<'PlayerGames'>): ReactElement {

@@ -8,10 +8,10 @@ import { PlayerBackdrop } from '../../components/players/PlayerBackdrop';
 import { RecordNotFound } from '../../components/sync/RecordNotFound';
 import { AppText, BackHeader, IconButton, Screen } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
-import { useEntryEdits } from '../../hooks/useEntryEdits';
+import { useEntryEdits } from '../../hooks/journal/useEntryEdits';
 import { useFormat } from '../../hooks/useFormat';
-import { useLeaveWhenDeleted } from '../../hooks/useLeaveWhenDeleted';
-import { useRecord } from '../../hooks/useRecords';
+import { useLeaveWhenDeleted } from '../../hooks/data/useLeaveWhenDeleted';
+import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 const ATTACHMENT_COLUMN_COUNT = 2;

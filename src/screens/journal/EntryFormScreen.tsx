@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toCalendarDate } from '../../../domain/calendarDate';
+import { toCalendarDate } from '../../../domain/utils/calendarDate';
 import type { JournalEntry } from '../../../domain/records';
 import { entryFieldsSchema, type EntryFields } from '../../../domain/schemas';
 import { PlayerRequired } from '../../components/games/PlayerRequired';
 import { EntryForm } from '../../components/journal/EntryForm';
 import { RecordNotFound } from '../../components/sync/RecordNotFound';
 import { useFirstDefined } from '../../hooks/useFirstDefined';
-import { useInitialPlayerId } from '../../hooks/usePlayerOptions';
-import { useRecord } from '../../hooks/useRecords';
+import { useInitialPlayerId } from '../../hooks/players/usePlayerOptions';
+import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 function getEntryFields({ playerId, date, title, note, category, mediaIds }: JournalEntry): EntryFields {

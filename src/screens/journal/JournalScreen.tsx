@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EntryList } from '../../components/journal/EntryList';
 import { RestoreGate } from '../../components/sync/RestoreGate';
 import { Screen, TabHeader } from '../../components/ui';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactElement {

@@ -7,11 +7,11 @@ import {
   finishFormSchema,
   getFinishDefaults,
   type FinishFormValues,
-} from '../../../domain/fixtureFinish';
-import { findParticipant, getFixtureGames, type LiveFixture } from '../../../domain/liveFixture';
-import { MINUTES_PER_POINT } from '../../../domain/points';
+} from '../../../domain/live/fixtureFinish';
+import { findParticipant, getFixtureGames, type LiveFixture } from '../../../domain/live/liveFixture';
+import { MINUTES_PER_POINT } from '../../../domain/games/points';
 import { getChangedFields } from '../../../domain/sync/changes';
-import { countActions, sumTallies } from '../../../domain/tally';
+import { countActions, sumTallies } from '../../../domain/games/tally';
 import { FixtureEnded } from '../../components/live/FixtureEnded';
 import { ScoreInputs } from '../../components/live/GameFormParts';
 import { PlayerResultCard } from '../../components/live/PlayerResultCard';
@@ -20,8 +20,8 @@ import { AppText, Button, FormHeader, Screen } from '../../components/ui';
 import { useOpenInTabs } from '../../hooks/useAppNavigation';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useLiveCommands } from '../../hooks/useLiveCommands';
-import { useFixtureTitle, useLiveFixture } from '../../hooks/useLiveFixture';
+import { useLiveCommands } from '../../hooks/live/useLiveCommands';
+import { useFixtureTitle, useLiveFixture } from '../../hooks/live/useLiveFixture';
 import type { ScreenProps } from '../../types/navigation';
 
 interface FinishFormProps {

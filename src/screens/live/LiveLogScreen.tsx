@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FixtureEnded } from '../../components/live/FixtureEnded';
 import { LiveLog } from '../../components/live/LiveLog';
-import { useFixtureOutline } from '../../hooks/useLiveFixture';
+import { useFixtureOutline } from '../../hooks/live/useLiveFixture';
 import type { ScreenProps } from '../../types/navigation';
 
 export function LiveLogScreen({ route: { params } }: ScreenProps<'LiveLog' | 'LiveMatch'>): ReactElement {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { findParticipant, type LiveFixture } from '../../../domain/liveFixture';
-import { newGameSchema } from '../../../domain/newGame';
+import { findParticipant, type LiveFixture } from '../../../domain/live/liveFixture';
+import { newGameSchema } from '../../../domain/live/newGame';
 import { PlayerRequired } from '../../components/games/PlayerRequired';
 import { FixtureInputs, ScoreInputs } from '../../components/live/GameFormParts';
 import { getLiveRoute } from '../../components/live/getLiveRoute';
@@ -12,9 +12,9 @@ import { LineupInputs } from '../../components/live/LineupInputs';
 import { LiveConflictNotice } from '../../components/live/LiveConflictNotice';
 import { Button, FormHeader, Row, Screen } from '../../components/ui';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useResumableFixtures } from '../../hooks/useLiveFixture';
-import { useNewGame } from '../../hooks/useNewGame';
-import { usePlayers } from '../../hooks/useRecords';
+import { useResumableFixtures } from '../../hooks/live/useLiveFixture';
+import { useNewGame } from '../../hooks/live/useNewGame';
+import { usePlayers } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 /** A larger line-up is chosen first, and the keyboard would cover it. */

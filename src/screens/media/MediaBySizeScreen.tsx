@@ -17,9 +17,9 @@ import {
 } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormat } from '../../hooks/useFormat';
-import { useMediaActions } from '../../hooks/useMediaActions';
-import { useMediaText } from '../../hooks/useMediaText';
-import { useMediaItems } from '../../hooks/useRecords';
+import { useMediaActions } from '../../hooks/media/useMediaActions';
+import { useMediaText } from '../../hooks/media/useMediaText';
+import { useMediaItems } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 import { joinFacts } from '../../utils/format';
 

@@ -10,8 +10,8 @@ import { MissingItemScreen } from '../../components/media/MissingItemScreen';
 import { FormHeader, Screen } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useMediaActions } from '../../hooks/useMediaActions';
-import { useRecord } from '../../hooks/useRecords';
+import { useMediaActions } from '../../hooks/media/useMediaActions';
+import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 interface MediaEditFormProps {

@@ -6,10 +6,10 @@ import { TransferRow } from '../../components/media/TransferRow';
 import { AppText, Button, Divider, EmptyState, FormHeader, Screen, ScreenList } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useMediaActions } from '../../hooks/useMediaActions';
-import { useMediaText } from '../../hooks/useMediaText';
-import { useMediaItems } from '../../hooks/useRecords';
-import { useWaitingFiles } from '../../hooks/useUploads';
+import { useMediaActions } from '../../hooks/media/useMediaActions';
+import { useMediaText } from '../../hooks/media/useMediaText';
+import { useMediaItems } from '../../hooks/data/useRecords';
+import { useWaitingFiles } from '../../hooks/media/useUploads';
 import type { ScreenProps } from '../../types/navigation';
 import { joinFacts } from '../../utils/format';
 

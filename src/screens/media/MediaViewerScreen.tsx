@@ -5,7 +5,7 @@ import { selectMediaItems } from '../../../domain/media/mediaQuery';
 import { MissingItemScreen } from '../../components/media/MissingItemScreen';
 import { MediaViewer } from '../../components/media/viewer/MediaViewer';
 import { ThemeProvider } from '../../context/ThemeContext';
-import { useMediaItems } from '../../hooks/useRecords';
+import { useMediaItems } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewer'>): ReactElement {

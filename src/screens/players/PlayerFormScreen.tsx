@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { PlayerForm } from '../../components/players/PlayerForm';
 import { PlayerNotFound } from '../../components/players/PlayerNotFound';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 export function PlayerFormScreen({ route }: ScreenProps<'PlayerForm'>): ReactElement {

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { PlayerList } from '../../components/players/PlayerList';
 import { RestoreGate } from '../../components/sync/RestoreGate';
 import { EmptyState, Screen, TabHeader } from '../../components/ui';
-import { useRestoreProgress } from '../../hooks/useConfirmed';
-import { useAddPlayer } from '../../hooks/usePlayerLimit';
-import { usePlayers } from '../../hooks/useRecords';
-import { useRefresh } from '../../hooks/useSyncStatus';
+import { useRestoreProgress } from '../../hooks/data/useConfirmed';
+import { useAddPlayer } from '../../hooks/players/usePlayerLimit';
+import { usePlayers } from '../../hooks/data/useRecords';
+import { useRefresh } from '../../hooks/data/useSyncStatus';
 
 export function PlayersScreen(): ReactElement {
   const { t } = useTranslation(['players', 'common']);

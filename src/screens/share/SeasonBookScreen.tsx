@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { PlayerNotFound } from '../../components/players/PlayerNotFound';
 import { BookEditor } from '../../components/share/BookEditor';
 import { NothingToShare } from '../../components/share/NothingToShare';
-import { useRecord } from '../../hooks/useRecords';
-import { useSeasonYears } from '../../hooks/useSeasonRecords';
+import { useRecord } from '../../hooks/data/useRecords';
+import { useSeasonYears } from '../../hooks/share/useSeasonRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 export function SeasonBookScreen({ route }: ScreenProps<'SeasonBook'>): ReactElement {

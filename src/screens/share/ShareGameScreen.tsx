@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { GamePosterScreen } from '../../components/share/GamePosterScreen';
 import { RecordNotFound } from '../../components/sync/RecordNotFound';
 import { EmptyState, FormHeader, Screen } from '../../components/ui';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 export function ShareGameScreen({ route }: ScreenProps<'ShareGame'>): ReactElement {

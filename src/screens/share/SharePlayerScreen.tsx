@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { PlayerNotFound } from '../../components/players/PlayerNotFound';
 import { NothingToShare } from '../../components/share/NothingToShare';
 import { SeasonPosterScreen } from '../../components/share/SeasonPosterScreen';
-import { useRecord } from '../../hooks/useRecords';
-import { useSeasonYears } from '../../hooks/useSeasonRecords';
+import { useRecord } from '../../hooks/data/useRecords';
+import { useSeasonYears } from '../../hooks/share/useSeasonRecords';
 import type { ScreenProps } from '../../types/navigation';
 
 export function SharePlayerScreen({ route }: ScreenProps<'SharePlayer'>): ReactElement {

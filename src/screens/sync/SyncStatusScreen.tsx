@@ -5,8 +5,8 @@ import { ParkedGroupCard } from '../../components/sync/ParkedGroupCard';
 import { SyncSummaryCard } from '../../components/sync/SyncSummaryCard';
 import { WaitingDocumentRow } from '../../components/sync/WaitingDocumentRow';
 import { AppText, BackHeader, Notice, Screen, SectionLabel } from '../../components/ui';
-import { useSyncQueue } from '../../hooks/useSyncQueue';
-import { useRefresh } from '../../hooks/useSyncStatus';
+import { useSyncQueue } from '../../hooks/data/useSyncQueue';
+import { useRefresh } from '../../hooks/data/useSyncStatus';
 
 /** An import can queue thousands of games; the rest are given as a count. */
 const MAX_LISTED_COUNT = 30;

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countActions } from '../../../domain/tally';
+import { countActions } from '../../../domain/games/tally';
 import { PlayerFilter } from '../../components/players/PlayerFilter';
 import { RestoreGate } from '../../components/sync/RestoreGate';
 import { TaskProgress } from '../../components/transfer/TaskProgress';
 import { TransferSection } from '../../components/transfer/TransferSection';
 import { BackHeader, Notice, Row, Screen, SettingsGroup, SettingsRow } from '../../components/ui';
-import { useExport } from '../../hooks/useExport';
+import { useExport } from '../../hooks/transfer/useExport';
 import { useFormat } from '../../hooks/useFormat';
-import { useFinishedGames, usePlayers } from '../../hooks/useRecords';
+import { useFinishedGames, usePlayers } from '../../hooks/data/useRecords';
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation(['transfer', 'common']);

@@ -4,8 +4,8 @@ import { PlayerRequired } from '../../components/games/PlayerRequired';
 import { ImportProgressStep } from '../../components/transfer/ImportProgressStep';
 import { ImportReview } from '../../components/transfer/ImportReview';
 import { ImportStartStep } from '../../components/transfer/ImportStartStep';
-import { useImport } from '../../hooks/useImport';
-import { usePlayers } from '../../hooks/useRecords';
+import { useImport } from '../../hooks/transfer/useImport';
+import { usePlayers } from '../../hooks/data/useRecords';
 
 export function ImportGamesScreen(): ReactElement {
   const { t } = useTranslation('transfer');

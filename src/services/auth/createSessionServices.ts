@@ -1,7 +1,7 @@
 import type { ActionCodeSettings, Auth } from 'firebase/auth';
 
 import { CallError } from '../../../domain/errorReasons';
-import { userStatusReplySchema } from '../../../domain/signIn';
+import { userStatusReplySchema } from '../../../domain/account/signIn';
 import type { CallFunction } from '../callFunction';
 import { runWithCallTimeout } from '../callTimeout';
 import { createCallFunction, MissingCredentialError } from '../createCallFunction';

@@ -7,8 +7,8 @@ import {
   type Auth,
 } from 'firebase/auth';
 
-import { signInReplySchema } from '../../../domain/signIn';
-import { MINUTE_MS } from '../../../domain/time';
+import { signInReplySchema } from '../../../domain/account/signIn';
+import { MINUTE_MS } from '../../../domain/utils/time';
 import type { CallFunction } from '../callFunction';
 import { runWithCallTimeout } from '../callTimeout';
 import type { AuthService } from './authService';

@@ -1,4 +1,4 @@
-import type { PaidPlan } from '../../../domain/billing';
+import type { PaidPlan } from '../../../domain/account/billing';
 
 export interface PlanOffer {
   readonly plan: PaidPlan;

@@ -1,4 +1,4 @@
-import { escapeHtml } from '../../../domain/escapeHtml';
+import { escapeHtml } from '../../../domain/utils/escapeHtml';
 
 /** Markup that is safe to insert as it is. */
 export interface Html {

@@ -1,7 +1,7 @@
 import type { PersonalBest } from '../../../domain/progress/bests';
 import type { Game } from '../../../domain/records';
 import type { SeasonReport } from '../../../domain/share/reports';
-import { splitIntoChunks } from '../../../domain/splitIntoChunks';
+import { splitIntoChunks } from '../../../domain/utils/splitIntoChunks';
 import { lightTheme } from '../../config/theme';
 import { describeMilestone } from '../../utils/progressText';
 import type { ShareText } from '../../utils/shareText';

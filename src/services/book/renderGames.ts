@@ -1,4 +1,4 @@
-import { getGameResult } from '../../../domain/gameResult';
+import { getGameResult } from '../../../domain/games/gameResult';
 import type { Game } from '../../../domain/records';
 import type { ReportedGame, SeasonReport } from '../../../domain/share/reports';
 import { lightTheme, type ColorName } from '../../config/theme';

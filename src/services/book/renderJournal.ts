@@ -1,5 +1,5 @@
 import type { BookEntry } from '../../../domain/share/bookJournal';
-import { splitIntoChunks } from '../../../domain/splitIntoChunks';
+import { splitIntoChunks } from '../../../domain/utils/splitIntoChunks';
 import { joinFacts } from '../../utils/format';
 import type { ShareText } from '../../utils/shareText';
 import { html, type Html } from './html';

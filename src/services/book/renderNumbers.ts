@@ -1,6 +1,11 @@
-import { ACTION_CATEGORIES, getActionTypes, type ActionCategory, type ActionType } from '../../../domain/actionTypes';
+import {
+  ACTION_CATEGORIES,
+  getActionTypes,
+  type ActionCategory,
+  type ActionType,
+} from '../../../domain/games/actionTypes';
 import type { SeasonReport } from '../../../domain/share/reports';
-import { countActions, type Tally } from '../../../domain/tally';
+import { countActions, type Tally } from '../../../domain/games/tally';
 import { lightTheme, type ColorName } from '../../config/theme';
 import { joinFacts } from '../../utils/format';
 import type { SuccessRateName } from '../../utils/scorecardText';

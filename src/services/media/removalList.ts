@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { splitIntoChunks } from '../../../domain/splitIntoChunks';
+import { splitIntoChunks } from '../../../domain/utils/splitIntoChunks';
 import { parseStoredJson, readPrefix, removePrefix, type KeyValueStorage } from '../sync/keyValueStorage';
 import { createMutex } from '../sync/mutex';
 import { DEVICE_FORMAT_VERSION } from '../sync/storageKeys';

@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { createFileName } from '../../../domain/fileNames';
+import { createFileName } from '../../../domain/utils/fileNames';
 import { FILE_TYPES, type FileSharing, type SharedFileName } from './shareTypes';
 
 const DIRECTORY_NAME = 'shared';

@@ -1,4 +1,4 @@
-import { createFileName } from '../../../domain/fileNames';
+import { createFileName } from '../../../domain/utils/fileNames';
 import { deviceFiles } from '../media/deviceFiles';
 import { readBlob } from '../media/objectUrls';
 import type { FileSharing } from './shareTypes';

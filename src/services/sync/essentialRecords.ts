@@ -1,4 +1,4 @@
-import { isAwaitingFinish } from '../../../domain/gameStatus';
+import { isAwaitingFinish } from '../../../domain/games/gameStatus';
 import { isTombstone, type StoredRecord } from '../../../domain/records';
 import type { PendingOp } from '../../../domain/sync/operations';
 import { getReferencedIds } from '../../../domain/sync/references';

@@ -1,4 +1,4 @@
-import { autoFinishGames } from '../../../domain/gameStatus';
+import { autoFinishGames } from '../../../domain/games/gameStatus';
 import { compareNewestFirst, comparePlayers } from '../../../domain/ordering';
 import {
   isTombstone,

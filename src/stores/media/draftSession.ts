@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { toCalendarDate } from '../../../domain/calendarDate';
+import { toCalendarDate } from '../../../domain/utils/calendarDate';
 import type { FileRefusal } from '../../../domain/media/fileRefusals';
 import type { MediaFields } from '../../../domain/schemas';
 import type { Change } from '../../../domain/sync/changes';

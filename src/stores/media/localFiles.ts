@@ -1,5 +1,5 @@
 import { FileRefusedError, type FileRefusal } from '../../../domain/media/fileRefusals';
-import { PLAN_LIMITS } from '../../../domain/plans';
+import { PLAN_LIMITS } from '../../../domain/account/plans';
 import { getStorageBytes, isTombstone } from '../../../domain/records';
 import type { MediaFields } from '../../../domain/schemas';
 import type { Change } from '../../../domain/sync/changes';

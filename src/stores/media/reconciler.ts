@@ -1,4 +1,4 @@
-import { canStoreBytes } from '../../../domain/plans';
+import { canStoreBytes } from '../../../domain/account/plans';
 import { isActiveRecord, isTombstone, type StoredRecord } from '../../../domain/records';
 import { mediaFieldsSchema } from '../../../domain/schemas';
 import type { Account } from '../../../domain/sync/protocol';

@@ -1,5 +1,5 @@
-import { correctClock, getElapsedMinutes, pauseClock, startClock, UNSTARTED_CLOCK } from '../../../domain/clock';
-import { MINUTE_MS } from '../../../domain/time';
+import { correctClock, getElapsedMinutes, pauseClock, startClock, UNSTARTED_CLOCK } from '../../../domain/live/clock';
+import { MINUTE_MS } from '../../../domain/utils/time';
 
 const runningClock = startClock(UNSTARTED_CLOCK, 100 * MINUTE_MS);
 

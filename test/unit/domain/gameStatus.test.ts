@@ -1,9 +1,9 @@
 import { buildAction, buildLiveGame, buildPlayer } from '../../../dev/client/changeBuilders';
-import { autoFinishGames } from '../../../domain/gameStatus';
+import { autoFinishGames } from '../../../domain/games/gameStatus';
 import type { Game } from '../../../domain/records';
 import type { CreateFields } from '../../../domain/sync/changes';
-import { DAY_MS, MINUTE_MS } from '../../../domain/time';
-import { findActionsPastLimit, getTimeline } from '../../../domain/timeline';
+import { DAY_MS, MINUTE_MS } from '../../../domain/utils/time';
+import { findActionsPastLimit, getTimeline } from '../../../domain/games/timeline';
 import { applyChanges } from '../../support/applyChanges';
 
 const player = buildPlayer();

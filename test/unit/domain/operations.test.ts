@@ -7,7 +7,7 @@ import {
   buildMediaItem,
   buildPlayer,
 } from '../../../dev/client/changeBuilders';
-import { decodeActionLog, findLastDeviceAction } from '../../../domain/actionLog';
+import { decodeActionLog, findLastDeviceAction } from '../../../domain/games/actionLog';
 import { MAX_ACTIONS_PER_GAME } from '../../../domain/limits';
 import type { Game } from '../../../domain/records';
 import { applyOperation } from '../../../domain/sync/applyOperation';

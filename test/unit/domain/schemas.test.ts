@@ -1,6 +1,6 @@
 import { calendarDateSchema, ratingSchema } from '../../../domain/fieldSchemas';
 import { GIGABYTE } from '../../../domain/limits';
-import { canStoreBytes } from '../../../domain/plans';
+import { canStoreBytes } from '../../../domain/account/plans';
 import { playerFieldsSchema } from '../../../domain/schemas';
 import { formatSeasonYear, getSeasonYear } from '../../../domain/seasons';
 

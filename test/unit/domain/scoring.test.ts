@@ -1,7 +1,7 @@
 import { buildFinishedGame, buildPlayer } from '../../../dev/client/changeBuilders';
-import { calculatePoints } from '../../../domain/points';
+import { calculatePoints } from '../../../domain/games/points';
 import { isActiveRecord } from '../../../domain/records';
-import { buildScorecard } from '../../../domain/scorecard';
+import { buildScorecard } from '../../../domain/games/scorecard';
 import type { CreateFields } from '../../../domain/sync/changes';
 import { applyChanges } from '../../support/applyChanges';
 

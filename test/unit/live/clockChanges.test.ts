@@ -6,8 +6,8 @@ import {
   createPlayerCorrectionChanges,
   createStartChanges,
   createStopChanges,
-} from '../../../domain/clockChanges';
-import { MINUTE_MS } from '../../../domain/time';
+} from '../../../domain/live/clockChanges';
+import { MINUTE_MS } from '../../../domain/utils/time';
 import { setUpMatch } from '../../support/liveMatch';
 
 test('Start creates a game only for the players on the pitch', async () => {

@@ -1,10 +1,10 @@
-import { createStartChanges } from '../../../domain/clockChanges';
+import { createStartChanges } from '../../../domain/live/clockChanges';
 import {
   createReassignChanges,
   findUndoTarget,
   getLoggingDevices,
   listFixtureActions,
-} from '../../../domain/fixtureActions';
+} from '../../../domain/live/fixtureActions';
 import { setUpMatch } from '../../support/liveMatch';
 
 test('an action for an unused substitute creates their game, at their own minute', async () => {

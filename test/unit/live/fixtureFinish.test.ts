@@ -1,9 +1,9 @@
-import { createStartChanges } from '../../../domain/clockChanges';
-import { createActionDeleteChange, listFixtureActions } from '../../../domain/fixtureActions';
-import { createFixtureDiscardChanges } from '../../../domain/fixtureFinish';
-import { createFinishChange } from '../../../domain/gameChanges';
+import { createStartChanges } from '../../../domain/live/clockChanges';
+import { createActionDeleteChange, listFixtureActions } from '../../../domain/live/fixtureActions';
+import { createFixtureDiscardChanges } from '../../../domain/live/fixtureFinish';
+import { createFinishChange } from '../../../domain/games/gameChanges';
 import type { Game } from '../../../domain/records';
-import { createSharedEditChanges } from '../../../domain/sharedFields';
+import { createSharedEditChanges } from '../../../domain/live/sharedFields';
 import { createDeleteChange } from '../../../domain/sync/changes';
 import { MATCH_ID, setUpMatch } from '../../support/liveMatch';
 

@@ -1,6 +1,6 @@
-import { createStartChanges } from '../../../domain/clockChanges';
-import { createNewGameChange, getNewGameDefaults } from '../../../domain/newGame';
-import { createOpponentIndex, suggestOpponents } from '../../../domain/opponents';
+import { createStartChanges } from '../../../domain/live/clockChanges';
+import { createNewGameChange, getNewGameDefaults } from '../../../domain/live/newGame';
+import { createOpponentIndex, suggestOpponents } from '../../../domain/games/opponents';
 import { setUpMatch } from '../../support/liveMatch';
 
 const TODAY = '2026-12-19';

@@ -1,7 +1,7 @@
 import { buildAction, buildLiveGame } from '../../../dev/client/changeBuilders';
-import { createFinishChange } from '../../../domain/gameChanges';
+import { createFinishChange } from '../../../domain/games/gameChanges';
 import type { Change, UpdateFields } from '../../../domain/sync/changes';
-import { DAY_MS, HOUR_MS } from '../../../domain/time';
+import { DAY_MS, HOUR_MS } from '../../../domain/utils/time';
 import { createMemoryServer } from '../../support/memoryServer';
 import { TestPhone } from '../../support/testPhone';
 

@@ -1,6 +1,6 @@
 import { buildAction, buildFinishedGame, buildPlayer } from '../../../dev/client/changeBuilders';
 import { sendChanges } from '../../../dev/client/nodeReplica';
-import { createFinishChange } from '../../../domain/gameChanges';
+import { createFinishChange } from '../../../domain/games/gameChanges';
 import { MEGABYTE } from '../../../domain/limits';
 import { getCachePrefix, getQueuePrefix } from '../../../src/services/sync/storageKeys';
 import { FaultyStorage } from '../../support/faultyStorage';

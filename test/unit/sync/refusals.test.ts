@@ -6,10 +6,10 @@ import {
   buildMediaItem,
   buildPlayer,
 } from '../../../dev/client/changeBuilders';
-import { createActionMoveChanges } from '../../../domain/gameChanges';
+import { createActionMoveChanges } from '../../../domain/games/gameChanges';
 import { createDeleteChange } from '../../../domain/sync/changes';
 import { createMoveChanges } from '../../../domain/sync/parkedGroups';
-import { getTimeline } from '../../../domain/timeline';
+import { getTimeline } from '../../../domain/games/timeline';
 import { createMemoryServer } from '../../support/memoryServer';
 import { TestPhone } from '../../support/testPhone';
 

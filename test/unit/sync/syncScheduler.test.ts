@@ -2,7 +2,7 @@ import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import { buildPlayer } from '../../../dev/client/changeBuilders';
 import { openNodeReplica } from '../../../dev/client/nodeReplica';
 import { CallError } from '../../../domain/errorReasons';
-import { MINUTE_MS, SECOND_MS } from '../../../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../../domain/utils/time';
 import { startSyncScheduler, type SyncScheduler } from '../../../src/stores/syncScheduler';
 import { createMemoryServer } from '../../support/memoryServer';
 

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { buildFinishedGame, buildLoggedGame, buildPlayer } from '../../../dev/client/changeBuilders';
-import { ACTION_TYPES } from '../../../domain/actionTypes';
+import { ACTION_TYPES } from '../../../domain/games/actionTypes';
 import { escapeFormulas, unescapeFormulas } from '../../../domain/export/formulaEscape';
 import { skipDuplicates } from '../../../domain/import/duplicates';
 import { createImportChanges } from '../../../domain/import/importChanges';
 import type { ImportedGame } from '../../../domain/import/types';
 import { COMPETITIONS, VENUES } from '../../../domain/schemas';
-import { buildScorecard } from '../../../domain/scorecard';
+import { buildScorecard } from '../../../domain/games/scorecard';
 import { createRecords, exportCsvText, previewSheet } from '../../support/importSheets';
 
 const PROPERTY_OPTIONS = { seed: 8, numRuns: 100 };

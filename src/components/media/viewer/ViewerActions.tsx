@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { MediaItem } from '../../../../domain/records';
 import { createStyles } from '../../../hooks/createStyles';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useMediaActions } from '../../../hooks/useMediaActions';
-import { useMediaSharing } from '../../../hooks/useMediaSharing';
+import { useMediaActions } from '../../../hooks/media/useMediaActions';
+import { useMediaSharing } from '../../../hooks/media/useMediaSharing';
 import { IconButton, Row } from '../../ui';
 
 interface ViewerActionsProps {

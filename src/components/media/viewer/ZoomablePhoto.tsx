@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { useMediaUri } from '../../../hooks/useMediaUri';
+import { useMediaUri } from '../../../hooks/media/useMediaUri';
 import type { ImageSize } from '../../../services/media/imageGeometry';
 import { getImageSource } from '../MediaImage';
 import { usePinchZoom } from './usePinchZoom';

@@ -1,0 +1,59 @@
+import type { ActionType } from './actionTypes';
+import type { GameAction, Stamped } from '../records';
+
+// An action log is a JSON array of tuples in arrival order, one tuple a line. The line structure lets a tap
+// append and search without parsing, so its cost does not grow with the game.
+
+type ActionTuple = readonly [
+  id: string,
+  type: ActionType,
+  minute: number | null,
+  createdAt: number,
+  clientSeq: number,
+  deviceId: string | null,
+  stamps?: Stamped['stamps'],
+];
+
+const TUPLE_SEPARATOR = ',\n';
+export const EMPTY_ACTION_LOG = '[]';
+
+function encodeAction({ id, type, minute, createdAt, clientSeq, deviceId, stamps }: GameAction): string {
+  const tuple: ActionTuple = [id, type, minute, createdAt, clientSeq, deviceId];
+  return JSON.stringify(Object.keys(stamps).length === 0 ? tuple : [...tuple, stamps]);
+}
+
+function decodeAction([id, type, minute, createdAt, clientSeq, deviceId, stamps = {}]: ActionTuple): GameAction {
+  const updatedAt = Math.max(createdAt, ...Object.values(stamps).map(([time]) => time));
+  return { id, type, minute, createdAt, updatedAt, clientSeq, deviceId, stamps };
+}
+
+export function encodeActionLog(actions: readonly GameAction[]): string {
+  return `[${actions.map(encodeAction).join(TUPLE_SEPARATOR)}]`;
+}
+
+/** Returns the actions as logged. Screens read them through `getTimeline`, which applies the minute limit. */
+export function decodeActionLog(log: string): GameAction[] {
+  return (JSON.parse(log) as ActionTuple[]).map(decodeAction);
+}
+
+export function appendAction(log: string, action: GameAction): string {
+  const separator = log === EMPTY_ACTION_LOG ? '' : TUPLE_SEPARATOR;
+  return `${log.slice(0, -1)}${separator}${encodeAction(action)}]`;
+}
+
+export function containsAction(log: string, actionId: string): boolean {
+  return log.includes(`["${actionId}",`);
+}
+
+/** Returns the action that `deviceId` logged last, parsing from the end of `log`. */
+export function findLastDeviceAction(log: string, deviceId: string): GameAction | undefined {
+  if (!log.includes(`"${deviceId}"`)) return undefined;
+  let remainingTuples = log.slice(1, -1);
+  while (remainingTuples !== '') {
+    const lineStart = remainingTuples.lastIndexOf('\n') + 1;
+    const action = decodeAction(JSON.parse(remainingTuples.slice(lineStart)) as ActionTuple);
+    if (action.deviceId === deviceId) return action;
+    remainingTuples = remainingTuples.slice(0, Math.max(0, lineStart - TUPLE_SEPARATOR.length));
+  }
+  return undefined;
+}

@@ -1,0 +1,27 @@
+import { getActionTypes, type ActionCategory, type ActionType } from '../../../domain/games/actionTypes';
+import { isActiveRecord, type Game } from '../../../domain/records';
+import { countActions } from '../../../domain/games/tally';
+import { useReplicaSelector } from '../data/useReplicaSelector';
+
+// Each hook subscribes to one number, so a tap renders only the figures that it changes.
+
+/** Returns 0 for a match player who has no game yet. */
+function useGameFigure(gameId: string, selectFigure: (game: Game) => number): number {
+  return useReplicaSelector((view) => {
+    const game = view.getRecord(gameId);
+    return isActiveRecord(game, 'game') ? selectFigure(game) : 0;
+  });
+}
+
+export function useActionCount(gameId: string, type: ActionType): number {
+  return useGameFigure(gameId, (game) => game.tally[type] ?? 0);
+}
+
+export function useCategoryCount(gameId: string, category: ActionCategory): number {
+  const types = getActionTypes(category);
+  return useGameFigure(gameId, (game) => countActions(game.tally, types));
+}
+
+export function useGamePoints(gameId: string): number {
+  return useGameFigure(gameId, (game) => game.points);
+}

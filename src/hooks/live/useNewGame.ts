@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { toCalendarDate } from '../../../domain/utils/calendarDate';
+import {
+  createNewGameChange,
+  getNewGameDefaults,
+  type NewGameRequest,
+  type NewGameValues,
+} from '../../../domain/live/newGame';
+import type { Game, Match } from '../../../domain/records';
+import { createId } from '../../utils/createId';
+import { useCommit } from '../data/useCommit';
+import { useFinishedGames, useMatches, usePlayers } from '../data/useRecords';
+
+interface NewGame {
+  defaultValues: NewGameValues;
+  /** Returns the created game or match, or null if it was refused. */
+  createFixture: (values: NewGameValues) => Pick<Game | Match, 'entity' | 'id'> | null;
+}
+
+export function useNewGame(request: NewGameRequest): NewGame {
+  const history = { players: usePlayers(), games: useFinishedGames(), matches: useMatches() };
+  const commit = useCommit();
+  const [defaultValues] = useState(() => getNewGameDefaults(request, history, toCalendarDate(new Date())));
+  // One id for the form's lifetime makes a double submit create one record.
+  const [id] = useState(createId);
+
+  return {
+    defaultValues,
+    createFixture(values) {
+      const change = createNewGameChange(values, id);
+      return commit([change]) ? { entity: change.entity, id } : null;
+    },
+  };
+}

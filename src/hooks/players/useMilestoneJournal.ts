@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { findMilestoneEntry, type Milestone } from '../../../domain/progress/milestones';
+import { describeMilestone, type MilestoneText } from '../../utils/progressText';
+import { useAppNavigation } from '../useAppNavigation';
+import { useFormat } from '../useFormat';
+import { useEntries, useRecord } from '../data/useRecords';
+
+interface MilestoneJournal {
+  text: MilestoneText;
+  hasEntry: boolean;
+  /** Opens the milestone's entry, or a draft if there is none. */
+  openEntry: () => void;
+}
+
+/** `playerMilestones` holds all of the player's milestones, which distinguishes the entries of one date. */
+export function useMilestoneJournal(milestone: Milestone, playerMilestones: readonly Milestone[]): MilestoneJournal {
+  const { t } = useTranslation('progress');
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { playerId, date } = milestone.game;
+  const playerName = useRecord('player', playerId)?.firstName ?? '';
+  const dayEntries = useEntries().filter((entry) => entry.date === date && entry.playerId === playerId);
+
+  const text = describeMilestone(t, format, milestone, playerName);
+  const dayTitles = playerMilestones
+    .filter(({ game }) => game.date === date)
+    .map((dayMilestone) => describeMilestone(t, format, dayMilestone, playerName).title);
+  const entry = findMilestoneEntry(text.title, dayTitles, dayEntries);
+
+  function openEntry(): void {
+    const draft = { playerId, date, title: text.title, note: text.note, category: 'milestone' } as const;
+    navigation.navigate('EntryForm', entry ? { entryId: entry.id } : draft);
+  }
+
+  return { text, hasEntry: entry !== undefined, openEntry };
+}
