@@ -7,7 +7,7 @@ export type Formatters = DateFormatters & NumberFormatters;
 
 const formattersByLanguage = new Map<Language, Formatters>();
 
-/** Returns the formatters for `languageCode`. Components call `useFormat`, which follows language changes. */
+/** Returns the formatters for `languageCode`. Components call `useFormatters`, which follows language changes. */
 export function getFormatters(languageCode: string = i18n.language): Formatters {
   const language = resolveLanguage(languageCode);
   let formatters = formattersByLanguage.get(language);

@@ -9,25 +9,25 @@ const MINUTE_MS = 60_000;
 /** Every `date` parameter is a `YYYY-MM-DD` calendar date. */
 export interface DateFormatters {
   /** "12 Dec" */
-  dayMonth: (date: string) => string;
+  formatDayMonth: (date: string) => string;
   /** "Sat 12 Dec" */
-  shortDate: (date: string) => string;
+  formatShortDate: (date: string) => string;
   /** "12 Dec 2026" */
-  mediumDate: (date: string) => string;
+  formatMediumDate: (date: string) => string;
   /** "12 December 2026" */
-  longDate: (date: string) => string;
+  formatLongDate: (date: string) => string;
   /** "December 2026" */
-  monthLabel: (date: string) => string;
+  formatMonthLabel: (date: string) => string;
   /** "12" */
-  day: (date: string) => string;
+  formatDay: (date: string) => string;
   /** "Sat" */
-  weekday: (date: string) => string;
+  formatWeekday: (date: string) => string;
   /** "August" for 8. */
-  monthName: (month: number) => string;
+  formatMonthName: (month: number) => string;
   /** "7 February 2027": the date of `timestampMs` in the device's time zone. */
-  timestampDate: (timestampMs: number) => string;
+  formatTimestampDate: (timestampMs: number) => string;
   /** "5 minutes ago", or "just now" within a minute. */
-  relativeTime: (timestampMs: number, nowMs: number) => string;
+  formatRelativeTime: (timestampMs: number, nowMs: number) => string;
 }
 
 export function createDateFormatters(language: Language): DateFormatters {
@@ -38,16 +38,16 @@ export function createDateFormatters(language: Language): DateFormatters {
   }
 
   return {
-    dayMonth: createFormatter(datePatterns.dayMonth),
-    shortDate: createFormatter(datePatterns.short),
-    mediumDate: createFormatter(datePatterns.medium),
-    longDate: createFormatter(datePatterns.long),
-    monthLabel: createFormatter(datePatterns.monthLabel),
-    day: createFormatter('d'),
-    weekday: createFormatter('EEE'),
-    monthName: (month) => format(new Date(2000, month - 1, 1), 'LLLL', { locale }),
-    timestampDate: (timestampMs) => format(timestampMs, datePatterns.long, { locale }),
-    relativeTime: (timestampMs, nowMs) =>
+    formatDayMonth: createFormatter(datePatterns.dayMonth),
+    formatShortDate: createFormatter(datePatterns.short),
+    formatMediumDate: createFormatter(datePatterns.medium),
+    formatLongDate: createFormatter(datePatterns.long),
+    formatMonthLabel: createFormatter(datePatterns.monthLabel),
+    formatDay: createFormatter('d'),
+    formatWeekday: createFormatter('EEE'),
+    formatMonthName: (month) => format(new Date(2000, month - 1, 1), 'LLLL', { locale }),
+    formatTimestampDate: (timestampMs) => format(timestampMs, datePatterns.long, { locale }),
+    formatRelativeTime: (timestampMs, nowMs) =>
       Math.abs(nowMs - timestampMs) < MINUTE_MS
         ? i18n.t('time.justNow', { lng: language })
         : formatDistanceStrict(timestampMs, nowMs, { locale, addSuffix: true, roundingMethod: 'floor' }),

@@ -13,19 +13,19 @@ const BYTE_UNITS = [
 /** A null `value` is formatted as a dash. */
 export interface NumberFormatters {
   /** "1,204", "−3" */
-  integer: (value: number | null) => string;
+  formatInteger: (value: number | null) => string;
   /** "7.0": always one decimal. */
-  decimal: (value: number | null) => string;
+  formatDecimal: (value: number | null) => string;
   /** "9", "26.6": at most one decimal. */
-  number: (value: number | null) => string;
+  formatNumber: (value: number | null) => string;
   /** "+10", "−1", "0" */
-  signed: (value: number | null) => string;
+  formatSigned: (value: number | null) => string;
   /** "76%" for 0.76. */
-  percent: (ratio: number | null) => string;
+  formatPercent: (ratio: number | null) => string;
   /** "1.95 GB": powers of ten, to three significant digits. */
-  bytes: (byteCount: number) => string;
+  formatBytes: (byteCount: number) => string;
   /** "57:12", "03:05". Minutes do not roll over into hours. */
-  clock: (totalSeconds: number) => string;
+  formatClock: (totalSeconds: number) => string;
 }
 
 function createFormatter(language: Language, options: Intl.NumberFormatOptions): (value: number | null) => string {
@@ -60,12 +60,12 @@ export function createNumberFormatters(language: Language): NumberFormatters {
   }
 
   return {
-    integer: createFormatter(language, { maximumFractionDigits: 0 }),
-    decimal: createFormatter(language, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
-    number: formatNumber,
-    signed: formatSigned,
-    percent: createFormatter(language, { style: 'percent' }),
-    bytes: formatBytes,
-    clock: formatClock,
+    formatInteger: createFormatter(language, { maximumFractionDigits: 0 }),
+    formatDecimal: createFormatter(language, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
+    formatNumber,
+    formatSigned,
+    formatPercent: createFormatter(language, { style: 'percent' }),
+    formatBytes,
+    formatClock,
   };
 }

@@ -20,13 +20,13 @@ export function describePraise(t: TFunction<'progress'>, { metric, count, attemp
 
 export function describeMilestone(
   t: TFunction<'progress'>,
-  format: Formatters,
+  formatters: Formatters,
   milestone: Milestone,
   playerName: string,
 ): MilestoneText {
   const names = { name: playerName, opponent: milestone.game.opponent };
   if (milestone.kind === 'mostPoints') {
-    const previous = format.integer(milestone.previousPoints);
+    const previous = formatters.formatInteger(milestone.previousPoints);
     return {
       title: t('milestones.mostPoints.title', { count: milestone.game.points }),
       detail: t(`milestones.mostPoints.${milestone.isCurrentBest ? 'detail' : 'formerDetail'}`, { previous }),

@@ -15,7 +15,7 @@ export const RATE_NAMES: Partial<Record<ActionCategory, SuccessRateName>> = {
 /** Returns "7 goals · 4 assists · 63% on target", with fractions for a single game, or '' when there is no fact. */
 export function describeCategory(
   t: TFunction<'progress'>,
-  format: Formatters,
+  formatters: Formatters,
   scorecard: Scorecard,
   category: ActionCategory,
 ): string {
@@ -30,7 +30,7 @@ export function describeCategory(
     if (ratio === null) return null;
     return gameCount === 1
       ? t(`scorecard.fraction.${name}`, { successCount, count: attemptCount })
-      : t(`scorecard.percentage.${name}`, { percent: format.percent(ratio) });
+      : t(`scorecard.percentage.${name}`, { percent: formatters.formatPercent(ratio) });
   }
 
   switch (category) {

@@ -10,7 +10,7 @@ export const SHARE_NAMESPACES = ['progress', 'share', 'games', 'journal', 'commo
 
 export interface ShareText {
   readonly t: TFunction<typeof SHARE_NAMESPACES>;
-  readonly format: Formatters;
+  readonly formatters: Formatters;
   readonly language: string;
 }
 
@@ -32,7 +32,7 @@ export function describeSharedPlayer({ t }: ShareText, { position, shirtNumber, 
 
 /** Returns null for a withheld or zero `count`. */
 function createCountFigure(
-  { t, format }: ShareText,
+  { t, formatters }: ShareText,
   name: 'points' | 'games' | 'minutes',
   count: number | null,
 ): Figure | null {
@@ -40,13 +40,13 @@ function createCountFigure(
   return {
     name,
     label: t(`share:figure.${name}`, { count: Math.abs(count) }),
-    value: format.integer(count),
+    value: formatters.formatInteger(count),
     color: name === 'points' ? 'primary' : 'text',
   };
 }
 
-function createRatingFigure({ format }: ShareText, label: string, rating: number | null): Figure | null {
-  return rating === null ? null : { name: 'rating', label, value: format.decimal(rating), color: 'rating' };
+function createRatingFigure({ formatters }: ShareText, label: string, rating: number | null): Figure | null {
+  return rating === null ? null : { name: 'rating', label, value: formatters.formatDecimal(rating), color: 'rating' };
 }
 
 export function listGameFigures(text: ShareText, { game, points }: GameReport): Figure[] {

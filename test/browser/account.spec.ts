@@ -1,14 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
 import { buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { createUniqueEmail } from '../support/accounts';
-import { openAccountTab } from '../support/accountScreen';
-import { dumpBrowserStorage, listBrowserFiles } from '../support/browserStorage';
-import { chooseOption, getButton, getField } from '../support/controls';
-import { expect, REFUSED_CALL_ERROR, test } from '../support/fixtures';
-import { createPhotoFile, pickFiles } from '../support/mediaFiles';
-import { readServerRecords, setServerPlan } from '../support/serverData';
-import { getEmailField, signIn } from '../support/signIn';
+import { createUniqueEmail } from '../support/emulator/accounts';
+import { openAccountTab } from '../support/browser/accountScreen';
+import { dumpBrowserStorage, listBrowserFiles } from '../support/browser/browserStorage';
+import { chooseOption, getButton, getField } from '../support/browser/controls';
+import { expect, REFUSED_CALL_ERROR, test } from '../support/browser/fixtures';
+import { createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
+import { readServerRecords, setServerPlan } from '../support/emulator/serverData';
+import { getEmailField, signIn } from '../support/browser/signIn';
 
 const DELETED_MESSAGE = 'Your account has been deleted.';
 

@@ -9,10 +9,10 @@ import {
 import { sendChanges } from '../../dev/client/nodeReplica';
 import { MAX_ACTIONS_PER_GAME } from '../../domain/limits';
 import { DAY_MS } from '../../domain/utils/time';
-import { chooseOption, expectRowTexts, getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { expectPoints, maya, openGames, openSummary, readServerGame, theo } from '../support/gameScreens';
-import { readServerRecords, setServerPlan } from '../support/serverData';
+import { chooseOption, expectRowTexts, getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { expectPoints, maya, openGames, openSummary, readServerGame, theo } from '../support/browser/gameScreens';
+import { readServerRecords, setServerPlan } from '../support/emulator/serverData';
 
 const fixture = { date: '2025-12-06', opponent: 'Oakfield', competition: 'tournament', homeAway: 'home' } as const;
 

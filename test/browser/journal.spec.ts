@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import { buildEntry, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { chooseOption, getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { createPhotoFile, pickFiles } from '../support/mediaFiles';
-import { readServerAccount, readServerRecords, setServerPlan } from '../support/serverData';
-import { signIn } from '../support/signIn';
+import { chooseOption, getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
+import { readServerAccount, readServerRecords, setServerPlan } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
 
 async function openJournal(page: Page, email: string) {
   await signIn(page, email);

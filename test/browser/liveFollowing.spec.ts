@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { SignedInClient } from '../../dev/client/signIn';
 import { MINUTE_MS } from '../../domain/utils/time';
-import { getButton } from '../support/controls';
-import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
 import {
   advanceMinutes,
   expectLivePoints,
@@ -10,8 +10,8 @@ import {
   getClock,
   openLiveGame,
   pressButtons,
-} from '../support/liveLog';
-import { signIn } from '../support/signIn';
+} from '../support/browser/liveLog';
+import { signIn } from '../support/browser/signIn';
 
 /** Logs a goal at minute 30 on `loggerPage`, and opens the same game on `followerPage`. */
 async function openOnTwoPhones(loggerPage: Page, followerPage: Page, client: SignedInClient) {

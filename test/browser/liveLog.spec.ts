@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '../../domain/utils/time';
 import { getTimeline } from '../../domain/games/timeline';
-import { getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
 import {
   advanceMinutes,
   expectLivePoints,
@@ -12,10 +12,10 @@ import {
   pressButtons,
   seedPlayers,
   submitNewGame,
-} from '../support/liveLog';
-import { chooseFiles, createPhotoFile } from '../support/mediaFiles';
-import { readServerRecords } from '../support/serverData';
-import { signIn } from '../support/signIn';
+} from '../support/browser/liveLog';
+import { chooseFiles, createPhotoFile } from '../support/browser/mediaFiles';
+import { readServerRecords } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
 
 async function readServerTimeline(uid: string) {
   const [game] = await readServerRecords(uid, 'game');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
 import {
   advanceMinutes,
   expectLivePoints,
@@ -8,9 +8,9 @@ import {
   pressButtons,
   seedPlayers,
   submitNewGame,
-} from '../support/liveLog';
-import { readServerRecords } from '../support/serverData';
-import { signIn } from '../support/signIn';
+} from '../support/browser/liveLog';
+import { readServerRecords } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
 
 async function openNewGame(page: Page, email: string) {
   await page.clock.setFixedTime(Date.now());

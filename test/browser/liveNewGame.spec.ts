@@ -1,7 +1,7 @@
 import { buildFinishedGame } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
 import {
   advanceMinutes,
   expectServerGames,
@@ -9,8 +9,8 @@ import {
   pressButtons,
   seedPlayers,
   submitNewGame,
-} from '../support/liveLog';
-import { signIn } from '../support/signIn';
+} from '../support/browser/liveLog';
+import { signIn } from '../support/browser/signIn';
 
 test('New game offers to finish the live game first, and keeps what was typed', async ({ page, client }) => {
   await openLiveGame(page, client);

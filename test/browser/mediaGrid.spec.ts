@@ -4,11 +4,11 @@ import { subDays } from 'date-fns';
 import { buildMediaItem, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
 import { toCalendarDate } from '../../domain/utils/calendarDate';
-import { chooseOption, getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { createPhotoFile, pickFiles } from '../support/mediaFiles';
-import { createMemoryServer } from '../support/memoryServer';
-import { signIn } from '../support/signIn';
+import { chooseOption, getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
+import { createMemoryServer } from '../support/memory/memoryServer';
+import { signIn } from '../support/browser/signIn';
 
 function getTiles(page: Page) {
   return getButton(page, /^Photo, /);

@@ -4,12 +4,12 @@ import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { compareText } from '../../domain/ordering';
-import { getButton } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { chooseFiles, readStoredFile } from '../support/mediaFiles';
-import { HAS_SAMPLES } from '../support/sampleSeasons';
-import { readServerAccount, readServerRecords } from '../support/serverData';
-import { signIn } from '../support/signIn';
+import { getButton } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { chooseFiles, readStoredFile } from '../support/browser/mediaFiles';
+import { HAS_SAMPLES } from '../support/data/sampleSeasons';
+import { readServerAccount, readServerRecords } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
 
 /** ISO 6709 text, or the binary `loci` box. */
 const COORDINATES_PATTERN = /loci|[+-]\d{2}\.\d{3,}[+-]\d{2,3}\.\d{3,}/;

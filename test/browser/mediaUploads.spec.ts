@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { buildEntry, buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { adminFirestore } from '../support/admin';
-import { listBrowserFiles } from '../support/browserStorage';
-import { getButton } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { chooseFiles, createPhotoFile, pickFiles, writeLargeVideo } from '../support/mediaFiles';
-import { readServerAccount, readServerRecords } from '../support/serverData';
-import { signIn } from '../support/signIn';
-import { buildVideo, LOCATION_TEXT } from '../support/videoFiles';
+import { adminFirestore } from '../support/emulator/admin';
+import { listBrowserFiles } from '../support/browser/browserStorage';
+import { getButton } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { chooseFiles, createPhotoFile, pickFiles, writeLargeVideo } from '../support/browser/mediaFiles';
+import { readServerAccount, readServerRecords } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
+import { buildVideo, LOCATION_TEXT } from '../support/data/videoFiles';
 
 async function openUploadForm(page: Page) {
   await page.getByRole('tab', { name: 'Media' }).click();

@@ -1,5 +1,5 @@
-import { expect, test } from '../support/fixtures';
-import { signIn } from '../support/signIn';
+import { expect, test } from '../support/browser/fixtures';
+import { signIn } from '../support/browser/signIn';
 
 test('a tab chosen by keyboard is still selected after a reload', async ({ page, email }) => {
   await signIn(page, email);

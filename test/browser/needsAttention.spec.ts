@@ -2,10 +2,10 @@ import type { BrowserContext, Page } from '@playwright/test';
 import { buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
 import type { SignedInClient } from '../../dev/client/signIn';
-import { getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { readServerRecords } from '../support/serverData';
-import { signIn } from '../support/signIn';
+import { getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { readServerRecords } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
 
 /** Another phone takes the only Bronze slot before this one reconnects. */
 async function refuseWaitingPlayer(page: Page, context: BrowserContext, client: SignedInClient) {

@@ -4,9 +4,9 @@ import { sendChanges } from '../../dev/client/nodeReplica';
 import type { SignedInClient } from '../../dev/client/signIn';
 import { HOUR_MS } from '../../domain/utils/time';
 import { ports } from '../support/environment';
-import { expect, REFUSED_CALL_ERROR, test } from '../support/fixtures';
-import { readServerRecords } from '../support/serverData';
-import { signIn } from '../support/signIn';
+import { expect, REFUSED_CALL_ERROR, test } from '../support/browser/fixtures';
+import { readServerRecords } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
 
 // A phone has the app installed, so these tests cut off only the backend and still serve the page.
 const BACKEND_URL = new RegExp(`:(${ports.functions}|${ports.auth})/`);

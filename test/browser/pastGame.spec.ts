@@ -1,8 +1,8 @@
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { expectRowTexts, getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { expectPoints, maya, openGames, readServerGame, theo } from '../support/gameScreens';
-import { readServerRecords, setServerPlan } from '../support/serverData';
+import { expectRowTexts, getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { expectPoints, maya, openGames, readServerGame, theo } from '../support/browser/gameScreens';
+import { readServerRecords, setServerPlan } from '../support/emulator/serverData';
 
 test('a past game is entered as totals in one operation, and corrected afterwards', async ({
   page,

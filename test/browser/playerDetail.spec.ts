@@ -4,12 +4,12 @@ import { sendChanges } from '../../dev/client/nodeReplica';
 import type { SignedInClient } from '../../dev/client/signIn';
 import { replaySeason } from '../../dev/replay/replaySeason';
 import { readSeasonFile } from '../../dev/replay/seasonFile';
-import { chooseOption } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import type { GameFields } from '../support/gameHistory';
-import { getSeasonPath, HAS_SAMPLES, readRawSeason, SEASON_FILE_NAMES } from '../support/sampleSeasons';
-import { setServerPlan } from '../support/serverData';
-import { signIn } from '../support/signIn';
+import { chooseOption } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import type { GameFields } from '../support/data/gameHistory';
+import { getSeasonPath, HAS_SAMPLES, readRawSeason, SEASON_FILE_NAMES } from '../support/data/sampleSeasons';
+import { setServerPlan } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
 
 const OAKFIELD_GAME = { date: '2025-09-06', opponent: 'Oakfield', rating: 7.5, totals: { goal: 1, passLost: 1 } };
 const NORTHGATE_GAME = {

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { buildEntry, buildFinishedGame, buildLiveGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { expect, test } from '../support/fixtures';
-import { createPhotoFile, pickFiles } from '../support/mediaFiles';
-import { readServerRecords, setServerPlan } from '../support/serverData';
-import { signIn } from '../support/signIn';
+import { expect, test } from '../support/browser/fixtures';
+import { createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
+import { readServerRecords, setServerPlan } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
 
 function getAddPlayerButton(page: Page) {
   return page.getByRole('button', { name: 'Add player', exact: true }).first();

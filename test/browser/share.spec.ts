@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { buildEntry, buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { createPhotoFile, pickFiles } from '../support/mediaFiles';
-import { createBookHtml, downloadPoster, printPdf, readPdfPages } from '../support/sharedFiles';
-import { signIn } from '../support/signIn';
+import { getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
+import { createBookHtml, downloadPoster, printPdf, readPdfPages } from '../support/browser/sharedFiles';
+import { signIn } from '../support/browser/signIn';
 
 const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;

@@ -3,12 +3,12 @@ import { strFromU8, unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 import { buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { chooseOption, getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { createLargeSheet } from '../support/importSheets';
-import { chooseFiles, createPhotoFile, pickFiles } from '../support/mediaFiles';
-import { readServerRecords, setServerPlan } from '../support/serverData';
-import { signIn } from '../support/signIn';
+import { chooseOption, getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { createLargeSheet } from '../support/data/importSheets';
+import { chooseFiles, createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
+import { readServerRecords, setServerPlan } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
 
 const SHEET = [
   'Date,Who we played,Competition,Goals,Weather',

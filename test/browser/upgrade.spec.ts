@@ -1,11 +1,11 @@
 import { buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { openAccountTab, pressInDevPanel } from '../support/accountScreen';
-import { getButton, getField } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { setExpiredPurchase } from '../support/purchases';
-import { readServerAccount, readServerRecords, setServerPlan } from '../support/serverData';
-import { signIn } from '../support/signIn';
+import { openAccountTab, pressInDevPanel } from '../support/browser/accountScreen';
+import { getButton, getField } from '../support/browser/controls';
+import { expect, test } from '../support/browser/fixtures';
+import { setExpiredPurchase } from '../support/emulator/purchases';
+import { readServerAccount, readServerRecords, setServerPlan } from '../support/emulator/serverData';
+import { signIn } from '../support/browser/signIn';
 
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 

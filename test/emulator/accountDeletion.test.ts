@@ -4,9 +4,9 @@ import { buildReceipt } from '../../dev/client/receipts';
 import { createDeletionMarker } from '../../functions/src/account/accountDocument';
 import { findUserByUid } from '../../functions/src/signIn/authUsers';
 import { hashEmail } from '../../functions/src/signIn/hashEmail';
-import { createSignedInClient } from '../support/accounts';
-import { adminFirestore } from '../support/admin';
-import { readServerAccount } from '../support/serverData';
+import { createSignedInClient } from '../support/emulator/accounts';
+import { adminFirestore } from '../support/emulator/admin';
+import { readServerAccount } from '../support/emulator/serverData';
 
 const NO_DATA = { recordCount: 0, purchaseCount: 0, hasSignInCode: false, hasAuthUser: false };
 const LARGE_ACCOUNT_TIMEOUT_MS = 120_000;

@@ -1,6 +1,11 @@
-import { createSignedInClient } from '../support/accounts';
-import { adminFirestore } from '../support/admin';
-import { CHILD_NAME, createRawOperation, createValidOperations, pushRawOperations } from '../support/rawOperations';
+import { createSignedInClient } from '../support/emulator/accounts';
+import { adminFirestore } from '../support/emulator/admin';
+import {
+  CHILD_NAME,
+  createRawOperation,
+  createValidOperations,
+  pushRawOperations,
+} from '../support/emulator/rawOperations';
 
 async function readStoredAccount({ uid }) {
   const reference = adminFirestore.doc(`users/${uid}`);

@@ -10,8 +10,8 @@ import { MAX_OPERATIONS_PER_PUSH } from '../../domain/limits';
 import { CREATE_SCHEMAS } from '../../domain/sync/payloadSchemas';
 import { MAX_AUTHENTICATED_REQUEST_BYTES } from '../../functions/src/callable';
 import * as productionEntry from '../../functions/src/index';
-import { createSignedInClient, createUniqueEmail } from '../support/accounts';
-import { adminAuth } from '../support/admin';
+import { createSignedInClient, createUniqueEmail } from '../support/emulator/accounts';
+import { adminAuth } from '../support/emulator/admin';
 import { ports } from '../support/environment';
 import {
   CHILD_NAME,
@@ -19,7 +19,7 @@ import {
   createValidOperations,
   pushRawOperations,
   VALID_PAYLOADS,
-} from '../support/rawOperations';
+} from '../support/emulator/rawOperations';
 
 // Read from the entry, so that a new callable is covered unless it is declared public here.
 const ALL_CALLABLES = Object.keys(productionEntry).filter((name) => productionEntry[name].__endpoint.callableTrigger);

@@ -11,10 +11,10 @@ import { readSignInLink } from '../../dev/client/signInLinks';
 import { getLocalUrl } from '../../dev/runner/settings';
 import { exchangeSignInLink } from '../../functions/src/signIn/linkSignIn';
 import { getSignInErrorReason } from '../../src/services/auth/signInErrors';
-import { createUniqueEmail } from '../support/accounts';
-import { adminAuth } from '../support/admin';
+import { createUniqueEmail } from '../support/emulator/accounts';
+import { adminAuth } from '../support/emulator/admin';
 import { ports } from '../support/environment';
-import { createAuthDevice, createFirebaseClients, deleteFirebaseClients } from '../support/firebaseClients';
+import { createAuthDevice, createFirebaseClients, deleteFirebaseClients } from '../support/emulator/firebaseClients';
 
 const PASSWORD = 'pre-registered-password';
 const UNAUTHENTICATED = { reason: 'unauthenticated' };

@@ -9,10 +9,10 @@ import { HOUR_MS } from '../../domain/utils/time';
 import { handleRedeemReceipt } from '../../functions/src/billing/handleRedeemReceipt';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { handleSync } from '../../functions/src/sync/handleSync';
-import { createSignedInClient } from '../support/accounts';
-import { adminFirestore } from '../support/admin';
-import { createEmulatorDependencies, setExpiredPurchase } from '../support/purchases';
-import { readServerAccount, readServerRecords } from '../support/serverData';
+import { createSignedInClient } from '../support/emulator/accounts';
+import { adminFirestore } from '../support/emulator/admin';
+import { createEmulatorDependencies, setExpiredPurchase } from '../support/emulator/purchases';
+import { readServerAccount, readServerRecords } from '../support/emulator/serverData';
 
 const CONTENTION_TIMEOUT_MS = 90_000;
 

@@ -1,8 +1,8 @@
 import { buildScorecard } from '../../domain/games/scorecard';
 import { replaySeason } from '../../dev/replay/replaySeason';
 import { readSeasonFile } from '../../dev/replay/seasonFile';
-import { createSignedInClient } from '../support/accounts';
-import { getSeasonPath, HAS_SAMPLES, readRawSeason, SEASON_FILE_NAMES } from '../support/sampleSeasons';
+import { createSignedInClient } from '../support/emulator/accounts';
+import { getSeasonPath, HAS_SAMPLES, readRawSeason, SEASON_FILE_NAMES } from '../support/data/sampleSeasons';
 
 const REPLAY_TIMEOUT_MS = 60_000;
 const testWithSamples = HAS_SAMPLES ? test : test.skip;

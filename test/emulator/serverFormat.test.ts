@@ -3,8 +3,8 @@ import { restoreReplica, sendChanges } from '../../dev/client/nodeReplica';
 import { createFirestoreAccountStore } from '../../functions/src/account/firestoreAccountStore';
 import { handleSync } from '../../functions/src/sync/handleSync';
 import fixture from '../fixtures/serverFormat1.json';
-import { expectFixtureRecords, FIXTURE_TIME } from '../support/frozenFormats';
-import { createIsolatedFirestore } from '../support/isolatedFirestore';
+import { expectFixtureRecords, FIXTURE_TIME } from '../support/data/frozenFormats';
+import { createIsolatedFirestore } from '../support/emulator/isolatedFirestore';
 
 const firestore = createIsolatedFirestore('formats');
 const caller = { uid: 'parent', email: fixture.user.email };

@@ -1,11 +1,11 @@
-import { interceptFetch, restoreFetch } from '../support/interceptFetch';
+import { interceptFetch, restoreFetch } from '../support/emulator/interceptFetch';
 import { readSignInCode } from '../../dev/client/inbox';
 import { SESSION_STORAGE_KEY } from '../../src/services/auth/sessionStore';
 import { CALL_TIMEOUT_MS } from '../../src/services/callTimeout';
-import { createUniqueEmail } from '../support/accounts';
-import { adminAuth } from '../support/admin';
+import { createUniqueEmail } from '../support/emulator/accounts';
+import { adminAuth } from '../support/emulator/admin';
 import { ports } from '../support/environment';
-import { createAuthDevice, createFirebaseClients, deleteFirebaseClients } from '../support/firebaseClients';
+import { createAuthDevice, createFirebaseClients, deleteFirebaseClients } from '../support/emulator/firebaseClients';
 
 const PULL_REQUEST = { protocol: 1, cursor: 0, ops: [] };
 const TOKEN_REFRESH_URL = /securetoken/;

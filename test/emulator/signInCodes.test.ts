@@ -3,8 +3,8 @@ import { getCallErrorReason } from '../../domain/errorReasons';
 import { DEFAULT_SIGN_IN_LIMITS, deleteSignInData } from '../../functions/src/signIn';
 import { requestSignInCode, verifySignInCode } from '../../functions/src/signIn/codeSignIn';
 import { hashEmail } from '../../functions/src/signIn/hashEmail';
-import { createUniqueEmail } from '../support/accounts';
-import { adminAuth, adminFirestore } from '../support/admin';
+import { createUniqueEmail } from '../support/emulator/accounts';
+import { adminAuth, adminFirestore } from '../support/emulator/admin';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createFirestoreAccountStore } from '../../functions/src/account/firestoreAccountStore';
 import { checkSeeds } from '../simulation/checkSeeds';
-import { createIsolatedFirestore } from '../support/isolatedFirestore';
+import { createIsolatedFirestore } from '../support/emulator/isolatedFirestore';
 
 const TEST_TIMEOUT_MS = 120_000;
 const store = createFirestoreAccountStore(createIsolatedFirestore('simulation'));

@@ -15,9 +15,9 @@ import { createFirestoreAccountStore } from '../../functions/src/account/firesto
 import { CASCADE_CHUNK_SIZE } from '../../functions/src/settle/cascade';
 import { settleDueAccounts } from '../../functions/src/settle/settleDueAccounts';
 import { handleSync } from '../../functions/src/sync/handleSync';
-import { createSignedInClient } from '../support/accounts';
-import { createIsolatedFirestore } from '../support/isolatedFirestore';
-import { readServerAccount, readServerRecords, setServerPlan } from '../support/serverData';
+import { createSignedInClient } from '../support/emulator/accounts';
+import { createIsolatedFirestore } from '../support/emulator/isolatedFirestore';
+import { readServerAccount, readServerRecords, setServerPlan } from '../support/emulator/serverData';
 
 const isolatedStore = createFirestoreAccountStore(createIsolatedFirestore('settle'));
 

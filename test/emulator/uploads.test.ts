@@ -3,9 +3,9 @@ import { sendChanges } from '../../dev/client/nodeReplica';
 import { getCallErrorReason } from '../../domain/errorReasons';
 import { createFirestoreAccountStore } from '../../functions/src/account/firestoreAccountStore';
 import { handleStartUpload } from '../../functions/src/uploads/uploadHandlers';
-import { createSignedInClient } from '../support/accounts';
-import { adminFirestore } from '../support/admin';
-import { readServerAccount, readServerRecords } from '../support/serverData';
+import { createSignedInClient } from '../support/emulator/accounts';
+import { adminFirestore } from '../support/emulator/admin';
+import { readServerAccount, readServerRecords } from '../support/emulator/serverData';
 
 test('parallel uploads cannot pass the storage limit', async () => {
   const client = await createSignedInClient();

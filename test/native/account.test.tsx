@@ -9,8 +9,8 @@ import { buildReceipt } from '../../dev/client/receipts';
 import { ACTION_TYPES } from '../../domain/games/actionTypes';
 import { readLegalLinks } from '../../src/config/legalLinks';
 import { deviceFiles } from '../../src/services/media/deviceFiles';
-import { addAccountHandlers } from '../support/accountHandlers';
-import { renderApp } from '../support/renderApp';
+import { addAccountHandlers } from '../support/memory/accountHandlers';
+import { renderApp } from '../support/native/renderApp';
 
 jest.mock('../../src/services/removeCachedFiles');
 

@@ -7,8 +7,8 @@ import { isActiveRecord } from '../../domain/records';
 import { SECOND_MS } from '../../domain/utils/time';
 import { AppText } from '../../src/components/ui/AppText';
 import { Touchable } from '../../src/components/ui/Touchable';
-import type { MemoryServer } from '../support/memoryServer';
-import { renderApp } from '../support/renderApp';
+import type { MemoryServer } from '../support/memory/memoryServer';
+import { renderApp } from '../support/native/renderApp';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn(async () => {}) }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

@@ -13,12 +13,12 @@ import { deviceFiles } from '../../src/services/media/deviceFiles';
 import { mediaCodec } from '../../src/services/media/mediaCodec';
 import { mediaPicker } from '../../src/services/media/mediaPicker';
 import type { UploadFile } from '../../src/services/media/mediaStore';
-import { JPEG_BYTES } from '../support/memoryMediaPlatform';
-import { createMemoryMediaStore } from '../support/memoryMediaStore';
-import type { MemoryServer } from '../support/memoryServer';
-import { createLoadingPlayer, createManipulatorContext, writeCacheFile } from '../support/phoneMediaFakes';
-import { renderApp } from '../support/renderApp';
-import { buildFileTypeBox, buildVideo, LOCATION_TEXT } from '../support/videoFiles';
+import { JPEG_BYTES } from '../support/memory/memoryMediaPlatform';
+import { createMemoryMediaStore } from '../support/memory/memoryMediaStore';
+import type { MemoryServer } from '../support/memory/memoryServer';
+import { createLoadingPlayer, createManipulatorContext, writeCacheFile } from '../support/native/phoneMediaFakes';
+import { renderApp } from '../support/native/renderApp';
+import { buildFileTypeBox, buildVideo, LOCATION_TEXT } from '../support/data/videoFiles';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({

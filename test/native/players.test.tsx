@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
-import type { GameFields } from '../support/gameHistory';
-import { renderApp } from '../support/renderApp';
+import type { GameFields } from '../support/data/gameHistory';
+import { renderApp } from '../support/native/renderApp';
 
 async function renderGoalkeeperDetail(games: GameFields[]) {
   const player = buildPlayer({ position: 'GK' });

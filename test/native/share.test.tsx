@@ -4,7 +4,7 @@ import { captureRef } from 'react-native-view-shot';
 import { buildEntry, buildFinishedGame, buildMediaItem, buildPlayer } from '../../dev/client/changeBuilders';
 import type { Change } from '../../domain/sync/changes';
 import { fileSharing } from '../../src/services/share/fileSharing';
-import { renderApp } from '../support/renderApp';
+import { renderApp } from '../support/native/renderApp';
 
 // iOS resolves to a path with no scheme.
 jest.mock('react-native-view-shot', () => ({

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MemoryAccountStore } from '../support/memoryAccountStore';
+import { MemoryAccountStore } from '../support/memory/memoryAccountStore';
 import { Simulation, type SimulationOptions } from './simulation';
 import { scenarioArbitrary } from './steps';
 

@@ -2,7 +2,7 @@ import { openNodeReplica } from '../../dev/client/nodeReplica';
 import type { Change } from '../../domain/sync/changes';
 import type { PendingOp } from '../../domain/sync/operations';
 import type { Replica } from '../../src/stores/replica';
-import { FaultyStorage } from '../support/faultyStorage';
+import { FaultyStorage } from '../support/memory/faultyStorage';
 import type { FaultyNetwork } from './faultyNetwork';
 import type { OperationHistory } from './operationHistory';
 import type { NetworkFault } from './steps';

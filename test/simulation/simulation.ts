@@ -8,7 +8,7 @@ import { runAccountTransaction } from '../../functions/src/account/accountTransa
 import { handleSync } from '../../functions/src/sync/handleSync';
 import { handleFinishUpload, handleStartUpload } from '../../functions/src/uploads/uploadHandlers';
 import type { CallFunction } from '../../src/services/callFunction';
-import { copyOverWire } from '../support/memoryServer';
+import { copyOverWire } from '../support/memory/memoryServer';
 import { FaultyNetwork } from './faultyNetwork';
 import * as invariants from './invariants';
 import { OperationHistory } from './operationHistory';

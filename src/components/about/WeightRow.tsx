@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText, Row } from '../ui';
 
 interface WeightRowProps {
@@ -16,7 +16,7 @@ interface WeightRowProps {
 export function WeightRow({ label, description, weight, color }: WeightRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const value = useFormat().signed(weight);
+  const value = useFormatters().formatSigned(weight);
   return (
     <Row
       accessible

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useEntries, useFinishedGames, useLiveGames, useMediaItems, usePlayers } from '../../hooks/data/useRecords';
 import { Row, StatTile } from '../ui';
 
 /** Counts what deleting the account removes. */
 export function DeletionSummary(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { formatInteger } = useFormatters();
   const counts = [
     ['players', usePlayers().length],
     ['games', useFinishedGames().length + useLiveGames().length],
@@ -18,7 +18,7 @@ export function DeletionSummary(): ReactElement {
   return (
     <Row align="stretch">
       {counts.map(([name, count]) => (
-        <StatTile key={name} label={t(`tabs.${name}`)} value={format.integer(count)} color="text" />
+        <StatTile key={name} label={t(`tabs.${name}`)} value={formatInteger(count)} color="text" />
       ))}
     </Row>
   );

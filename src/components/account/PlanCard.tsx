@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { PLAN_LIMITS } from '../../../domain/account/plans';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { Membership } from '../../hooks/account/useMembership';
 import { AppText, Button, Card, Row } from '../ui';
 import { PlanMedal } from './PlanMedal';
@@ -19,7 +19,7 @@ interface PlanCardProps {
 export function PlanCard({ membership }: PlanCardProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useAppNavigation();
-  const format = useFormat();
+  const { formatBytes, formatInteger, formatTimestampDate } = useFormatters();
   const styles = useStyles();
   const { plan, planExpiresAt } = membership;
   const isHighestPlan = plan === 'gold';
@@ -28,7 +28,7 @@ export function PlanCard({ membership }: PlanCardProps): ReactElement {
     if (plan === 'bronze') return t('planStatus.free');
     if (planExpiresAt === null) return t('planStatus.active');
     if (membership.isRenewalUnconfirmed) return t('planStatus.checkingRenewal');
-    return t('planStatus.paidUntil', { date: format.timestampDate(planExpiresAt) });
+    return t('planStatus.paidUntil', { date: formatTimestampDate(planExpiresAt) });
   }
 
   return (
@@ -54,7 +54,7 @@ export function PlanCard({ membership }: PlanCardProps): ReactElement {
         label={t('usage.storage')}
         used={membership.storageUsedBytes}
         limit={PLAN_LIMITS[plan].storageBytes}
-        formatValue={format.bytes}
+        formatValue={formatBytes}
         warningRatio={STORAGE_WARNING_RATIO}
         onPress={() => navigation.navigate('MediaBySize')}
       />
@@ -62,7 +62,7 @@ export function PlanCard({ membership }: PlanCardProps): ReactElement {
         label={t('usage.players')}
         used={membership.playerCount}
         limit={PLAN_LIMITS[plan].playerCount}
-        formatValue={format.integer}
+        formatValue={formatInteger}
       />
     </Card>
   );

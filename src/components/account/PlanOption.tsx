@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PLAN_LIMITS, type Plan } from '../../../domain/account/plans';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { PlanOffer } from '../../hooks/account/usePurchases';
 import { joinFacts } from '../../utils/format';
 import { AppText, Divider, Icon, Touchable } from '../ui';
@@ -38,26 +38,26 @@ function FactView({ fact }: FactViewProps): ReactElement {
 
 function usePlanFacts(plan: Plan, offer: PlanOffer | undefined): Record<'price' | 'players' | 'storage', Fact> {
   const { t } = useTranslation('account', { keyPrefix: 'upgrade' });
-  const format = useFormat();
+  const { formatBytes, formatInteger } = useFormatters();
   const { playerCount: count, storageBytes } = PLAN_LIMITS[plan];
 
   function getPrice(): Fact {
     if (plan === 'bronze') return { label: t('free'), figure: t('free'), caption: t('freeCaption') };
-    if (!offer) return { label: null, figure: format.integer(null), caption: t('paidCaption') };
+    if (!offer) return { label: null, figure: formatInteger(null), caption: t('paidCaption') };
     const { price, period } = offer;
     return { label: t(`price.${period}`, { price }), figure: price, caption: t(`period.${period}`) };
   }
 
   function getPlayers(): Fact {
     return Number.isFinite(count)
-      ? { label: t('players', { count }), figure: format.integer(count), caption: t('playersCaption', { count }) }
+      ? { label: t('players', { count }), figure: formatInteger(count), caption: t('playersCaption', { count }) }
       : { label: t('unlimitedPlayers'), figure: t('unlimited'), caption: t('unlimitedPlayersCaption') };
   }
 
   function getStorage(): Fact {
     const caption = t('storageCaption');
     if (!Number.isFinite(storageBytes)) return { label: t('unlimitedStorage'), figure: t('unlimited'), caption };
-    const size = format.bytes(storageBytes);
+    const size = formatBytes(storageBytes);
     return { label: t('storage', { size }), figure: size, caption };
   }
 

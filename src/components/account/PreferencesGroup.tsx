@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { usePreferences, type Appearance } from '../../hooks/usePreferences';
 import { useSeasonStart } from '../../hooks/account/useSeasonStart';
 import { LANGUAGES, resolveLanguage, type Language, type LanguagePreference } from '../../i18n/languages';
@@ -12,7 +12,7 @@ const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
 
 export function PreferencesGroup(): ReactElement {
   const { t, i18n } = useTranslation('account');
-  const format = useFormat();
+  const { formatMonthName } = useFormatters();
   const { appearance, setAppearance, language, setLanguage } = usePreferences();
   const { seasonStartMonth, setSeasonStartMonth } = useSeasonStart();
 
@@ -48,7 +48,7 @@ export function PreferencesGroup(): ReactElement {
       <SelectRow
         icon="calendar-outline"
         label={t('preferences.seasonStart')}
-        options={MONTHS.map((month) => ({ value: month, label: format.monthName(month) }))}
+        options={MONTHS.map((month) => ({ value: month, label: formatMonthName(month) }))}
         value={seasonStartMonth}
         onChange={setSeasonStartMonth}
       />

@@ -5,7 +5,7 @@ import { getGameResult } from '../../../domain/games/gameResult';
 import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useGameTitle } from '../../hooks/games/useGames';
 import { joinFacts } from '../../utils/format';
 import { AppText, Chip, Row, StatTile } from '../ui';
@@ -19,7 +19,7 @@ interface GameHeroProps {
 
 export function GameHero({ game }: GameHeroProps): ReactElement {
   const { t } = useTranslation('games');
-  const format = useFormat();
+  const { formatDecimal, formatInteger, formatMediumDate } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const title = useGameTitle(game);
@@ -49,24 +49,24 @@ export function GameHero({ game }: GameHeroProps): ReactElement {
             t(`status.${game.status}`),
             t(`competition.${game.competition}`),
             t(`venue.${game.homeAway}`),
-            format.mediumDate(game.date),
+            formatMediumDate(game.date),
           ])}
         </AppText>
       </View>
       <Row align="stretch">
         <StatTile
           label={t('points')}
-          value={format.integer(game.points)}
+          value={formatInteger(game.points)}
           color={game.points < 0 ? 'error' : 'primary'}
         />
         <StatTile
           label={t('summary.rating')}
-          value={format.decimal(game.rating)}
+          value={formatDecimal(game.rating)}
           color={game.rating === null ? 'muted' : 'rating'}
         />
         <StatTile
           label={t('summary.minutes')}
-          value={format.integer(game.status === 'live' ? null : game.minutesPlayed)}
+          value={formatInteger(game.status === 'live' ? null : game.minutesPlayed)}
           color={game.status === 'live' ? 'muted' : 'text'}
         />
       </Row>

@@ -5,7 +5,7 @@ import { getGameResult } from '../../../domain/games/gameResult';
 import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/data/useRecords';
 import { joinFacts } from '../../utils/format';
 import { AppText, DiaryRow, Icon, PulsingDot, Row } from '../ui';
@@ -16,7 +16,7 @@ interface GameRowProps {
 
 export function GameRow({ game }: GameRowProps): ReactElement {
   const { t } = useTranslation('games');
-  const format = useFormat();
+  const { formatDecimal, formatInteger, formatLongDate } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const playerName = useRecord('player', game.playerId)?.firstName ?? '';
@@ -24,11 +24,11 @@ export function GameRow({ game }: GameRowProps): ReactElement {
   const isLive = game.status === 'live';
   const accessibleName = joinFacts([
     t('versus', { name: playerName, opponent: game.opponent }),
-    format.longDate(game.date),
+    formatLongDate(game.date),
     t(`competition.${game.competition}`),
     isLive ? t('status.live') : result && t(`result.long.${result.outcome}`, { ...result }),
-    t('pointsCount', { count: Math.abs(game.points), points: format.integer(game.points) }),
-    game.rating !== null && t('list.rating', { rating: format.decimal(game.rating) }),
+    t('pointsCount', { count: Math.abs(game.points), points: formatInteger(game.points) }),
+    game.rating !== null && t('list.rating', { rating: formatDecimal(game.rating) }),
   ]);
 
   return (
@@ -65,7 +65,7 @@ export function GameRow({ game }: GameRowProps): ReactElement {
             <Row gap="xxs">
               <Icon name="star" size="xs" color="rating" />
               <AppText variant="captionStrong" color="rating">
-                {format.decimal(game.rating)}
+                {formatDecimal(game.rating)}
               </AppText>
             </Row>
           )}
@@ -73,7 +73,7 @@ export function GameRow({ game }: GameRowProps): ReactElement {
       </View>
       <View style={styles.points}>
         <AppText variant="figureMd" color={game.points < 0 ? 'error' : 'primary'}>
-          {format.integer(game.points)}
+          {formatInteger(game.points)}
         </AppText>
         <AppText variant="small" color="muted">
           {t('points')}

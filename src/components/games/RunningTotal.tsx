@@ -8,7 +8,7 @@ import { calculatePoints } from '../../../domain/games/points';
 import { gameFieldsSchema } from '../../../domain/schemas';
 import { countActions, sumTallies, type Tally } from '../../../domain/games/tally';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText, Row } from '../ui';
 
 interface RunningTotalProps {
@@ -19,14 +19,14 @@ interface RunningTotalProps {
 /** The Points that the nearest `FormProvider`'s totals and minutes would score. */
 export function RunningTotal({ timedTally = {} }: RunningTotalProps): ReactElement {
   const { t } = useTranslation('games');
-  const format = useFormat();
+  const { formatInteger } = useFormatters();
   const totals = useWatch<EditGameValues, 'totals'>({ name: 'totals' });
   const typedMinutes = useWatch<EditGameValues, 'minutesPlayed'>({ name: 'minutesPlayed' });
   const tally = sumTallies([timedTally, totals]);
   const actionCount = countActions(tally);
   const isOverLimit = actionCount > MAX_ACTIONS_PER_GAME;
   const points = calculatePoints(tally, gameFieldsSchema.shape.minutesPlayed.safeParse(typedMinutes).data ?? 0);
-  const pointsText = t('pointsCount', { count: Math.abs(points), points: format.integer(points) });
+  const pointsText = t('pointsCount', { count: Math.abs(points), points: formatInteger(points) });
   useAnnouncement(pointsText);
 
   return (

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useTeammateGames } from '../../hooks/games/useGames';
 import { usePlayers } from '../../hooks/data/useRecords';
 import { joinFacts } from '../../utils/format';
@@ -17,7 +17,7 @@ interface TeammateLinksProps {
 /** Renders nothing for a game of one player. A link replaces the summary, so that Back leaves the whole match. */
 export function TeammateLinks({ game }: TeammateLinksProps): ReactElement | null {
   const { t } = useTranslation('games');
-  const format = useFormat();
+  const { formatInteger } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const players = usePlayers();
@@ -40,10 +40,7 @@ export function TeammateLinks({ game }: TeammateLinksProps): ReactElement | null
           <Chip
             key={id}
             icon="person-outline"
-            label={joinFacts([
-              firstName,
-              t('pointsCount', { count: Math.abs(points), points: format.integer(points) }),
-            ])}
+            label={joinFacts([firstName, t('pointsCount', { count: Math.abs(points), points: formatInteger(points) })])}
             onPress={() => navigation.setParams({ gameId: id })}
           />
         ))}

@@ -5,7 +5,7 @@ import { ACTION_DEFINITIONS } from '../../../domain/games/actionTypes';
 import type { ActionGroupItem, ClipItem, TimedActionItem, TimelineItem } from '../../../domain/games/timelineItems';
 import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { joinFacts } from '../../utils/format';
 import { AppText, Row, Touchable } from '../ui';
 import { getActionColor } from './actionColor';
@@ -38,7 +38,7 @@ interface ActionRowProps {
 
 function ActionRow({ item, onEdit }: ActionRowProps): ReactElement {
   const { t } = useTranslation('games');
-  const format = useFormat();
+  const { formatSigned } = useFormatters();
   const styles = useStyles();
   const { type } = item.action;
   const action = t(`action.${type}`);
@@ -57,7 +57,7 @@ function ActionRow({ item, onEdit }: ActionRowProps): ReactElement {
       align="right"
       style={styles.points}
     >
-      {format.signed(points)}
+      {formatSigned(points)}
     </AppText>
   );
 
@@ -66,7 +66,7 @@ function ActionRow({ item, onEdit }: ActionRowProps): ReactElement {
       <Touchable
         aria-label={joinFacts([
           description,
-          t('pointsCount', { count: Math.abs(points), points: format.signed(points) }),
+          t('pointsCount', { count: Math.abs(points), points: formatSigned(points) }),
         ])}
         accessibilityHint={t('timeline.editHint')}
         onPress={() => onEdit(item)}

@@ -11,7 +11,7 @@ import {
 import type { EditGameValues } from '../../../domain/games/gameForms';
 import { MAX_ACTIONS_PER_GAME } from '../../../domain/limits';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/data/useRecords';
 import { AppText, Divider, SectionLabel, Stepper } from '../ui';
 
@@ -23,7 +23,7 @@ interface TotalsInputsProps {
 /** A stepper for each action type, bound to `totals` in the nearest `FormProvider`. */
 export function TotalsInputs({ playerId, hint }: TotalsInputsProps): ReactElement {
   const { t } = useTranslation('games');
-  const format = useFormat();
+  const { formatSigned } = useFormatters();
   const styles = useStyles();
   const { field, formState } = useController<EditGameValues, 'totals'>({ name: 'totals' });
   const { value, onChange } = field;
@@ -36,7 +36,7 @@ export function TotalsInputs({ playerId, hint }: TotalsInputsProps): ReactElemen
       <Stepper
         key={type}
         label={t(`actionTotal.${type}`)}
-        hint={weight === 0 ? undefined : t('totals.each', { weight: format.signed(weight) })}
+        hint={weight === 0 ? undefined : t('totals.each', { weight: formatSigned(weight) })}
         value={value[type]}
         max={MAX_ACTIONS_PER_GAME}
         onChange={(total) => onChange({ ...value, [type]: total })}

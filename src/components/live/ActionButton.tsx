@@ -6,7 +6,7 @@ import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/games/actio
 import type { TextVariant } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useActionCount } from '../../hooks/live/useGameFigures';
 import { playHaptic } from '../../services/haptics';
 import { addAlpha } from '../../utils/color';
@@ -37,7 +37,7 @@ interface ActionButtonProps {
 export function ActionButton({ gameId, type, density, onLog }: ActionButtonProps): ReactElement {
   const { t } = useTranslation('games');
   const { colors, durations } = useTheme();
-  const format = useFormat();
+  const { formatInteger } = useFormatters();
   const styles = useStyles();
   const count = useActionCount(gameId, type);
   const flashOpacity = useSharedValue(0);
@@ -65,7 +65,7 @@ export function ActionButton({ gameId, type, density, onLog }: ActionButtonProps
     >
       <Animated.View style={[styles.flash, { backgroundColor: color }, flashStyle]} />
       <AppText variant={countVariant} color={count === 0 ? 'muted' : 'text'} maxFontSizeMultiplier={1}>
-        {format.integer(count)}
+        {formatInteger(count)}
       </AppText>
       <View style={styles.weight}>
         <ActionWeight type={type} variant="figureXs" />

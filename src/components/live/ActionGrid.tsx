@@ -8,7 +8,7 @@ import {
   type ActionType,
 } from '../../../domain/games/actionTypes';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useCategoryCount } from '../../hooks/live/useGameFigures';
 import { useLiveCommands } from '../../hooks/live/useLiveCommands';
 import type { LineupPlayer } from '../../hooks/live/useLiveFixture';
@@ -37,10 +37,10 @@ interface CategoryTallyProps {
 }
 
 function CategoryTally({ gameId, category }: CategoryTallyProps): ReactElement {
-  const format = useFormat();
+  const { formatInteger } = useFormatters();
   return (
     <AppText variant="figureSm" color={category} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-      {format.integer(useCategoryCount(gameId, category))}
+      {formatInteger(useCategoryCount(gameId, category))}
     </AppText>
   );
 }

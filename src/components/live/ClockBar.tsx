@@ -6,7 +6,7 @@ import { SECOND_MS } from '../../../domain/utils/time';
 import { createStyles } from '../../hooks/createStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClockReading } from '../../hooks/live/useClockReading';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useGamePoints } from '../../hooks/live/useGameFigures';
 import type { FixtureOutline, LineupPlayer } from '../../hooks/live/useLiveFixture';
 import { AppText, Icon, Row, Touchable } from '../ui';
@@ -26,9 +26,9 @@ interface ClockButtonProps {
 
 function ClockButton({ clock, isMatch, onPress }: ClockButtonProps): ReactElement {
   const { t } = useTranslation('live');
-  const format = useFormat();
+  const { formatClock } = useFormatters();
   const styles = useStyles();
-  const time = format.clock(useClockReading(clock, SECOND_MS));
+  const time = formatClock(useClockReading(clock, SECOND_MS));
   const isRunning = isClockRunning(clock);
   const runningCaption = t(isMatch ? 'clock.matchRunning' : 'clock.playerRunning');
   const stoppedCaption = t(hasClockStarted(clock) ? 'clock.paused' : 'clock.notStarted');
@@ -60,9 +60,9 @@ interface PointsFigureProps {
 
 function PointsFigure({ gameId }: PointsFigureProps): ReactElement {
   const { t } = useTranslation('games');
-  const format = useFormat();
+  const { formatInteger } = useFormatters();
   const points = useGamePoints(gameId);
-  const text = format.integer(points);
+  const text = formatInteger(points);
   const label = t('pointsCount', { count: Math.abs(points), points: text });
   useAnnouncement(label);
   return (

@@ -5,7 +5,7 @@ import { ACTION_CATEGORIES, type ActionCategory } from '../../../domain/games/ac
 import { MINUTE_MS, SECOND_MS } from '../../../domain/utils/time';
 import { createStyles } from '../../hooks/createStyles';
 import { useSyncedAt } from '../../hooks/data/useConfirmed';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useCategoryCount } from '../../hooks/live/useGameFigures';
 import { useLatestActions, type FixtureOutline } from '../../hooks/live/useLiveFixture';
 import { useNow } from '../../hooks/useNow';
@@ -17,7 +17,7 @@ const MAX_FRESH_AGE_MS = 4 * SECOND_MS;
 
 function Freshness(): ReactElement {
   const { t } = useTranslation('live');
-  const format = useFormat();
+  const { formatRelativeTime } = useFormatters();
   const now = useNow(SECOND_MS);
   const syncedAt = useSyncedAt() ?? now;
   const ageMs = now - syncedAt;
@@ -25,7 +25,7 @@ function Freshness(): ReactElement {
   const ageText =
     ageMs < MINUTE_MS
       ? t('follow.secondsOld', { count: Math.floor(ageMs / SECOND_MS) })
-      : t('follow.old', { time: format.relativeTime(syncedAt, now) });
+      : t('follow.old', { time: formatRelativeTime(syncedAt, now) });
   return (
     <Row gap="xs">
       {isFresh ? <PulsingDot /> : <Icon name="time-outline" size="sm" color="warning" />}
@@ -43,9 +43,9 @@ interface CategoryTileProps {
 
 function CategoryTile({ gameId, category }: CategoryTileProps): ReactElement {
   const { t } = useTranslation('games');
-  const format = useFormat();
+  const { formatInteger } = useFormatters();
   const count = useCategoryCount(gameId, category);
-  return <StatTile label={t(`category.${category}`)} value={format.integer(count)} color={category} />;
+  return <StatTile label={t(`category.${category}`)} value={formatInteger(count)} color={category} />;
 }
 
 interface FollowPanelProps {

@@ -9,7 +9,7 @@ import { calculatePoints } from '../../../domain/games/points';
 import { gameFieldsSchema } from '../../../domain/schemas';
 import { countActions } from '../../../domain/games/tally';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/data/useRecords';
 import { AppText, Card, Row } from '../ui';
 import { MinutesInput, RatingInput } from './GameFormParts';
@@ -24,7 +24,7 @@ interface PlayerResultCardProps {
 /** One player's minutes and rating, with the Points that those minutes would give. */
 export function PlayerResultCard({ participant, index, isMatch }: PlayerResultCardProps): ReactElement {
   const { t } = useTranslation(['live', 'games']);
-  const format = useFormat();
+  const { formatInteger } = useFormatters();
   const styles = useStyles();
   const name = useRecord('player', participant.playerId)?.firstName;
   const { control } = useFormContext<FinishFormValues>();
@@ -44,7 +44,7 @@ export function PlayerResultCard({ participant, index, isMatch }: PlayerResultCa
           </AppText>
           {hasGame && (
             <AppText variant="figureLg" color={points < 0 ? 'error' : 'primary'}>
-              {t('games:pointsCount', { count: Math.abs(points), points: format.integer(points) })}
+              {t('games:pointsCount', { count: Math.abs(points), points: formatInteger(points) })}
             </AppText>
           )}
           <AppText variant="caption" color="muted">

@@ -7,7 +7,7 @@ import { MINUTE_MS } from '../../../domain/utils/time';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useClockReading } from '../../hooks/live/useClockReading';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useFixtureTitle, useResumableFixtures } from '../../hooks/live/useLiveFixture';
 import { joinFacts } from '../../utils/format';
 import { AppText, Card, Icon, PulsingDot, Row } from '../ui';
@@ -20,7 +20,7 @@ interface ResumeCardProps {
 
 function ResumeCard({ fixture: { record, participants }, playerId }: ResumeCardProps): ReactElement {
   const { t } = useTranslation(['live', 'games']);
-  const format = useFormat();
+  const { formatInteger } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const title = useFixtureTitle(participants, record.opponent);
@@ -29,7 +29,7 @@ function ResumeCard({ fixture: { record, participants }, playerId }: ResumeCardP
     t('resume.live'),
     !isClockRunning(record.clock) && t(hasClockStarted(record.clock) ? 'clock.paused' : 'clock.notStarted'),
     record.entity === 'game'
-      ? t('games:pointsCount', { count: Math.abs(record.points), points: format.integer(record.points) })
+      ? t('games:pointsCount', { count: Math.abs(record.points), points: formatInteger(record.points) })
       : t('resume.pitchCount', { count: participants.filter(({ isOnBench }) => !isOnBench).length }),
   ]);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MediaItem } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { joinFacts } from '../../utils/format';
 import { AppText, Row } from '../ui';
 import { MediaImage } from './MediaImage';
@@ -20,9 +20,9 @@ interface FileRowProps {
 
 export function FileRow({ file, title, right, children }: FileRowProps): ReactElement {
   const { t } = useTranslation('media');
-  const format = useFormat();
+  const { formatBytes, formatClock } = useFormatters();
   const styles = useStyles();
-  const duration = file.durationSec === null ? null : format.clock(file.durationSec);
+  const duration = file.durationSec === null ? null : formatClock(file.durationSec);
   return (
     <Row gap="smd" style={styles.row}>
       <MediaImage mediaId={file.id} style={styles.thumbnail} />
@@ -31,7 +31,7 @@ export function FileRow({ file, title, right, children }: FileRowProps): ReactEl
           {title}
         </AppText>
         <AppText variant="caption" color="muted">
-          {joinFacts([format.bytes(file.sizeBytes), t(`kinds.${file.kind}`), duration])}
+          {joinFacts([formatBytes(file.sizeBytes), t(`kinds.${file.kind}`), duration])}
         </AppText>
         {children}
       </View>

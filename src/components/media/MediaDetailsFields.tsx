@@ -3,7 +3,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_CAPTION_LENGTH } from '../../../domain/limits';
 import { EVENT_TYPES, type MediaFields } from '../../../domain/schemas';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useFinishedGames, useLiveGames, usePlayers } from '../../hooks/data/useRecords';
 import { SelectField } from '../ui';
 import { FormDateField, FormNumberField, FormSegmentedControl, FormTextField } from '../ui/FormFields';
@@ -16,13 +16,13 @@ interface MediaDetailsFieldsProps {
 
 export function MediaDetailsFields({ form, hasMinuteField = false }: MediaDetailsFieldsProps): ReactElement {
   const { t } = useTranslation('media');
-  const format = useFormat();
+  const { formatMediumDate } = useFormatters();
   const { control, setValue } = form;
   const [playerId, gameId, date] = useWatch({ control, name: ['playerId', 'gameId', 'date'] });
   const playerOptions = usePlayers().map((player) => ({ value: player.id, label: player.firstName }));
   const gameOptions = [...useLiveGames(), ...useFinishedGames()]
     .filter((game) => game.id === gameId || (game.playerId === playerId && game.date === date))
-    .map((game) => ({ value: game.id, label: game.opponent, description: format.mediumDate(game.date) }));
+    .map((game) => ({ value: game.id, label: game.opponent, description: formatMediumDate(game.date) }));
 
   function selectGame(selectedId: string | null): void {
     if (selectedId !== gameId) setValue('minute', null, { shouldDirty: true });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MediaItem } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { Row } from '../ui';
 import { MediaImage } from './MediaImage';
 import { TileBadge } from './TileBadge';
@@ -17,7 +17,7 @@ interface MediaThumbnailProps {
 /** A square picture with the item's minute and duration. Its parent gives it a width and a name. */
 export function MediaThumbnail({ item, corner }: MediaThumbnailProps): ReactElement {
   const { t } = useTranslation('media');
-  const format = useFormat();
+  const { formatClock } = useFormatters();
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.square}>
@@ -26,7 +26,7 @@ export function MediaThumbnail({ item, corner }: MediaThumbnailProps): ReactElem
       <Row justify="space-between" gap="xxs">
         <View>{item.minute !== null && <TileBadge label={t('item.minute', { minute: item.minute })} />}</View>
         {item.kind === 'video' && (
-          <TileBadge icon="play" label={item.durationSec === null ? undefined : format.clock(item.durationSec)} />
+          <TileBadge icon="play" label={item.durationSec === null ? undefined : formatClock(item.durationSec)} />
         )}
       </Row>
     </View>

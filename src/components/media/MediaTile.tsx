@@ -6,7 +6,7 @@ import type { MediaItem } from '../../../domain/records';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useMediaActions } from '../../hooks/media/useMediaActions';
 import { useMediaText } from '../../hooks/media/useMediaText';
 import { useUploadState } from '../../hooks/media/useUploads';
@@ -41,11 +41,11 @@ function RetryButton({ item }: Pick<MediaTileProps, 'item'>): ReactElement {
 export function MediaTile({ item, query }: MediaTileProps): ReactElement {
   const { t } = useTranslation('media');
   const navigation = useAppNavigation();
-  const format = useFormat();
+  const { formatPercent } = useFormatters();
   const styles = useStyles();
   const name = useMediaText().getItemName(item);
   const { status, progress, hasFailed } = useUploadState(item);
-  const progressLabel = status === 'uploading' ? format.percent(progress) : undefined;
+  const progressLabel = status === 'uploading' ? formatPercent(progress) : undefined;
 
   return (
     <View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FileRefusal } from '../../../domain/media/fileRefusals';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useMediaText } from '../../hooks/media/useMediaText';
 import { Notice } from '../ui';
 
@@ -14,11 +14,11 @@ interface RefusalNoticeProps {
 
 export function RefusalNotice({ fileName, refusal, storageActions }: RefusalNoticeProps): ReactElement {
   const { t } = useTranslation('media');
-  const format = useFormat();
+  const { formatBytes } = useFormatters();
   const description = useMediaText().describeRefusal(refusal);
   if (refusal.reason !== 'storageFull') return <Notice tone="error" title={fileName} message={description} />;
 
-  const sizes = { size: format.bytes(refusal.sizeBytes), free: format.bytes(refusal.freeBytes) };
+  const sizes = { size: formatBytes(refusal.sizeBytes), free: formatBytes(refusal.freeBytes) };
   return (
     <Notice tone="error" title={description} message={t('refusal.storageDetail', { name: fileName, ...sizes })}>
       {storageActions}

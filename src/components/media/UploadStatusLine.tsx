@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { UploadState } from '../../hooks/media/useUploads';
 import { AppText, Icon, ProgressBar, Row } from '../ui';
 import { STATUS_APPEARANCES } from './statusAppearance';
@@ -13,7 +13,7 @@ interface UploadStatusLineProps {
 
 export function UploadStatusLine({ name, state: { status, progress } }: UploadStatusLineProps): ReactElement {
   const { t } = useTranslation('media');
-  const format = useFormat();
+  const { formatPercent } = useFormatters();
   if (status === 'uploading') {
     return (
       <Row>
@@ -21,7 +21,7 @@ export function UploadStatusLine({ name, state: { status, progress } }: UploadSt
           <ProgressBar label={t('upload.progress', { name })} progress={progress} />
         </View>
         <AppText variant="figureXs" color="muted" aria-hidden>
-          {format.percent(progress)}
+          {formatPercent(progress)}
         </AppText>
       </Row>
     );

@@ -5,7 +5,7 @@ import type { Game, Player } from '../../../domain/records';
 import { buildScorecard } from '../../../domain/games/scorecard';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { joinFacts } from '../../utils/format';
 import { describePlayer } from '../../utils/playerText';
 import { Sparkline } from '../progress/Sparkline';
@@ -27,7 +27,7 @@ interface PlayerCardProps {
 
 export function PlayerCard({ player, seasonGames, seasonLabel }: PlayerCardProps): ReactElement {
   const { t } = useTranslation(['players', 'games', 'progress']);
-  const format = useFormat();
+  const { formatDecimal, formatInteger } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { points, gameCount, averageRating } = buildScorecard(seasonGames);
@@ -35,7 +35,7 @@ export function PlayerCard({ player, seasonGames, seasonLabel }: PlayerCardProps
     .slice(0, SPARKLINE_GAME_COUNT)
     .map((game) => game.points)
     .reverse();
-  const text = { name: player.firstName, facts: describePlayer(t, player), points: format.integer(points) };
+  const text = { name: player.firstName, facts: describePlayer(t, player), points: formatInteger(points) };
 
   return (
     <View>
@@ -78,7 +78,7 @@ export function PlayerCard({ player, seasonGames, seasonLabel }: PlayerCardProps
                 <Row gap="xxs">
                   <Icon name="star" size="xs" color="rating" />
                   <AppText variant="captionStrong" color="rating">
-                    {format.decimal(averageRating)}
+                    {formatDecimal(averageRating)}
                   </AppText>
                 </Row>
               )}

@@ -5,7 +5,7 @@ import { findPersonalBests, type PersonalBest } from '../../../domain/progress/b
 import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText, Button, Card, Row, SectionLabel } from '../ui';
 
 const COLLAPSED_BEST_COUNT = 4;
@@ -16,14 +16,14 @@ interface BestCardProps {
 
 function BestCard({ best: { metric, value, game } }: BestCardProps): ReactElement {
   const { t } = useTranslation('progress');
-  const format = useFormat();
+  const { formatDecimal, formatInteger, formatMediumDate } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const text = {
     label: t(`bests.${metric}`),
-    value: metric === 'rating' ? format.decimal(value) : format.integer(value),
+    value: metric === 'rating' ? formatDecimal(value) : formatInteger(value),
     opponent: game.opponent,
-    date: format.mediumDate(game.date),
+    date: formatMediumDate(game.date),
   };
   return (
     <Card

@@ -5,7 +5,7 @@ import { MAX_SPARSE_VALUE_COUNT, MOVING_AVERAGE_WINDOW } from '../../../domain/p
 import { calculateAverage } from '../../../domain/games/scorecard';
 import type { ColorName } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText, Row } from '../ui';
 import { AVERAGE_DASH_PATTERN } from './ChartPlot';
 
@@ -47,12 +47,12 @@ interface ChartLegendProps {
 /** Names the chart's lines, and states its figures as text. */
 export function ChartLegend({ values, color }: ChartLegendProps): ReactElement {
   const { t } = useTranslation('progress');
-  const format = useFormat();
-  const range = { min: format.number(Math.min(...values)), max: format.number(Math.max(...values)) };
+  const { formatNumber } = useFormatters();
+  const range = { min: formatNumber(Math.min(...values)), max: formatNumber(Math.max(...values)) };
   return (
     <Row wrap gap="smd" justify="center">
       <LegendItem
-        label={t('chart.average', { value: format.number(calculateAverage(values)) })}
+        label={t('chart.average', { value: formatNumber(calculateAverage(values)) })}
         lineColor="muted"
         dashPattern={AVERAGE_DASH_PATTERN}
       />

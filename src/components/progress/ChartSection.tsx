@@ -6,7 +6,7 @@ import type { Game } from '../../../domain/records';
 import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText, Icon, Row, SectionLabel, Touchable } from '../ui';
 import { ChartLegend } from './ChartLegend';
 import { ChartMetricSwitch } from './ChartMetricSwitch';
@@ -19,14 +19,14 @@ interface DateAxisProps {
 }
 
 function DateAxis({ series }: DateAxisProps): ReactElement {
-  const format = useFormat();
+  const { formatMediumDate } = useFormatters();
   const styles = useStyles();
   const endSamples = series.filter((_sample, index) => index === 0 || index === series.length - 1);
   return (
     <Row aria-hidden justify={series.length > 1 ? 'space-between' : 'center'} style={styles.dateAxis}>
       {endSamples.map(({ game }) => (
         <AppText key={game.id} variant="small" color="muted">
-          {format.mediumDate(game.date)}
+          {formatMediumDate(game.date)}
         </AppText>
       ))}
     </Row>
@@ -40,7 +40,7 @@ interface MetricChartProps {
 
 function MetricChart({ games, metric }: MetricChartProps): ReactElement {
   const { t } = useTranslation('progress');
-  const format = useFormat();
+  const { formatDecimal, formatInteger, formatMediumDate } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const [selectedGameId, setSelectedGameId] = useState<string>();
@@ -73,8 +73,8 @@ function MetricChart({ games, metric }: MetricChartProps): ReactElement {
   const selectedIndex = series.indexOf(selectedSample);
   const sampleText = {
     opponent: selectedSample.game.opponent,
-    date: format.mediumDate(selectedSample.game.date),
-    value: metric === 'rating' ? format.decimal(selectedSample.value) : format.integer(selectedSample.value),
+    date: formatMediumDate(selectedSample.game.date),
+    value: metric === 'rating' ? formatDecimal(selectedSample.value) : formatInteger(selectedSample.value),
   };
   const readout = (
     <Touchable

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MetricChange } from '../../../domain/progress/form';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText, Card, Row } from '../ui';
 
 const COLUMN_WIDTH = '19%';
@@ -17,15 +17,15 @@ interface ComparisonCardProps {
 /** A rise is highlighted. A fall is stated in the muted colour, never in the error colour. */
 export function ComparisonCard({ title, previousLabel, currentLabel, changes }: ComparisonCardProps): ReactElement {
   const { t } = useTranslation('progress');
-  const format = useFormat();
+  const { formatDecimal, formatSigned } = useFormatters();
   const styles = useStyles();
 
   function renderChange({ metric, previous, current, change }: MetricChange): ReactElement {
     const text = {
       label: t(`form.metric.${metric}`),
-      previous: format.decimal(previous),
-      current: format.decimal(current),
-      change: format.signed(change),
+      previous: formatDecimal(previous),
+      current: formatDecimal(current),
+      change: formatSigned(change),
     };
     return (
       <Row

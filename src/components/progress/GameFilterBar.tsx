@@ -5,7 +5,7 @@ import { listSeasonYears, type GameFilter } from '../../../domain/progress/filte
 import type { Game } from '../../../domain/records';
 import { COMPETITIONS } from '../../../domain/schemas';
 import { formatSeasonYear } from '../../../domain/seasons';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/data/useRecords';
 import { joinFacts, type Formatters } from '../../utils/format';
 import { FilterButton, Row, type SelectOption } from '../ui';
@@ -14,16 +14,20 @@ import { FilterButton, Row, type SelectOption } from '../ui';
 type Period = number | string | null;
 
 /** The texts are getters, so that only the options that the sheet displays or searches are formatted. */
-function createGameOption(game: Game, t: TFunction<['progress', 'games']>, format: Formatters): SelectOption<Period> {
+function createGameOption(
+  game: Game,
+  t: TFunction<['progress', 'games']>,
+  formatters: Formatters,
+): SelectOption<Period> {
   return {
     value: game.id,
     get label(): string {
-      return t('gameLabel', { opponent: game.opponent, date: format.mediumDate(game.date) });
+      return t('gameLabel', { opponent: game.opponent, date: formatters.formatMediumDate(game.date) });
     },
     get description(): string {
       return joinFacts([
         t(`games:competition.${game.competition}`),
-        t('games:pointsCount', { count: Math.abs(game.points), points: format.integer(game.points) }),
+        t('games:pointsCount', { count: Math.abs(game.points), points: formatters.formatInteger(game.points) }),
       ]);
     },
   };
@@ -38,7 +42,7 @@ interface GameFilterBarProps {
 
 export function GameFilterBar({ games, filter, onChange }: GameFilterBarProps): ReactElement {
   const { t } = useTranslation(['progress', 'games']);
-  const format = useFormat();
+  const formatters = useFormatters();
   const { seasonStartMonth } = useSettings();
   const { competition = null, gameId, seasonYear } = filter;
 
@@ -48,7 +52,7 @@ export function GameFilterBar({ games, filter, onChange }: GameFilterBarProps): 
       value: year,
       label: t('filters.season', { season: formatSeasonYear(year, seasonStartMonth) }),
     })),
-    ...games.map((game) => createGameOption(game, t, format)),
+    ...games.map((game) => createGameOption(game, t, formatters)),
   ];
   const competitionOptions = [
     { value: null, label: t('filters.allCompetitions') },

@@ -6,7 +6,7 @@ import { buildChartGeometry, findNearestIndex } from '../../../domain/progress/c
 import type { ColorName } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../ui';
 import { getChartControlProps } from './chartControls';
 import { ChartPlot } from './ChartPlot';
@@ -38,7 +38,7 @@ export function LineChart({
   ...accessibilityProps
 }: LineChartProps): ReactElement {
   const { borders, colors } = useTheme();
-  const format = useFormat();
+  const { formatInteger } = useFormatters();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const frame = { width, height: CHART_HEIGHT, inset: INSET, includesZero };
@@ -69,7 +69,7 @@ export function LineChart({
       <View aria-hidden style={styles.scale}>
         {geometry?.ticks.map(({ value, y }) => (
           <AppText key={value} variant="small" color="muted" allowFontScaling={false} style={[styles.tick, { top: y }]}>
-            {format.integer(value)}
+            {formatInteger(value)}
           </AppText>
         ))}
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Milestone } from '../../../domain/progress/milestones';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useMilestoneJournal } from '../../hooks/players/useMilestoneJournal';
 import { AppText, Card, Icon, Touchable, type IconName } from '../ui';
 
@@ -24,7 +24,7 @@ interface MilestoneCardProps {
 
 export function MilestoneCard({ milestone, playerMilestones, showsGame = false }: MilestoneCardProps): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
-  const format = useFormat();
+  const { formatMediumDate } = useFormatters();
   const styles = useStyles();
   const { text, hasEntry, openEntry } = useMilestoneJournal(milestone, playerMilestones);
   const { opponent, date } = milestone.game;
@@ -36,7 +36,7 @@ export function MilestoneCard({ milestone, playerMilestones, showsGame = false }
       <View style={styles.text}>
         <AppText variant="bodyStrong">{text.title}</AppText>
         <AppText variant="caption" color="muted">
-          {showsGame ? t('gameLabel', { opponent, date: format.mediumDate(date) }) : text.detail}
+          {showsGame ? t('gameLabel', { opponent, date: formatMediumDate(date) }) : text.detail}
         </AppText>
       </View>
       <Touchable

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Game, Player } from '../../../domain/records';
 import { buildScorecard } from '../../../domain/games/scorecard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useGameFilter } from '../../hooks/players/useGameFilter';
 import { useFinishedGames } from '../../hooks/data/useRecords';
 import { ScorecardSection } from '../scorecard/ScorecardSection';
@@ -20,13 +20,13 @@ interface AverageTilesProps {
 
 function AverageTiles({ games }: AverageTilesProps): ReactElement {
   const { t } = useTranslation('progress');
-  const format = useFormat();
+  const { formatDecimal, formatInteger, formatNumber } = useFormatters();
   const { gameCount, averagePoints, averageRating } = buildScorecard(games);
   return (
     <Row align="stretch">
-      <StatTile label={t('tiles.games')} value={format.integer(gameCount)} />
-      <StatTile label={t('tiles.averagePoints')} value={format.number(averagePoints)} color="primary" />
-      <StatTile label={t('tiles.averageRating')} value={format.decimal(averageRating)} color="rating" />
+      <StatTile label={t('tiles.games')} value={formatInteger(gameCount)} />
+      <StatTile label={t('tiles.averagePoints')} value={formatNumber(averagePoints)} color="primary" />
+      <StatTile label={t('tiles.averageRating')} value={formatDecimal(averageRating)} color="rating" />
     </Row>
   );
 }
@@ -38,14 +38,14 @@ interface SingleGameProps {
 
 function SingleGame({ game, isGoalkeeper }: SingleGameProps): ReactElement {
   const { t } = useTranslation('progress');
-  const format = useFormat();
+  const { formatDecimal, formatInteger } = useFormatters();
   const navigation = useAppNavigation();
   return (
     <>
       <Row align="stretch">
-        <StatTile label={t('metric.points')} value={format.integer(game.points)} color="primary" />
-        <StatTile label={t('metric.rating')} value={format.decimal(game.rating)} color="rating" />
-        <StatTile label={t('metric.minutesPlayed')} value={format.integer(game.minutesPlayed)} />
+        <StatTile label={t('metric.points')} value={formatInteger(game.points)} color="primary" />
+        <StatTile label={t('metric.rating')} value={formatDecimal(game.rating)} color="rating" />
+        <StatTile label={t('metric.minutesPlayed')} value={formatInteger(game.minutesPlayed)} />
       </Row>
       <ScorecardSection games={[game]} isGoalkeeper={isGoalkeeper} />
       <Button

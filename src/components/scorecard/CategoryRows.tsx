@@ -5,7 +5,7 @@ import { getActionTypes, type ActionCategory } from '../../../domain/games/actio
 import { calculateActionPoints } from '../../../domain/games/points';
 import type { Scorecard } from '../../../domain/games/scorecard';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { describeCategory, RATE_NAMES } from '../../utils/scorecardText';
 import { Divider } from '../ui';
 import { ScorecardRow } from './ScorecardRow';
@@ -21,7 +21,7 @@ interface CategoryRowsProps {
 export function CategoryRows({ category, scorecard, multiplier }: CategoryRowsProps): ReactElement {
   const { t } = useTranslation('progress');
   const { t: tGames } = useTranslation('games');
-  const format = useFormat();
+  const formatters = useFormatters();
   const styles = useStyles();
   const [isExpanded, setExpanded] = useState(false);
   const total = scorecard.categories[category];
@@ -31,8 +31,8 @@ export function CategoryRows({ category, scorecard, multiplier }: CategoryRowsPr
     <>
       <ScorecardRow
         label={tGames(`category.${category}`)}
-        summary={describeCategory(t, format, scorecard, category)}
-        value={format.number(total.actionCount * multiplier)}
+        summary={describeCategory(t, formatters, scorecard, category)}
+        value={formatters.formatNumber(total.actionCount * multiplier)}
         points={total.points * multiplier}
         accent={category}
         isExpanded={isExpanded}
@@ -44,7 +44,7 @@ export function CategoryRows({ category, scorecard, multiplier }: CategoryRowsPr
             <ScorecardRow
               key={type}
               label={tGames(`action.${type}`)}
-              value={format.number((scorecard.tally[type] ?? 0) * multiplier)}
+              value={formatters.formatNumber((scorecard.tally[type] ?? 0) * multiplier)}
               points={calculateActionPoints(scorecard.tally, [type]) * multiplier}
             />
           ))}
@@ -52,7 +52,7 @@ export function CategoryRows({ category, scorecard, multiplier }: CategoryRowsPr
             <ScorecardRow
               label={t(`scorecard.rate.${rateName}`)}
               summary={t(`scorecard.rateHint.${rateName}`, { ...scorecard[rateName] })}
-              value={format.percent(scorecard[rateName].ratio)}
+              value={formatters.formatPercent(scorecard[rateName].ratio)}
             />
           )}
         </View>

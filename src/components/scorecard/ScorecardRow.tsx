@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ColorName } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText, Icon, Touchable } from '../ui';
 
 const POINTS_COLUMN_WIDTH = 66;
@@ -32,10 +32,10 @@ export function ScorecardRow({
 }: ScorecardRowProps): ReactElement {
   const { t } = useTranslation(['progress', 'games', 'common']);
   const { colors } = useTheme();
-  const format = useFormat();
+  const { formatSigned } = useFormatters();
   const styles = useStyles();
 
-  const pointsValues = points === undefined ? null : { count: Math.abs(points), points: format.signed(points) };
+  const pointsValues = points === undefined ? null : { count: Math.abs(points), points: formatSigned(points) };
   const accessibleName = pointsValues
     ? t('scorecard.rowLabel', { label, value, points: t('games:pointsCount', pointsValues) })
     : t('common:fields.labelWithValue', { label, value });

@@ -7,7 +7,7 @@ import { buildRateBasis } from '../../../domain/progress/rates';
 import type { Game } from '../../../domain/records';
 import { buildScorecard } from '../../../domain/games/scorecard';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText, Divider, SectionLabel } from '../ui';
 import { CategoryRows } from './CategoryRows';
 import { ScorecardRow } from './ScorecardRow';
@@ -19,7 +19,7 @@ interface ScorecardSectionProps {
 
 export function ScorecardSection({ games, isGoalkeeper }: ScorecardSectionProps): ReactElement {
   const { t } = useTranslation('progress');
-  const format = useFormat();
+  const { formatInteger, formatNumber } = useFormatters();
   const styles = useStyles();
   const [isRateSelected, setRateSelected] = useState(false);
 
@@ -35,7 +35,7 @@ export function ScorecardSection({ games, isGoalkeeper }: ScorecardSectionProps)
   function describeMinutes(): string {
     if (rateBasis) return t('scorecard.minutesTotal');
     if (scorecard.gameCount <= 1) return t('scorecard.minutesHint', { minutes: MINUTES_PER_POINT });
-    return t('scorecard.perGame', { value: format.integer(scorecard.minutesPlayed / scorecard.gameCount) });
+    return t('scorecard.perGame', { value: formatInteger(scorecard.minutesPlayed / scorecard.gameCount) });
   }
 
   return (
@@ -53,7 +53,7 @@ export function ScorecardSection({ games, isGoalkeeper }: ScorecardSectionProps)
           <ScorecardRow
             label={t('scorecard.saves')}
             summary={t('scorecard.savesHint')}
-            value={format.number(saveCount * multiplier)}
+            value={formatNumber(saveCount * multiplier)}
             accent="text"
           />
           <Divider />
@@ -62,7 +62,7 @@ export function ScorecardSection({ games, isGoalkeeper }: ScorecardSectionProps)
       <ScorecardRow
         label={t('scorecard.minutesPlayed')}
         summary={describeMinutes()}
-        value={format.integer(scorecard.minutesPlayed)}
+        value={formatInteger(scorecard.minutesPlayed)}
         points={scorecard.minutePoints}
         accent="muted"
       />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { JournalEntry } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import type { BookJournal } from '../../hooks/share/useBookJournal';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AttachmentStrip } from '../media/AttachmentStrip';
 import { AppText, Toggle } from '../ui';
 
@@ -14,7 +14,7 @@ interface BookEntryRowProps {
 
 /** An entry with the text and photos that the book will print, and a switch that excludes it. */
 export function BookEntryRow({ entry, journal }: BookEntryRowProps): ReactElement {
-  const format = useFormat();
+  const { formatLongDate } = useFormatters();
   const styles = useStyles();
   const { excludedEntryIds, photos, redactText, setEntryIncluded } = journal;
   const isIncluded = !excludedEntryIds.has(entry.id);
@@ -24,7 +24,7 @@ export function BookEntryRow({ entry, journal }: BookEntryRowProps): ReactElemen
     <View style={styles.row}>
       <Toggle
         label={redactText(entry.title)}
-        hint={format.longDate(entry.date)}
+        hint={formatLongDate(entry.date)}
         value={isIncluded}
         onChange={(value) => setEntryIncluded(entry.id, value)}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Player } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { PhotoChoice } from '../../hooks/share/usePhotoChoice';
 import { MediaImage } from '../media/MediaImage';
 import { SectionLabel, Touchable } from '../ui';
@@ -44,7 +44,7 @@ interface PhotoChooserProps {
 /** Renders nothing when there is no photo to choose. */
 export function PhotoChooser({ label, player, choice }: PhotoChooserProps): ReactElement | null {
   const { t } = useTranslation('share');
-  const format = useFormat();
+  const { formatMediumDate } = useFormatters();
   const styles = useStyles();
   const { options, photo, selectPhoto } = choice;
   if (options.length === 0) return null;
@@ -59,7 +59,7 @@ export function PhotoChooser({ label, player, choice }: PhotoChooserProps): Reac
         {options.map(({ id, date }, index) => (
           <PhotoOption
             key={id}
-            label={t('photo.option', { position: index + 1, date: format.mediumDate(date) })}
+            label={t('photo.option', { position: index + 1, date: formatMediumDate(date) })}
             isSelected={id === photo?.id}
             onSelect={() => selectPhoto(id)}
           >

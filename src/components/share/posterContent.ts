@@ -55,7 +55,7 @@ function createHighlights({ t }: ShareText, praiseItems: readonly Praise[]): Hig
 }
 
 export function createGamePosterContent(text: ShareText, report: GameReport): PosterContent {
-  const { t, format } = text;
+  const { t, formatters } = text;
   const { player, game, milestones, praiseItems } = report;
   const result = getGameResult(game);
   const fixture = joinFacts([
@@ -65,10 +65,10 @@ export function createGamePosterContent(text: ShareText, report: GameReport): Po
   return {
     player,
     fileBaseName: `${player.firstName} ${game.date}`,
-    heading: joinFacts([t(`games:competition.${game.competition}`), format.mediumDate(game.date)]),
+    heading: joinFacts([t(`games:competition.${game.competition}`), formatters.formatMediumDate(game.date)]),
     badges: milestones
       .slice(0, MAX_BADGE_COUNT)
-      .map((milestone) => describeMilestone(t, format, milestone, player.firstName).title),
+      .map((milestone) => describeMilestone(t, formatters, milestone, player.firstName).title),
     subtitles: [describeSharedPlayer(text, player), fixture].filter(Boolean),
     figures: listGameFigures(text, report),
     highlights: createHighlights(text, praiseItems),

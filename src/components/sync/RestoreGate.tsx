@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRestoreProgress } from '../../hooks/data/useConfirmed';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useReplicaSelector } from '../../hooks/data/useReplicaSelector';
 import { useRefresh } from '../../hooks/data/useSyncStatus';
 import { ErrorState, LoadingState } from '../ui';
@@ -12,7 +12,7 @@ interface RestoreStateProps {
 
 function RestoreState({ progress }: RestoreStateProps): ReactNode {
   const { t } = useTranslation('sync');
-  const format = useFormat();
+  const { formatPercent } = useFormatters();
   const refresh = useRefresh();
   const errorReason = useReplicaSelector((_view, queue) => (queue.isSyncing ? null : queue.syncErrorReason));
 
@@ -21,7 +21,7 @@ function RestoreState({ progress }: RestoreStateProps): ReactNode {
     return <ErrorState message={message} onRetry={refresh} />;
   }
   return (
-    <LoadingState message={progress > 0 ? t('restore.progress', { percent: format.percent(progress) }) : undefined} />
+    <LoadingState message={progress > 0 ? t('restore.progress', { percent: formatPercent(progress) }) : undefined} />
   );
 }
 

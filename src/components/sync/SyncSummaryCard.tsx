@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { MINUTE_MS } from '../../../domain/utils/time';
 import { createStyles } from '../../hooks/createStyles';
 import { useSyncedAt } from '../../hooks/data/useConfirmed';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useRefresh, useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { AppText, Button, Card, Icon, Row } from '../ui';
@@ -17,7 +17,7 @@ interface SyncSummaryCardProps {
 export function SyncSummaryCard({ waitingChangeCount }: SyncSummaryCardProps): ReactElement {
   const { t } = useTranslation('sync');
   const styles = useStyles();
-  const format = useFormat();
+  const { formatRelativeTime } = useFormatters();
   const now = useNow(MINUTE_MS);
   const syncedAt = useSyncedAt();
   const refresh = useRefresh();
@@ -42,7 +42,7 @@ export function SyncSummaryCard({ waitingChangeCount }: SyncSummaryCardProps): R
           <AppText variant="caption" color="muted">
             {syncedAt === null
               ? t('screen.neverSynced')
-              : t('screen.lastSynced', { time: format.relativeTime(syncedAt, Math.max(now, syncedAt)) })}
+              : t('screen.lastSynced', { time: formatRelativeTime(syncedAt, Math.max(now, syncedAt)) })}
           </AppText>
         </View>
       </Row>

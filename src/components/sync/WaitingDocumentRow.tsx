@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { WaitingDocument } from '../../../domain/sync/waitingDocuments';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/data/useRecords';
 import { useRecordTitle } from '../../hooks/data/useSyncQueue';
 import { joinFacts } from '../../utils/format';
@@ -16,11 +16,11 @@ interface WaitingDocumentRowProps {
 export function WaitingDocumentRow({ document: { entity, id, changeCount } }: WaitingDocumentRowProps): ReactElement {
   const { t } = useTranslation('sync');
   const styles = useStyles();
-  const format = useFormat();
+  const { formatShortDate } = useFormatters();
   const record = useRecord(entity, id);
   const title = useRecordTitle(entity, record);
   const facts = record
-    ? joinFacts([t(`entity.${entity}`), 'date' in record ? format.shortDate(record.date) : null])
+    ? joinFacts([t(`entity.${entity}`), 'date' in record ? formatShortDate(record.date) : null])
     : t('deleted');
 
   return (

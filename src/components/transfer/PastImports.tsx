@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isEditedSinceImport, listPastImports, type PastImport } from '../../../domain/import/importChanges';
 import type { Game } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { Importer } from '../../hooks/transfer/useImport';
 import { useFinishedGames, useRecord } from '../../hooks/data/useRecords';
 import { joinFacts } from '../../utils/format';
@@ -16,11 +16,11 @@ interface PastImportRowProps {
 
 function PastImportRow({ pastImport: { playerId, importedAt, games }, onUndo }: PastImportRowProps): ReactElement {
   const { t } = useTranslation(['transfer', 'common']);
-  const format = useFormat();
+  const { formatTimestampDate } = useFormatters();
   const styles = useStyles();
   const playerName = useRecord('player', playerId)?.firstName;
   const label = joinFacts([playerName, t('gameCount', { count: games.length })]);
-  const date = format.timestampDate(importedAt);
+  const date = formatTimestampDate(importedAt);
   return (
     <Row style={styles.row}>
       <RowLabel label={label} hint={date} />

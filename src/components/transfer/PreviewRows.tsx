@@ -5,7 +5,7 @@ import { ACTION_TYPES } from '../../../domain/games/actionTypes';
 import { getGameResult } from '../../../domain/games/gameResult';
 import type { ImportedGame, SkippedRow } from '../../../domain/import/types';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { joinFacts } from '../../utils/format';
 import { describeRowProblem } from '../../utils/importText';
 import { AppText, Row, RowLabel } from '../ui';
@@ -16,24 +16,24 @@ interface PreviewGameRowProps {
 
 export function PreviewGameRow({ game }: PreviewGameRowProps): ReactElement {
   const { t } = useTranslation(['games', 'transfer']);
-  const format = useFormat();
+  const { formatDecimal, formatInteger, formatMediumDate } = useFormatters();
   const styles = useStyles();
   const result = getGameResult(game);
   const title = joinFacts([game.opponent, result && t(`result.short.${result.outcome}`, { ...result })]);
   const fixture = joinFacts([
-    format.mediumDate(game.date),
+    formatMediumDate(game.date),
     t(`competition.${game.competition}`),
     t(`venue.${game.homeAway}`),
   ]);
   const figures = joinFacts([
     t('transfer:preview.minutes', { minutes: game.minutesPlayed }),
-    game.rating !== null && t('list.rating', { rating: format.decimal(game.rating) }),
+    game.rating !== null && t('list.rating', { rating: formatDecimal(game.rating) }),
     ...ACTION_TYPES.map((type) => {
       const total = game.totals[type];
       return total !== undefined && t('transfer:preview.total', { action: t(`actionTotal.${type}`), total });
     }),
   ]);
-  const points = format.integer(game.points);
+  const points = formatInteger(game.points);
   const accessibleName = joinFacts([
     title,
     t('pointsCount', { count: Math.abs(game.points), points }),

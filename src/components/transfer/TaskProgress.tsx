@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText, Button, ProgressBar, Row, RowLabel, type LabelledAction } from '../ui';
 
 interface TaskProgressProps {
@@ -12,7 +12,7 @@ interface TaskProgressProps {
 }
 
 export function TaskProgress({ label, hint, progress, cancelAction }: TaskProgressProps): ReactElement {
-  const format = useFormat();
+  const { formatPercent } = useFormatters();
   // A locked phone suspends the timers that drive the task.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useAnnouncement(label);
@@ -21,7 +21,7 @@ export function TaskProgress({ label, hint, progress, cancelAction }: TaskProgre
       <Row>
         <RowLabel strong label={label} hint={hint} />
         <AppText variant="figureMd" color="primary">
-          {format.percent(progress)}
+          {formatPercent(progress)}
         </AppText>
       </Row>
       <ProgressBar label={label} progress={progress} />

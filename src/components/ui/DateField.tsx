@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { parseCalendarDate, toCalendarDate } from '../../../domain/utils/calendarDate';
 import { useTheme } from '../../context/ThemeContext';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { loadLocale } from '../../i18n';
 import { PickerField } from './PickerField';
 import type { DateFieldProps } from './types';
@@ -15,7 +15,7 @@ function parseOptionalDate(date: string | undefined): Date | undefined {
 export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldProps }: DateFieldProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { colors, isDark } = useTheme();
-  const format = useFormat();
+  const { formatLongDate } = useFormatters();
   const [isOpen, setOpen] = useState(false);
 
   function confirmDate(date: Date): void {
@@ -28,7 +28,7 @@ export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldP
     <>
       <PickerField
         {...fieldProps}
-        valueLabel={value ? format.longDate(value) : undefined}
+        valueLabel={value ? formatLongDate(value) : undefined}
         icon="calendar-outline"
         expanded={isOpen}
         onPress={() => setOpen(true)}

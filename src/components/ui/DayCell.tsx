@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from './AppText';
 
 interface DayCellProps {
@@ -10,13 +10,13 @@ interface DayCellProps {
 }
 
 export function DayCell({ date }: DayCellProps): ReactElement {
-  const format = useFormat();
+  const { formatDay, formatWeekday } = useFormatters();
   const styles = useStyles();
   return (
     <View style={styles.cell}>
-      <AppText variant="figureMd">{format.day(date)}</AppText>
+      <AppText variant="figureMd">{formatDay(date)}</AppText>
       <AppText variant="small" color="muted" style={styles.weekday}>
-        {format.weekday(date)}
+        {formatWeekday(date)}
       </AppText>
     </View>
   );

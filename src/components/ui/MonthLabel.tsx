@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { SectionLabel } from './SectionLabel';
 
 interface MonthLabelProps {
@@ -9,9 +9,9 @@ interface MonthLabelProps {
 }
 
 export function MonthLabel({ date }: MonthLabelProps): ReactElement {
-  const format = useFormat();
+  const { formatMonthLabel } = useFormatters();
   const styles = useStyles();
-  return <SectionLabel label={format.monthLabel(date)} style={styles.label} />;
+  return <SectionLabel label={formatMonthLabel(date)} style={styles.label} />;
 }
 
 const useStyles = createStyles(({ spacing }) => ({

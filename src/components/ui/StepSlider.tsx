@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColorName } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
@@ -36,8 +36,8 @@ export function StepSlider({
 }: StepSliderProps): ReactElement {
   const { t } = useTranslation();
   const { colors, sizes } = useTheme();
-  const format = useFormat();
-  const formatValue = Number.isInteger(step) ? format.integer : format.decimal;
+  const { formatDecimal, formatInteger } = useFormatters();
+  const formatValue = Number.isInteger(step) ? formatInteger : formatDecimal;
   const middleValue = min + Math.round((max - min) / step / 2) * step;
   const isEmpty = value === null;
   const valueText = isEmpty && emptyLabel ? emptyLabel : formatValue(value);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_VIDEO_SECONDS } from '../../../domain/limits';
 import { MAX_FILE_BYTES, type FileRefusal } from '../../../domain/media/fileRefusals';
 import type { MediaItem } from '../../../domain/records';
-import { useFormat } from '../useFormat';
+import { useFormatters } from '../useFormatters';
 
 const MAX_VIDEO_MINUTES = MAX_VIDEO_SECONDS / 60;
 
@@ -14,17 +14,17 @@ interface MediaText {
 
 export function useMediaText(): MediaText {
   const { t } = useTranslation('media');
-  const format = useFormat();
+  const { formatBytes, formatMediumDate } = useFormatters();
 
   function getItemName({ kind, date, caption }: MediaItem): string {
-    const values = { kind: t(`kinds.${kind}`), date: format.mediumDate(date), caption };
+    const values = { kind: t(`kinds.${kind}`), date: formatMediumDate(date), caption };
     return t(caption ? 'item.nameWithCaption' : 'item.name', values);
   }
 
   function describeRefusal(refusal: FileRefusal): string {
     switch (refusal.reason) {
       case 'tooLarge':
-        return t(`refusal.tooLarge.${refusal.kind}`, { limit: format.bytes(MAX_FILE_BYTES[refusal.kind]) });
+        return t(`refusal.tooLarge.${refusal.kind}`, { limit: formatBytes(MAX_FILE_BYTES[refusal.kind]) });
       case 'tooLong':
         return t('refusal.tooLong', { minutes: MAX_VIDEO_MINUTES });
       case 'undecodable':
@@ -40,8 +40,8 @@ export function useMediaText(): MediaText {
 
   function describeLimits(): string {
     return t('source.limits', {
-      photoLimit: format.bytes(MAX_FILE_BYTES.photo),
-      videoLimit: format.bytes(MAX_FILE_BYTES.video),
+      photoLimit: formatBytes(MAX_FILE_BYTES.photo),
+      videoLimit: formatBytes(MAX_FILE_BYTES.video),
       minutes: MAX_VIDEO_MINUTES,
     });
   }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { findMilestoneEntry, type Milestone } from '../../../domain/progress/milestones';
 import { describeMilestone, type MilestoneText } from '../../utils/progressText';
 import { useAppNavigation } from '../useAppNavigation';
-import { useFormat } from '../useFormat';
+import { useFormatters } from '../useFormatters';
 import { useEntries, useRecord } from '../data/useRecords';
 
 interface MilestoneJournal {
@@ -15,16 +15,16 @@ interface MilestoneJournal {
 /** `playerMilestones` holds all of the player's milestones, which distinguishes the entries of one date. */
 export function useMilestoneJournal(milestone: Milestone, playerMilestones: readonly Milestone[]): MilestoneJournal {
   const { t } = useTranslation('progress');
-  const format = useFormat();
+  const formatters = useFormatters();
   const navigation = useAppNavigation();
   const { playerId, date } = milestone.game;
   const playerName = useRecord('player', playerId)?.firstName ?? '';
   const dayEntries = useEntries().filter((entry) => entry.date === date && entry.playerId === playerId);
 
-  const text = describeMilestone(t, format, milestone, playerName);
+  const text = describeMilestone(t, formatters, milestone, playerName);
   const dayTitles = playerMilestones
     .filter(({ game }) => game.date === date)
-    .map((dayMilestone) => describeMilestone(t, format, dayMilestone, playerName).title);
+    .map((dayMilestone) => describeMilestone(t, formatters, dayMilestone, playerName).title);
   const entry = findMilestoneEntry(text.title, dayTitles, dayEntries);
 
   function openEntry(): void {

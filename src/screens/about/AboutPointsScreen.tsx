@@ -10,7 +10,7 @@ import { calculateMinutePoints, calculatePoints, MINUTES_PER_POINT } from '../..
 import { AboutTopic } from '../../components/about/AboutTopic';
 import { WeightRow } from '../../components/about/WeightRow';
 import { AppText, BackHeader, Notice, Screen, SettingsGroup } from '../../components/ui';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 
 const EXAMPLE_MINUTES = 60;
 const TOPICS = [
@@ -22,7 +22,7 @@ const TOPICS = [
 
 export function AboutPointsScreen(): ReactElement {
   const { t } = useTranslation(['about', 'games']);
-  const format = useFormat();
+  const { formatInteger, formatSigned } = useFormatters();
 
   function renderAction(type: ActionType): ReactElement {
     const { category, weight } = ACTION_DEFINITIONS[type];
@@ -45,11 +45,11 @@ export function AboutPointsScreen(): ReactElement {
         iconColor="primary"
         title={t('points.exampleTitle')}
         message={t('points.example', {
-          goal: format.signed(ACTION_DEFINITIONS.goal.weight),
-          passLost: format.signed(ACTION_DEFINITIONS.passLost.weight),
+          goal: formatSigned(ACTION_DEFINITIONS.goal.weight),
+          passLost: formatSigned(ACTION_DEFINITIONS.passLost.weight),
           minutes: EXAMPLE_MINUTES,
-          minutePoints: format.signed(calculateMinutePoints(EXAMPLE_MINUTES)),
-          total: format.integer(calculatePoints({ goal: 1, passLost: 1 }, EXAMPLE_MINUTES)),
+          minutePoints: formatSigned(calculateMinutePoints(EXAMPLE_MINUTES)),
+          total: formatInteger(calculatePoints({ goal: 1, passLost: 1 }, EXAMPLE_MINUTES)),
         })}
       />
       {ACTION_CATEGORIES.map((category) => (

@@ -9,7 +9,7 @@ import { RecordNotFound } from '../../components/sync/RecordNotFound';
 import { AppText, BackHeader, IconButton, Screen } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
 import { useEntryEdits } from '../../hooks/journal/useEntryEdits';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useLeaveWhenDeleted } from '../../hooks/data/useLeaveWhenDeleted';
 import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
@@ -18,7 +18,7 @@ const ATTACHMENT_COLUMN_COUNT = 2;
 
 export function EntryDetailScreen({ navigation, route }: ScreenProps<'EntryDetail'>): ReactElement | null {
   const { t } = useTranslation('journal');
-  const format = useFormat();
+  const { formatLongDate } = useFormatters();
   const styles = useStyles();
   const { entryId } = route.params;
   const entry = useRecord('entry', entryId);
@@ -44,7 +44,7 @@ export function EntryDetailScreen({ navigation, route }: ScreenProps<'EntryDetai
       backdrop={player && <PlayerBackdrop player={player} />}
     >
       <View style={styles.heading}>
-        <AppText variant="label">{format.longDate(entry.date)}</AppText>
+        <AppText variant="label">{formatLongDate(entry.date)}</AppText>
         <AppText role="heading" variant="title">
           {entry.title}
         </AppText>

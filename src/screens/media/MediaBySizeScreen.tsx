@@ -16,7 +16,7 @@ import {
   Touchable,
 } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useMediaActions } from '../../hooks/media/useMediaActions';
 import { useMediaText } from '../../hooks/media/useMediaText';
 import { useMediaItems } from '../../hooks/data/useRecords';
@@ -27,12 +27,12 @@ export function MediaBySizeScreen({ navigation }: ScreenProps<'MediaBySize'>): R
   const { t } = useTranslation('media');
   const { deleteItem } = useMediaActions();
   const { getItemName } = useMediaText();
-  const format = useFormat();
+  const { formatBytes, formatMediumDate } = useFormatters();
   const styles = useStyles();
   const items = selectMediaItems(useMediaItems(), { order: 'size' });
 
   function renderRow({ item }: { item: MediaItem }): ReactElement {
-    const name = joinFacts([getItemName(item), format.bytes(item.sizeBytes)]);
+    const name = joinFacts([getItemName(item), formatBytes(item.sizeBytes)]);
     return (
       <Row>
         <Touchable
@@ -40,7 +40,7 @@ export function MediaBySizeScreen({ navigation }: ScreenProps<'MediaBySize'>): R
           onPress={() => navigation.navigate('MediaViewer', { mediaId: item.id, order: 'size' })}
           style={styles.row}
         >
-          <FileRow file={item} title={joinFacts([format.mediumDate(item.date), item.caption])} />
+          <FileRow file={item} title={joinFacts([formatMediumDate(item.date), item.caption])} />
         </Touchable>
         <IconButton
           icon="trash-outline"
@@ -54,7 +54,7 @@ export function MediaBySizeScreen({ navigation }: ScreenProps<'MediaBySize'>): R
 
   const summary = (
     <AppText variant="caption" color="muted" style={styles.summary}>
-      {joinFacts([t('itemCount', { count: items.length }), format.bytes(sumSizeBytes(items))])}
+      {joinFacts([t('itemCount', { count: items.length }), formatBytes(sumSizeBytes(items))])}
     </AppText>
   );
 

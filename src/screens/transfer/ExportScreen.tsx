@@ -7,12 +7,12 @@ import { TaskProgress } from '../../components/transfer/TaskProgress';
 import { TransferSection } from '../../components/transfer/TransferSection';
 import { BackHeader, Notice, Row, Screen, SettingsGroup, SettingsRow } from '../../components/ui';
 import { useExport } from '../../hooks/transfer/useExport';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useFinishedGames, usePlayers } from '../../hooks/data/useRecords';
 
 export function ExportScreen(): ReactElement {
   const { t } = useTranslation(['transfer', 'common']);
-  const format = useFormat();
+  const { formatBytes } = useFormatters();
   const players = usePlayers();
   const [playerId, setPlayerId] = useState<string | null>(null);
   const player = players.find(({ id }) => id === playerId);
@@ -68,7 +68,7 @@ export function ExportScreen(): ReactElement {
                 label={
                   isSplit ? t('export.savePart', { part: index + 1, total: archiveParts.length }) : t('export.saveCopy')
                 }
-                hint={t('export.mediaHint', { count: part.media.length, size: format.bytes(part.sizeBytes) })}
+                hint={t('export.mediaHint', { count: part.media.length, size: formatBytes(part.sizeBytes) })}
                 disabled={isBusy}
                 onPress={() => exportArchive(part)}
               />

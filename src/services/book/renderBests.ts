@@ -10,18 +10,18 @@ import { html, type Html } from './html';
 const { colors } = lightTheme;
 const BESTS_PER_ROW = 3;
 
-function describeGame({ t, format }: ShareText, game: Game): string {
-  const date = format.mediumDate(game.date);
+function describeGame({ t, formatters }: ShareText, game: Game): string {
+  const date = formatters.formatMediumDate(game.date);
   return game.opponent === '' ? date : t('gameLabel', { opponent: game.opponent, date });
 }
 
 function renderBest(text: ShareText, { metric, value, game }: PersonalBest): Html {
-  const { t, format } = text;
+  const { t, formatters } = text;
   const isRating = metric === 'rating';
   return html`
     <div class="tile">
       <p class="figure" style="color: ${isRating ? colors.rating : colors.primary}">
-        ${isRating ? format.decimal(value) : format.integer(value)}
+        ${isRating ? formatters.formatDecimal(value) : formatters.formatInteger(value)}
       </p>
       <strong>${t(`bests.${metric}`)}</strong>
       <p class="detail">${describeGame(text, game)}</p>
@@ -42,11 +42,11 @@ export function renderBests(text: ShareText, { bests }: SeasonReport): Html | nu
 
 export function renderMilestones(text: ShareText, { milestones, player }: SeasonReport): Html | null {
   if (milestones.length === 0) return null;
-  const { t, format } = text;
+  const { t, formatters } = text;
   const rows = milestones.map(
     (milestone) => html`
       <div class="milestone spread">
-        <strong>${describeMilestone(t, format, milestone, player.firstName).title}</strong>
+        <strong>${describeMilestone(t, formatters, milestone, player.firstName).title}</strong>
         <p class="detail">${describeGame(text, milestone.game)}</p>
       </div>
     `,

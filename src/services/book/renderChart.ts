@@ -27,7 +27,7 @@ function renderSeries({ points, linePath, movingAveragePath }: ChartGeometry): H
 }
 
 /** Returns null when no game has disclosed Points. */
-export function renderChart({ t, format }: ShareText, report: SeasonReport): Html | null {
+export function renderChart({ t, formatters }: ShareText, report: SeasonReport): Html | null {
   const geometry = buildChartGeometry(listDisclosedPoints(report), FRAME);
   if (geometry === null) return null;
 
@@ -36,13 +36,15 @@ export function renderChart({ t, format }: ShareText, report: SeasonReport): Htm
   // With a game withheld, the average of the plotted games is not the season's.
   const isComplete = dates.length === report.games.length;
   const legend = joinFacts([
-    report.averagePoints !== null && t('chart.average', { value: format.number(report.averagePoints) }),
+    report.averagePoints !== null && t('chart.average', { value: formatters.formatNumber(report.averagePoints) }),
     geometry.movingAveragePath !== null && t('share:book.trendLine', { gameCount: MOVING_AVERAGE_WINDOW }),
   ]);
   const ticks = geometry.ticks.map(
     ({ value, y }) => html`
       ${renderHorizontalLine(y, colors.line)}
-      <text x="-6" y="${y}" dy="0.35em" text-anchor="end" fill="${colors.muted}">${format.integer(value)}</text>
+      <text x="-6" y="${y}" dy="0.35em" text-anchor="end" fill="${colors.muted}"
+        >${formatters.formatInteger(value)}</text
+      >
     `,
   );
 
@@ -59,7 +61,9 @@ export function renderChart({ t, format }: ShareText, report: SeasonReport): Htm
         ${isComplete && renderHorizontalLine(geometry.averageY, colors.muted, '4 4')}
         <g stroke="${colors.primary}" stroke-width="2" stroke-linejoin="round">${renderSeries(geometry)}</g>
       </svg>
-      <div class="spread detail chart-dates">${endDates.map((date) => html`<p>${format.mediumDate(date)}</p>`)}</div>
+      <div class="spread detail chart-dates">
+        ${endDates.map((date) => html`<p>${formatters.formatMediumDate(date)}</p>`)}
+      </div>
     </div>
   `;
 }

@@ -42,12 +42,12 @@ function describeHighlights({ t }: ShareText, { praiseItems }: ReportedGame): st
 }
 
 function listColumns(text: ShareText): Column[] {
-  const { t, format } = text;
+  const { t, formatters } = text;
   return [
     {
       heading: t('share:book.column.date'),
       className: 'compact',
-      renderCell: ({ game }) => format.dayMonth(game.date),
+      renderCell: ({ game }) => formatters.formatDayMonth(game.date),
     },
     { heading: t('share:book.column.game'), className: 'fixture', renderCell: ({ game }) => renderFixture(text, game) },
     {
@@ -63,17 +63,18 @@ function listColumns(text: ShareText): Column[] {
     {
       heading: t('metric.minutesPlayed'),
       className: 'numeric',
-      renderCell: ({ game }) => renderFigure(format.integer(game.minutesPlayed), 'text'),
+      renderCell: ({ game }) => renderFigure(formatters.formatInteger(game.minutesPlayed), 'text'),
     },
     {
       heading: t('metric.rating'),
       className: 'numeric',
-      renderCell: ({ game }) => (game.rating === null ? null : renderFigure(format.decimal(game.rating), 'rating')),
+      renderCell: ({ game }) =>
+        game.rating === null ? null : renderFigure(formatters.formatDecimal(game.rating), 'rating'),
     },
     {
       heading: t('metric.points'),
       className: 'numeric',
-      renderCell: ({ points }) => (points === null ? null : renderFigure(format.integer(points), 'primary')),
+      renderCell: ({ points }) => (points === null ? null : renderFigure(formatters.formatInteger(points), 'primary')),
     },
   ];
 }

@@ -20,20 +20,20 @@ function renderPhotoRows(photoUris: readonly string[]): Html[] {
   );
 }
 
-function renderEntry({ t, format }: ShareText, { date, category, title, paragraphs, photoUris }: BookEntry): Html {
+function renderEntry({ t, formatters }: ShareText, { date, category, title, paragraphs, photoUris }: BookEntry): Html {
   const photoRows = renderPhotoRows(photoUris);
   const isShort = photoRows.length <= 1 && paragraphs.join('').length <= MAX_UNBROKEN_NOTE_LENGTH;
   return html`
     <article class="${isShort && 'short'}">
       <header>
         <div class="day">
-          <p class="figure">${format.day(date)}</p>
-          <p class="label">${format.weekday(date)}</p>
+          <p class="figure">${formatters.formatDay(date)}</p>
+          <p class="label">${formatters.formatWeekday(date)}</p>
         </div>
         <div>
           <h3 dir="auto">${title}</h3>
           <p class="label">
-            ${joinFacts([format.monthLabel(date), category !== 'other' && t(`journal:category.${category}`)])}
+            ${joinFacts([formatters.formatMonthLabel(date), category !== 'other' && t(`journal:category.${category}`)])}
           </p>
         </div>
       </header>

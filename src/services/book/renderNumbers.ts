@@ -39,24 +39,24 @@ function renderTiles(figures: readonly Figure[]): Html {
   return html`<div class="tiles">${tiles}</div>`;
 }
 
-function listRateFigures({ t, format }: ShareText, { scorecard }: SeasonReport): Figure[] {
+function listRateFigures({ t, formatters }: ShareText, { scorecard }: SeasonReport): Figure[] {
   return SUCCESS_RATES.filter(({ name }) => scorecard[name].ratio !== null).map(({ name, color }) => ({
     name,
     label: t(`scorecard.rate.${name}`),
-    value: format.percent(scorecard[name].ratio),
+    value: formatters.formatPercent(scorecard[name].ratio),
     color,
   }));
 }
 
 function listScorecardRows(
-  { t, format }: ShareText,
+  { t, formatters }: ShareText,
   { player, scorecard, includesMistakes }: SeasonReport,
 ): ScorecardRow[] {
   function describeTotal(category: ActionCategory): string {
     const { actionCount, points } = scorecard.categories[category];
     return joinFacts([
       t('games:totals.actionCount', { count: actionCount }),
-      t('scorecard.shortPoints', { count: Math.abs(points), points: format.signed(points) }),
+      t('scorecard.shortPoints', { count: Math.abs(points), points: formatters.formatSigned(points) }),
     ]);
   }
 
@@ -71,13 +71,13 @@ function listScorecardRows(
   return rows.filter(({ types }) => countActions(scorecard.tally, types) > 0);
 }
 
-function renderScorecardRow({ t, format }: ShareText, row: ScorecardRow, tally: Tally): Html {
+function renderScorecardRow({ t, formatters }: ShareText, row: ScorecardRow, tally: Tally): Html {
   const cells = row.types.map((type) => {
     const count = tally[type] ?? 0;
     if (count === 0) return null;
     return html`
       <div>
-        <p class="figure">${format.integer(count)}</p>
+        <p class="figure">${formatters.formatInteger(count)}</p>
         <p class="detail">${t(count === 1 ? `games:action.${type}` : `games:actionTotal.${type}`)}</p>
       </div>
     `;

@@ -8,8 +8,8 @@ import {
   PURGE_TIME_BUDGET_MS,
 } from '../../../functions/src/settle/purgeAccount';
 import { settleDueAccounts } from '../../../functions/src/settle/settleDueAccounts';
-import { addAccountHandlers } from '../../support/accountHandlers';
-import { createMemoryServer } from '../../support/memoryServer';
+import { addAccountHandlers } from '../../support/memory/accountHandlers';
+import { createMemoryServer } from '../../support/memory/memoryServer';
 
 jest.mock('firebase-functions/logger');
 

@@ -9,8 +9,8 @@ import {
   wipeAccount,
   wipeSignedOutAccounts,
 } from '../../../src/stores/accountDeletion';
-import { addAccountHandlers } from '../../support/accountHandlers';
-import { createMemoryServer } from '../../support/memoryServer';
+import { addAccountHandlers } from '../../support/memory/accountHandlers';
+import { createMemoryServer } from '../../support/memory/memoryServer';
 
 jest.mock('../../../src/services/media/accountMedia', () => ({
   saveRemovalList: jest.fn().mockResolvedValue(undefined),

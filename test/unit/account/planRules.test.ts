@@ -10,8 +10,8 @@ import { handleRedeemReceipt } from '../../../functions/src/billing/handleRedeem
 import { VERIFIER_TIMEOUT_MS } from '../../../functions/src/billing/queryVerifier';
 import { PLAN_GRACE_PERIOD_MS } from '../../../functions/src/settle/planExpiry';
 import { settleDueAccounts } from '../../../functions/src/settle/settleDueAccounts';
-import { addAccountHandlers } from '../../support/accountHandlers';
-import { createMemoryServer } from '../../support/memoryServer';
+import { addAccountHandlers } from '../../support/memory/accountHandlers';
+import { createMemoryServer } from '../../support/memory/memoryServer';
 
 jest.mock('firebase-functions/logger');
 

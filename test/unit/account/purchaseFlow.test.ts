@@ -5,8 +5,8 @@ import { openNodeReplica } from '../../../dev/client/nodeReplica';
 import { CallError } from '../../../domain/errorReasons';
 import { getAccountPrefix } from '../../../src/services/sync/storageKeys';
 import { OPEN_PURCHASE_TIMEOUT_MS, PurchaseFlow } from '../../../src/stores/purchaseFlow';
-import { addAccountHandlers } from '../../support/accountHandlers';
-import { createMemoryServer } from '../../support/memoryServer';
+import { addAccountHandlers } from '../../support/memory/accountHandlers';
+import { createMemoryServer } from '../../support/memory/memoryServer';
 
 const SILVER_REDEEMED = { status: 'redeemed', plan: 'silver' };
 

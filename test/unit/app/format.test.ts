@@ -2,12 +2,12 @@ import { execFileSync } from 'node:child_process';
 import { resolveLanguage } from '../../../src/i18n/languages';
 import { getFormatters, joinFacts } from '../../../src/utils/format';
 
-const format = getFormatters('en');
+const formatters = getFormatters('en');
 
 // Jest's `process.env` is a copy, so only a new process can have another time zone.
 function formatInTimeZone(timeZone: string, date: string) {
   const modulePath = JSON.stringify(require.resolve('../../../src/utils/format'));
-  const script = `process.stdout.write(require(${modulePath}).getFormatters().shortDate('${date}'))`;
+  const script = `process.stdout.write(require(${modulePath}).getFormatters().formatShortDate('${date}'))`;
   return execFileSync(process.execPath, ['--require', 'tsx/cjs', '--eval', script], {
     env: { ...process.env, TZ: timeZone },
     encoding: 'utf8',
@@ -16,15 +16,15 @@ function formatInTimeZone(timeZone: string, date: string) {
 
 describe('dates', () => {
   test.each([
-    ['dayMonth', '12 Dec'],
-    ['shortDate', 'Sat 12 Dec'],
-    ['mediumDate', '12 Dec 2026'],
-    ['longDate', '12 December 2026'],
-    ['monthLabel', 'December 2026'],
-    ['day', '12'],
-    ['weekday', 'Sat'],
-  ] as const)('%s gives "%s"', (formatter, expected) => {
-    expect(format[formatter]('2026-12-12')).toBe(expected);
+    ['formatDayMonth', '12 Dec'],
+    ['formatShortDate', 'Sat 12 Dec'],
+    ['formatMediumDate', '12 Dec 2026'],
+    ['formatLongDate', '12 December 2026'],
+    ['formatMonthLabel', 'December 2026'],
+    ['formatDay', '12'],
+    ['formatWeekday', 'Sat'],
+  ] as const)('%s gives "%s"', (formatterName, expected) => {
+    expect(formatters[formatterName]('2026-12-12')).toBe(expected);
   });
 
   test.each([
@@ -36,7 +36,7 @@ describe('dates', () => {
   });
 
   test('months are numbered from 1', () => {
-    expect(format.monthName(8)).toBe('August');
+    expect(formatters.formatMonthName(8)).toBe('August');
   });
 
   test.each([
@@ -45,26 +45,26 @@ describe('dates', () => {
     [3 * 3_600_000, '3 hours ago'],
   ])('%i ms in the past is "%s"', (elapsedMs, expected) => {
     const nowMs = Date.UTC(2026, 11, 12);
-    expect(format.relativeTime(nowMs - elapsedMs, nowMs)).toBe(expected);
+    expect(formatters.formatRelativeTime(nowMs - elapsedMs, nowMs)).toBe(expected);
   });
 });
 
 describe('numbers', () => {
   test.each([
-    ['integer', 1204, '1,204'],
-    ['integer', -3, '−3'],
-    ['decimal', 7, '7.0'],
-    ['decimal', -0.01, '0.0'],
-    ['number', 9, '9'],
-    ['number', 26.583, '26.6'],
-    ['signed', 10, '+10'],
-    ['signed', -1, '−1'],
-    ['signed', 0, '0'],
-    ['signed', 0.01, '0'],
-    ['percent', 0.756, '76%'],
-    ['percent', null, '–'],
-  ] as const)('%s formats %s as "%s"', (formatter, value, expected) => {
-    expect(format[formatter](value)).toBe(expected);
+    ['formatInteger', 1204, '1,204'],
+    ['formatInteger', -3, '−3'],
+    ['formatDecimal', 7, '7.0'],
+    ['formatDecimal', -0.01, '0.0'],
+    ['formatNumber', 9, '9'],
+    ['formatNumber', 26.583, '26.6'],
+    ['formatSigned', 10, '+10'],
+    ['formatSigned', -1, '−1'],
+    ['formatSigned', 0, '0'],
+    ['formatSigned', 0.01, '0'],
+    ['formatPercent', 0.756, '76%'],
+    ['formatPercent', null, '–'],
+  ] as const)('%s formats %s as "%s"', (formatterName, value, expected) => {
+    expect(formatters[formatterName](value)).toBe(expected);
   });
 
   test.each([
@@ -74,7 +74,7 @@ describe('numbers', () => {
     [250e6, '250 MB'],
     [1.95e9, '1.95 GB'],
   ])('%i bytes is "%s"', (byteCount, expected) => {
-    expect(format.bytes(byteCount)).toBe(expected);
+    expect(formatters.formatBytes(byteCount)).toBe(expected);
   });
 
   test.each([
@@ -83,7 +83,7 @@ describe('numbers', () => {
     [3432, '57:12'],
     [9000, '150:00'],
   ])('%d seconds on the clock is "%s"', (totalSeconds, expected) => {
-    expect(format.clock(totalSeconds)).toBe(expected);
+    expect(formatters.formatClock(totalSeconds)).toBe(expected);
   });
 });
 

@@ -4,7 +4,7 @@ import type { Game } from '../../../domain/records';
 import type { CreateFields } from '../../../domain/sync/changes';
 import { DAY_MS, MINUTE_MS } from '../../../domain/utils/time';
 import { findActionsPastLimit, getTimeline } from '../../../domain/games/timeline';
-import { applyChanges } from '../../support/applyChanges';
+import { applyChanges } from '../../support/data/applyChanges';
 
 const player = buildPlayer();
 

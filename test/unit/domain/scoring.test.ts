@@ -3,7 +3,7 @@ import { calculatePoints } from '../../../domain/games/points';
 import { isActiveRecord } from '../../../domain/records';
 import { buildScorecard } from '../../../domain/games/scorecard';
 import type { CreateFields } from '../../../domain/sync/changes';
-import { applyChanges } from '../../support/applyChanges';
+import { applyChanges } from '../../support/data/applyChanges';
 
 function buildScorecardOf(...gameFields: Partial<CreateFields<'game'>>[]) {
   const player = buildPlayer();

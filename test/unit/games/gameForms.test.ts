@@ -11,7 +11,7 @@ import {
 } from '../../../domain/games/gameForms';
 import type { Game, Match } from '../../../domain/records';
 import type { CreateFields } from '../../../domain/sync/changes';
-import { applyChanges } from '../../support/applyChanges';
+import { applyChanges } from '../../support/data/applyChanges';
 
 const [maya, theo] = [buildPlayer(), buildPlayer({ firstName: 'Theo' })];
 

@@ -3,7 +3,7 @@ import { sendChanges } from '../../../dev/client/nodeReplica';
 import type { ActionType } from '../../../domain/games/actionTypes';
 import type { Tally } from '../../../domain/games/tally';
 import { buildTimelineItems } from '../../../domain/games/timelineItems';
-import { createMemoryServer } from '../../support/memoryServer';
+import { createMemoryServer } from '../../support/memory/memoryServer';
 
 interface GameContent {
   actions?: [ActionType, number][];

@@ -8,7 +8,7 @@ import {
   createStopChanges,
 } from '../../../domain/live/clockChanges';
 import { MINUTE_MS } from '../../../domain/utils/time';
-import { setUpMatch } from '../../support/liveMatch';
+import { setUpMatch } from '../../support/memory/liveMatch';
 
 test('Start creates a game only for the players on the pitch', async () => {
   const { phone } = await setUpMatch();

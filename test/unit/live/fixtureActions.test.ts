@@ -5,7 +5,7 @@ import {
   getLoggingDevices,
   listFixtureActions,
 } from '../../../domain/live/fixtureActions';
-import { setUpMatch } from '../../support/liveMatch';
+import { setUpMatch } from '../../support/memory/liveMatch';
 
 test('an action for an unused substitute creates their game, at their own minute', async () => {
   const { phone, advanceMinutes } = await setUpMatch();

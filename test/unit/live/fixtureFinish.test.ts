@@ -5,7 +5,7 @@ import { createFinishChange } from '../../../domain/games/gameChanges';
 import type { Game } from '../../../domain/records';
 import { createSharedEditChanges } from '../../../domain/live/sharedFields';
 import { createDeleteChange } from '../../../domain/sync/changes';
-import { MATCH_ID, setUpMatch } from '../../support/liveMatch';
+import { MATCH_ID, setUpMatch } from '../../support/memory/liveMatch';
 
 async function setUpPlayedMatch() {
   const match = await setUpMatch();

@@ -1,7 +1,7 @@
 import { createStartChanges } from '../../../domain/live/clockChanges';
 import { createNewGameChange, getNewGameDefaults } from '../../../domain/live/newGame';
 import { createOpponentIndex, suggestOpponents } from '../../../domain/games/opponents';
-import { setUpMatch } from '../../support/liveMatch';
+import { setUpMatch } from '../../support/memory/liveMatch';
 
 const TODAY = '2026-12-19';
 

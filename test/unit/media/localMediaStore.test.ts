@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createLocalMediaStore } from '../../../dev/media/createLocalMediaStore';
-import { describeMediaStoreContract } from '../../support/mediaStoreContract';
-import { createMemoryPlatform, JPEG_BYTES } from '../../support/memoryMediaPlatform';
+import { describeMediaStoreContract } from '../../contracts/mediaStoreContract';
+import { createMemoryPlatform, JPEG_BYTES } from '../../support/memory/memoryMediaPlatform';
 
 describeMediaStoreContract('The local store', () => {
   const { files, addTemporaryFile, getFile } = createMemoryPlatform();

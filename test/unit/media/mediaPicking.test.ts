@@ -1,10 +1,10 @@
 import { buildMediaItem } from '../../../dev/client/changeBuilders';
 import { createDeleteChange } from '../../../domain/sync/changes';
 import { getImageGeometry } from '../../../src/services/media/imageGeometry';
-import { MediaPhone, runPendingWork } from '../../support/mediaPhone';
-import { ENCODED_PHOTO_BYTES, JPEG_BYTES } from '../../support/memoryMediaPlatform';
-import { createMemoryServer } from '../../support/memoryServer';
-import { buildBox, buildFileTypeBox, buildVideo, LOCATION_TEXT } from '../../support/videoFiles';
+import { MediaPhone, runPendingWork } from '../../support/memory/mediaPhone';
+import { ENCODED_PHOTO_BYTES, JPEG_BYTES } from '../../support/memory/memoryMediaPlatform';
+import { createMemoryServer } from '../../support/memory/memoryServer';
+import { buildBox, buildFileTypeBox, buildVideo, LOCATION_TEXT } from '../../support/data/videoFiles';
 
 let phone: MediaPhone;
 

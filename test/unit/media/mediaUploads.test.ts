@@ -5,8 +5,8 @@ import { isActiveRecord } from '../../../domain/records';
 import { createDeleteChange } from '../../../domain/sync/changes';
 import { MINUTE_MS } from '../../../domain/utils/time';
 import { STALL_TIMEOUT_MS } from '../../../src/stores/media/uploader';
-import { MediaPhone, runPendingWork } from '../../support/mediaPhone';
-import { createMemoryServer } from '../../support/memoryServer';
+import { MediaPhone, runPendingWork } from '../../support/memory/mediaPhone';
+import { createMemoryServer } from '../../support/memory/memoryServer';
 
 let phone: MediaPhone;
 

@@ -2,7 +2,7 @@ import { buildMediaItem, buildPlayer } from '../../../dev/client/changeBuilders'
 import { sendChanges } from '../../../dev/client/nodeReplica';
 import { createDeleteChange } from '../../../domain/sync/changes';
 import { DAY_MS } from '../../../domain/utils/time';
-import { createMemoryServer } from '../../support/memoryServer';
+import { createMemoryServer } from '../../support/memory/memoryServer';
 
 const STORED = { remoteId: 'remote-1', url: 'memory://1', thumbUrl: 'memory://1/thumbnail' };
 

@@ -11,7 +11,7 @@ import {
   encodeUint32,
   FRAME_DATA,
   LOCATION_TEXT,
-} from '../../support/videoFiles';
+} from '../../support/data/videoFiles';
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 1000 };
 

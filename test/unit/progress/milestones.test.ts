@@ -1,7 +1,7 @@
 import { findPersonalBests } from '../../../domain/progress/bests';
 import { findMilestoneEntry, findMilestones } from '../../../domain/progress/milestones';
 import type { JournalEntry } from '../../../domain/records';
-import { buildGameHistory, createPointsFields, repeatFields } from '../../support/gameHistory';
+import { buildGameHistory, createPointsFields, repeatFields } from '../../support/data/gameHistory';
 
 function findPointsMilestones(pointsByGame: number[]) {
   return findMilestones(buildGameHistory(pointsByGame.map(createPointsFields)));

@@ -4,7 +4,7 @@ import { selectPraise, type Praise } from '../../../domain/progress/praise';
 import type { Game } from '../../../domain/records';
 import { i18n, loadLocale } from '../../../src/i18n';
 import { describePraise } from '../../../src/utils/progressText';
-import { buildGameHistory, repeatFields, type GameFields } from '../../support/gameHistory';
+import { buildGameHistory, repeatFields, type GameFields } from '../../support/data/gameHistory';
 
 const SEASON_START_MONTH = 8;
 const SEASON_START_DATE = '2026-08-01';

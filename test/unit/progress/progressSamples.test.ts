@@ -9,14 +9,14 @@ import type { Game } from '../../../domain/records';
 import { buildScorecard } from '../../../domain/games/scorecard';
 import { replaySeason } from '../../../dev/replay/replaySeason';
 import { readSeasonFile } from '../../../dev/replay/seasonFile';
-import { createMemoryServer } from '../../support/memoryServer';
+import { createMemoryServer } from '../../support/memory/memoryServer';
 import {
   getSeasonPath,
   HAS_SAMPLES,
   readRawSeason,
   SEASON_FILE_NAMES,
   type RawSeasonGame,
-} from '../../support/sampleSeasons';
+} from '../../support/data/sampleSeasons';
 
 // The expected values come from the files' raw action lists and `expected` figures, with no code from domain/.
 

@@ -3,7 +3,7 @@ import { buildChartGeometry, findNearestIndex } from '../../../domain/progress/c
 import { buildChartSeries } from '../../../domain/progress/chartSeries';
 import { compareRecentGames, compareSeasons } from '../../../domain/progress/form';
 import { buildRateBasis } from '../../../domain/progress/rates';
-import { buildGameHistory, createPointsFields, repeatFields } from '../../support/gameHistory';
+import { buildGameHistory, createPointsFields, repeatFields } from '../../support/data/gameHistory';
 
 describe('rates', () => {
   test('exclude the actions of a game with no minutes', () => {

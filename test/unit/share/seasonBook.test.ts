@@ -15,14 +15,14 @@ import { i18n } from '../../../src/i18n';
 import { renderBook } from '../../../src/services/book/renderBook';
 import { getFormatters } from '../../../src/utils/format';
 import { SHARE_NAMESPACES } from '../../../src/utils/shareText';
-import { applyChanges } from '../../support/applyChanges';
-import { buildGameHistory, createPointsFields, repeatFields, type GameFields } from '../../support/gameHistory';
-import { createMemoryServer } from '../../support/memoryServer';
-import { getSeasonPath, HAS_SAMPLES, readRawSeason, SEASON_FILE_NAMES } from '../../support/sampleSeasons';
+import { applyChanges } from '../../support/data/applyChanges';
+import { buildGameHistory, createPointsFields, repeatFields, type GameFields } from '../../support/data/gameHistory';
+import { createMemoryServer } from '../../support/memory/memoryServer';
+import { getSeasonPath, HAS_SAMPLES, readRawSeason, SEASON_FILE_NAMES } from '../../support/data/sampleSeasons';
 
 const SEASON_YEAR = 2025;
 const FULL_DISCLOSURE = { names: true, score: true, ratings: true, mistakes: true };
-const text = { t: i18n.getFixedT('en', SHARE_NAMESPACES), format: getFormatters('en'), language: 'en' };
+const text = { t: i18n.getFixedT('en', SHARE_NAMESPACES), formatters: getFormatters('en'), language: 'en' };
 const [maya] = applyChanges([buildPlayer()]).values();
 
 function createSource(playerGames: Game[], disclosure: Disclosure, playerFields: Partial<Player> = {}) {

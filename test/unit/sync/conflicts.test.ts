@@ -2,8 +2,8 @@ import { buildAction, buildLiveGame } from '../../../dev/client/changeBuilders';
 import { createFinishChange } from '../../../domain/games/gameChanges';
 import type { Change, UpdateFields } from '../../../domain/sync/changes';
 import { DAY_MS, HOUR_MS } from '../../../domain/utils/time';
-import { createMemoryServer } from '../../support/memoryServer';
-import { TestPhone } from '../../support/testPhone';
+import { createMemoryServer } from '../../support/memory/memoryServer';
+import { TestPhone } from '../../support/memory/testPhone';
 
 async function createTwoPhonesOnOneGame() {
   const time = { now: Date.UTC(2026, 8, 12) };

@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '../../../dev/client/memoryStorage';
 import { openNodeReplica } from '../../../dev/client/nodeReplica';
 import storedValues from '../../fixtures/deviceFormat1.json';
-import { expectFixtureRecords, FIXTURE_TIME } from '../../support/frozenFormats';
+import { expectFixtureRecords, FIXTURE_TIME } from '../../support/data/frozenFormats';
 
 function openFixture() {
   const storage = createMemoryStorage(new Map(Object.entries(storedValues)));

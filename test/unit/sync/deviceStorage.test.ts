@@ -3,9 +3,9 @@ import { sendChanges } from '../../../dev/client/nodeReplica';
 import { createFinishChange } from '../../../domain/games/gameChanges';
 import { MEGABYTE } from '../../../domain/limits';
 import { getCachePrefix, getQueuePrefix } from '../../../src/services/sync/storageKeys';
-import { FaultyStorage } from '../../support/faultyStorage';
-import { createMemoryServer } from '../../support/memoryServer';
-import { TestPhone } from '../../support/testPhone';
+import { FaultyStorage } from '../../support/memory/faultyStorage';
+import { createMemoryServer } from '../../support/memory/memoryServer';
+import { TestPhone } from '../../support/memory/testPhone';
 
 /** A synced live game with one goal that is still in the queue. */
 async function createPhoneWithUnsentGoal() {

@@ -10,8 +10,8 @@ import { createActionMoveChanges } from '../../../domain/games/gameChanges';
 import { createDeleteChange } from '../../../domain/sync/changes';
 import { createMoveChanges } from '../../../domain/sync/parkedGroups';
 import { getTimeline } from '../../../domain/games/timeline';
-import { createMemoryServer } from '../../support/memoryServer';
-import { TestPhone } from '../../support/testPhone';
+import { createMemoryServer } from '../../support/memory/memoryServer';
+import { TestPhone } from '../../support/memory/testPhone';
 
 /** A Bronze account whose second player, with a game and a goal, is refused. */
 async function createRefusedPlayer() {

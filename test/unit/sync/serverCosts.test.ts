@@ -2,8 +2,8 @@ import { buildAction, buildFinishedGame, buildLiveGame } from '../../../dev/clie
 import { MAX_DOCUMENTS_PER_ACCOUNT } from '../../../domain/limits';
 import indexes from '../../../firestore.indexes.json';
 import { QUERY_OPERATORS } from '../../../functions/src/account/accountStore';
-import { createMemoryServer } from '../../support/memoryServer';
-import { TestPhone } from '../../support/testPhone';
+import { createMemoryServer } from '../../support/memory/memoryServer';
+import { TestPhone } from '../../support/memory/testPhone';
 
 async function createSyncedGame() {
   const server = createMemoryServer();

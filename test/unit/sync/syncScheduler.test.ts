@@ -4,7 +4,7 @@ import { openNodeReplica } from '../../../dev/client/nodeReplica';
 import { CallError } from '../../../domain/errorReasons';
 import { MINUTE_MS, SECOND_MS } from '../../../domain/utils/time';
 import { startSyncScheduler, type SyncScheduler } from '../../../src/stores/syncScheduler';
-import { createMemoryServer } from '../../support/memoryServer';
+import { createMemoryServer } from '../../support/memory/memoryServer';
 
 let scheduler: SyncScheduler;
 

@@ -5,8 +5,8 @@ import { assertImportSize } from '../../../domain/import/fileErrors';
 import { createOverlapAnswers } from '../../../domain/import/questions';
 import { readSheet } from '../../../domain/import/readSheet';
 import { INITIAL_DEFAULTS } from '../../../domain/import/types';
-import { createLargeSheet, previewSheet } from '../../support/importSheets';
-import { HAS_SAMPLES } from '../../support/sampleSeasons';
+import { createLargeSheet, previewSheet } from '../../support/data/importSheets';
+import { HAS_SAMPLES } from '../../support/data/sampleSeasons';
 
 /** Previews one game against Oakfield, with further semicolon-separated columns. */
 function previewRow(headers: string, cells: string, answers = {}) {

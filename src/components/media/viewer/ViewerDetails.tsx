@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { MediaItem } from '../../../../domain/records';
 import { createStyles } from '../../../hooks/createStyles';
-import { useFormat } from '../../../hooks/useFormat';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useMediaActions } from '../../../hooks/media/useMediaActions';
 import { useRecord } from '../../../hooks/data/useRecords';
 import { useUploadState } from '../../../hooks/media/useUploads';
@@ -23,7 +23,7 @@ interface ViewerDetailsProps {
 export function ViewerDetails({ item }: ViewerDetailsProps): ReactElement {
   const { t } = useTranslation(['media', 'common']);
   const { retryUpload } = useMediaActions();
-  const format = useFormat();
+  const { formatBytes, formatMediumDate } = useFormatters();
   const styles = useStyles();
   const player = useRecord('player', item.playerId);
   const game = useRecord('game', item.gameId);
@@ -32,8 +32,8 @@ export function ViewerDetails({ item }: ViewerDetailsProps): ReactElement {
     player?.firstName,
     game ? t('item.opponent', { opponent: game.opponent }) : t(`eventTypes.${item.eventType}`),
     item.minute === null ? null : t('item.minute', { minute: item.minute }),
-    format.mediumDate(item.date),
-    format.bytes(item.sizeBytes),
+    formatMediumDate(item.date),
+    formatBytes(item.sizeBytes),
   ]);
 
   return (

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
-import { readSignInCode } from '../../dev/client/inbox';
-import { readSignInLink } from '../../dev/client/signInLinks';
-import { LOOPBACK_HOST, PROJECT_ID } from '../../dev/ports';
-import { getLocalUrl } from '../../dev/runner/settings';
-import { createSessionServices } from '../../src/services/auth/createSessionServices';
-import { ports } from './environment';
+import { readSignInCode } from '../../../dev/client/inbox';
+import { readSignInLink } from '../../../dev/client/signInLinks';
+import { LOOPBACK_HOST, PROJECT_ID } from '../../../dev/ports';
+import { getLocalUrl } from '../../../dev/runner/settings';
+import { createSessionServices } from '../../../src/services/auth/createSessionServices';
+import { ports } from '../environment';
 
 export function createFirebaseClients() {
   const app = initializeApp({ apiKey: 'demo-key', projectId: PROJECT_ID }, randomUUID());

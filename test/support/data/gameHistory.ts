@@ -1,9 +1,9 @@
 import { addWeeks } from 'date-fns';
-import { parseCalendarDate, toCalendarDate } from '../../domain/utils/calendarDate';
-import { compareNewestFirst } from '../../domain/ordering';
-import { isActiveRecord } from '../../domain/records';
-import { prepareChanges, type CreateFields } from '../../domain/sync/changes';
-import { buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
+import { parseCalendarDate, toCalendarDate } from '../../../domain/utils/calendarDate';
+import { compareNewestFirst } from '../../../domain/ordering';
+import { isActiveRecord } from '../../../domain/records';
+import { prepareChanges, type CreateFields } from '../../../domain/sync/changes';
+import { buildFinishedGame, buildPlayer } from '../../../dev/client/changeBuilders';
 
 const FIRST_DATE = parseCalendarDate('2025-08-02');
 

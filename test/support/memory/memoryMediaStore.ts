@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { MediaStore, UploadFile } from '../../src/services/media/mediaStore';
+import type { MediaStore, UploadFile } from '../../../src/services/media/mediaStore';
 
 /** Accepts every upload at once, and keeps only its description. */
 export function createMemoryMediaStore() {

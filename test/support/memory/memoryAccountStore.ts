@@ -1,7 +1,7 @@
-import type { StoredRecord } from '../../domain/records';
-import type { AccountDocument } from '../../functions/src/account/accountDocument';
-import type { AccountStore, QueryField, StoreTransaction } from '../../functions/src/account/accountStore';
-import { createMutex } from '../../src/services/sync/mutex';
+import type { StoredRecord } from '../../../domain/records';
+import type { AccountDocument } from '../../../functions/src/account/accountDocument';
+import type { AccountStore, QueryField, StoreTransaction } from '../../../functions/src/account/accountStore';
+import { createMutex } from '../../../src/services/sync/mutex';
 
 /** Copies a document as Firestore does, which rejects `undefined`. */
 function copyDocument<Document>(document: Document): Document {

@@ -1,13 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
-import { App } from '../../App';
-import { sendChanges } from '../../dev/client/nodeReplica';
-import type { Plan } from '../../domain/account/plans';
-import type { Change } from '../../domain/sync/changes';
-import type { AppServices } from '../../src/services/appServices';
-import type { AuthService } from '../../src/services/auth/authService';
-import { createMemoryServer } from './memoryServer';
+import { App } from '../../../App';
+import { sendChanges } from '../../../dev/client/nodeReplica';
+import type { Plan } from '../../../domain/account/plans';
+import type { Change } from '../../../domain/sync/changes';
+import type { AppServices } from '../../../src/services/appServices';
+import type { AuthService } from '../../../src/services/auth/authService';
+import { createMemoryServer } from '../memory/memoryServer';
 
 interface RenderAppOptions {
   /** What the account already holds on the server. */

@@ -1,10 +1,10 @@
-import { DEFAULT_PERIOD_MS, type LocalPurchase } from '../../dev/billing/localReceipt';
-import { createLocalReceiptVerifier } from '../../dev/billing/localReceiptVerifier';
-import { buildReceipt } from '../../dev/client/receipts';
-import { MINUTE_MS } from '../../domain/utils/time';
-import { createFirestoreAccountStore } from '../../functions/src/account/firestoreAccountStore';
-import { handleRedeemReceipt } from '../../functions/src/billing/handleRedeemReceipt';
-import type { Caller } from '../../functions/src/callable';
+import { DEFAULT_PERIOD_MS, type LocalPurchase } from '../../../dev/billing/localReceipt';
+import { createLocalReceiptVerifier } from '../../../dev/billing/localReceiptVerifier';
+import { buildReceipt } from '../../../dev/client/receipts';
+import { MINUTE_MS } from '../../../domain/utils/time';
+import { createFirestoreAccountStore } from '../../../functions/src/account/firestoreAccountStore';
+import { handleRedeemReceipt } from '../../../functions/src/billing/handleRedeemReceipt';
+import type { Caller } from '../../../functions/src/callable';
 import { adminFirestore } from './admin';
 
 /** For running a handler in the test's process, on the Firestore emulator. */

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { readSignInCode } from '../../dev/client/inbox';
-import { ports } from './environment';
+import { readSignInCode } from '../../../dev/client/inbox';
+import { ports } from '../environment';
 
 export function getEmailField(page: Page) {
   return page.getByRole('textbox', { name: 'E-mail address' });

@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { buildLiveGame, buildPlayer } from '../../dev/client/changeBuilders';
-import { sendChanges } from '../../dev/client/nodeReplica';
-import type { SignedInClient } from '../../dev/client/signIn';
-import { MINUTE_MS } from '../../domain/utils/time';
-import type { CreateFields } from '../../domain/sync/changes';
+import { buildLiveGame, buildPlayer } from '../../../dev/client/changeBuilders';
+import { sendChanges } from '../../../dev/client/nodeReplica';
+import type { SignedInClient } from '../../../dev/client/signIn';
+import { MINUTE_MS } from '../../../domain/utils/time';
+import type { CreateFields } from '../../../domain/sync/changes';
 import { getButton, getField } from './controls';
-import { readServerRecords, setServerPlan } from './serverData';
+import { readServerRecords, setServerPlan } from '../emulator/serverData';
 import { signIn } from './signIn';
 
 export async function pressButtons(page: Page, ...names: string[]) {

@@ -1,10 +1,10 @@
-import { generateCsv, type CsvTable } from '../../domain/export/csvExport';
-import { guessMapping } from '../../domain/import/columnMapping';
-import { buildPreview } from '../../domain/import/preview';
-import { readSheet } from '../../domain/import/readSheet';
-import { INITIAL_DEFAULTS, type ImportSettings } from '../../domain/import/types';
-import { isActiveRecord, type RecordEntity } from '../../domain/records';
-import type { Change } from '../../domain/sync/changes';
+import { generateCsv, type CsvTable } from '../../../domain/export/csvExport';
+import { guessMapping } from '../../../domain/import/columnMapping';
+import { buildPreview } from '../../../domain/import/preview';
+import { readSheet } from '../../../domain/import/readSheet';
+import { INITIAL_DEFAULTS, type ImportSettings } from '../../../domain/import/types';
+import { isActiveRecord, type RecordEntity } from '../../../domain/records';
+import type { Change } from '../../../domain/sync/changes';
 import { applyChanges } from './applyChanges';
 
 /** Reads `content` with the guessed columns, as the app does before the user changes anything. */

@@ -1,8 +1,8 @@
-import type { SignedInClient } from '../../dev/client/signIn';
-import type { Plan } from '../../domain/account/plans';
-import { isActiveRecord, type RecordEntity, type StoredRecord } from '../../domain/records';
-import { PROTOCOL_VERSION } from '../../domain/sync/protocol';
-import type { AccountDocument } from '../../functions/src/account/accountDocument';
+import type { SignedInClient } from '../../../dev/client/signIn';
+import type { Plan } from '../../../domain/account/plans';
+import { isActiveRecord, type RecordEntity, type StoredRecord } from '../../../domain/records';
+import { PROTOCOL_VERSION } from '../../../domain/sync/protocol';
+import type { AccountDocument } from '../../../functions/src/account/accountDocument';
 import { adminFirestore } from './admin';
 
 export async function readServerAccount(uid: string) {

@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
-import type { SignedInClient } from '../../dev/client/signIn';
-import { createSignedInClient, createUniqueEmail } from './accounts';
+import type { SignedInClient } from '../../../dev/client/signIn';
+import { createSignedInClient, createUniqueEmail } from '../emulator/accounts';
 
 interface ConsoleGuard {
   /** Declares console errors that this test causes on purpose. Matched against "<text> (<url>)". */

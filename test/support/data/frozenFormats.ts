@@ -1,6 +1,6 @@
-import type { Game } from '../../domain/records';
-import { getTimeline } from '../../domain/games/timeline';
-import type { RecordView } from '../../src/services/sync/recordView';
+import type { Game } from '../../../domain/records';
+import { getTimeline } from '../../../domain/games/timeline';
+import type { RecordView } from '../../../src/services/sync/recordView';
 
 // The files in test/fixtures/*Format*.json were written by released code. Never regenerate them: add a migration.
 

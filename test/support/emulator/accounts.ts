@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createCallFunction } from '../../dev/client/callables';
-import { signInByEmail } from '../../dev/client/signIn';
-import { ports } from './environment';
+import { createCallFunction } from '../../../dev/client/callables';
+import { signInByEmail } from '../../../dev/client/signIn';
+import { ports } from '../environment';
 
 /** Tests share one backend and never clear it: a unique address is what isolates them. */
 export function createUniqueEmail() {

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { buildPlayer } from '../../dev/client/changeBuilders';
-import { decodeActionLog } from '../../domain/games/actionLog';
+import { buildPlayer } from '../../../dev/client/changeBuilders';
+import { decodeActionLog } from '../../../domain/games/actionLog';
 import { getButton } from './controls';
-import { readServerRecords } from './serverData';
+import { readServerRecords } from '../emulator/serverData';
 import { signIn } from './signIn';
 
 export const maya = buildPlayer();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { StoredRecord } from '../../domain/records';
-import { prepareChanges, type Change } from '../../domain/sync/changes';
+import type { StoredRecord } from '../../../domain/records';
+import { prepareChanges, type Change } from '../../../domain/sync/changes';
 
 /** Returns the records that `changes` produce in an empty account, by id. */
 export function applyChanges(changes: readonly Change[], now = 0) {

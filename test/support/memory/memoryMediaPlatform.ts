@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { DeviceFiles, MediaCodec } from '../../src/services/media/platformTypes';
-import { applyPatches, createByteSource } from './videoFiles';
+import type { DeviceFiles, MediaCodec } from '../../../src/services/media/platformTypes';
+import { applyPatches, createByteSource } from '../data/videoFiles';
 
 export const JPEG_BYTES = Buffer.from('ffd8ffe000104a4649460001', 'hex');
 export const ENCODED_PHOTO_BYTES = 3000;

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../src/services/sync/keyValueStorage';
+import type { KeyValueStorage } from '../../../src/services/sync/keyValueStorage';
 
 const NEVER = new Promise<never>(() => undefined);
 

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
-import { JPEG_BYTES } from './memoryMediaPlatform';
+import { JPEG_BYTES } from '../memory/memoryMediaPlatform';
 
 export function writeCacheFile(bytes: Buffer) {
   const file = new File(Paths.cache, randomUUID());

@@ -1,4 +1,4 @@
-import type { BytePatch, ByteSource } from '../../domain/media/bytes';
+import type { BytePatch, ByteSource } from '../../../domain/media/bytes';
 
 export const LOCATION_TEXT = '+51.5560-000.2795/';
 export const FRAME_DATA = 'frame data';

@@ -1,7 +1,7 @@
-import { createLocalReceiptVerifier } from '../../dev/billing/localReceiptVerifier';
-import { withSettle } from '../../functions/src/account/accountCallable';
-import { handleDeleteAccount } from '../../functions/src/account/handleDeleteAccount';
-import { handleRedeemReceipt } from '../../functions/src/billing/handleRedeemReceipt';
+import { createLocalReceiptVerifier } from '../../../dev/billing/localReceiptVerifier';
+import { withSettle } from '../../../functions/src/account/accountCallable';
+import { handleDeleteAccount } from '../../../functions/src/account/handleDeleteAccount';
+import { handleRedeemReceipt } from '../../../functions/src/billing/handleRedeemReceipt';
 import type { MemoryServer } from './memoryServer';
 
 /** Gives a memory server the local verifier, `redeemReceipt` and `deleteAccount`. */

@@ -1,6 +1,6 @@
 import { expect, test, type FileChooser, type Page } from '@playwright/test';
 import { truncateSync, writeFileSync } from 'node:fs';
-import { buildVideo } from './videoFiles';
+import { buildVideo } from '../data/videoFiles';
 
 type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
 

@@ -1,10 +1,10 @@
-import { buildLiveGame, buildPlayer } from '../../dev/client/changeBuilders';
-import { commitOrThrow, openNodeReplica } from '../../dev/client/nodeReplica';
-import { CallError } from '../../domain/errorReasons';
-import type { Game } from '../../domain/records';
-import type { Change } from '../../domain/sync/changes';
-import type { CallFunction } from '../../src/services/callFunction';
-import type { Replica } from '../../src/stores/replica';
+import { buildLiveGame, buildPlayer } from '../../../dev/client/changeBuilders';
+import { commitOrThrow, openNodeReplica } from '../../../dev/client/nodeReplica';
+import { CallError } from '../../../domain/errorReasons';
+import type { Game } from '../../../domain/records';
+import type { Change } from '../../../domain/sync/changes';
+import type { CallFunction } from '../../../src/services/callFunction';
+import type { Replica } from '../../../src/stores/replica';
 import { FaultyStorage } from './faultyStorage';
 import type { MemoryServer } from './memoryServer';
 

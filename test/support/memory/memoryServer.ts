@@ -1,9 +1,9 @@
-import type { Plan } from '../../domain/account/plans';
-import { createAccountDocument } from '../../functions/src/account/accountDocument';
-import { handleSync } from '../../functions/src/sync/handleSync';
-import type { PullLimits } from '../../functions/src/sync/pullRecords';
-import { handleFinishUpload, handleStartUpload } from '../../functions/src/uploads/uploadHandlers';
-import type { CallableName, CallFunction } from '../../src/services/callFunction';
+import type { Plan } from '../../../domain/account/plans';
+import { createAccountDocument } from '../../../functions/src/account/accountDocument';
+import { handleSync } from '../../../functions/src/sync/handleSync';
+import type { PullLimits } from '../../../functions/src/sync/pullRecords';
+import { handleFinishUpload, handleStartUpload } from '../../../functions/src/uploads/uploadHandlers';
+import type { CallableName, CallFunction } from '../../../src/services/callFunction';
 import { MemoryAccountStore } from './memoryAccountStore';
 
 interface MemoryServerOptions {

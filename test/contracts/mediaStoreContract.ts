@@ -1,7 +1,7 @@
 import { storedFileSchema } from '../../domain/media/uploadProtocol';
 import type { MediaStore, UploadFile } from '../../src/services/media/mediaStore';
-import { JPEG_BYTES } from './memoryMediaPlatform';
-import { buildVideo } from './videoFiles';
+import { JPEG_BYTES } from '../support/memory/memoryMediaPlatform';
+import { buildVideo } from '../support/data/videoFiles';
 
 interface MediaStoreFixture {
   store: MediaStore;

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { commitOrThrow, restoreReplica, sendChanges } from '../../dev/client/nodeReplica';
-import type { ActionType } from '../../domain/games/actionTypes';
-import { createSubstitutionChanges } from '../../domain/live/clockChanges';
-import { createLogChanges } from '../../domain/live/fixtureActions';
-import { createFixtureFinishChanges, getFinishDefaults, type FixtureResult } from '../../domain/live/fixtureFinish';
-import { listResumableFixtures, readLiveFixture, type LiveFixture } from '../../domain/live/liveFixture';
-import { createNewGameChange } from '../../domain/live/newGame';
-import type { Change } from '../../domain/sync/changes';
-import { MINUTE_MS } from '../../domain/utils/time';
-import type { Replica } from '../../src/stores/replica';
+import { commitOrThrow, restoreReplica, sendChanges } from '../../../dev/client/nodeReplica';
+import type { ActionType } from '../../../domain/games/actionTypes';
+import { createSubstitutionChanges } from '../../../domain/live/clockChanges';
+import { createLogChanges } from '../../../domain/live/fixtureActions';
+import { createFixtureFinishChanges, getFinishDefaults, type FixtureResult } from '../../../domain/live/fixtureFinish';
+import { listResumableFixtures, readLiveFixture, type LiveFixture } from '../../../domain/live/liveFixture';
+import { createNewGameChange } from '../../../domain/live/newGame';
+import type { Change } from '../../../domain/sync/changes';
+import { MINUTE_MS } from '../../../domain/utils/time';
+import type { Replica } from '../../../src/stores/replica';
 import { createMemoryServer } from './memoryServer';
 
 export const MATCH_ID = 'match';

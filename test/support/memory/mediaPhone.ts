@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { CallError } from '../../domain/errorReasons';
-import type { MediaItem } from '../../domain/records';
-import type { MediaFields } from '../../domain/schemas';
-import type { CallableName } from '../../src/services/callFunction';
-import type { MediaPicker, MediaSource, PickedFile } from '../../src/services/media/pickerTypes';
-import { RemovalList } from '../../src/services/media/removalList';
-import { DraftSession } from '../../src/stores/media/draftSession';
-import { MediaLibrary } from '../../src/stores/media/mediaLibrary';
+import { CallError } from '../../../domain/errorReasons';
+import type { MediaItem } from '../../../domain/records';
+import type { MediaFields } from '../../../domain/schemas';
+import type { CallableName } from '../../../src/services/callFunction';
+import type { MediaPicker, MediaSource, PickedFile } from '../../../src/services/media/pickerTypes';
+import { RemovalList } from '../../../src/services/media/removalList';
+import { DraftSession } from '../../../src/stores/media/draftSession';
+import { MediaLibrary } from '../../../src/stores/media/mediaLibrary';
 import { createMemoryPlatform } from './memoryMediaPlatform';
 import { createMemoryMediaStore } from './memoryMediaStore';
 import type { MemoryServer } from './memoryServer';
 import { TestPhone } from './testPhone';
-import { buildVideo } from './videoFiles';
+import { buildVideo } from '../data/videoFiles';
 
 /** Runs everything that is due within `durationMs`. Needs Jest's fake timers. */
 export function runPendingWork(durationMs = 1000) {
