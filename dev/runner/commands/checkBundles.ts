@@ -2,12 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { findBundleFaults } from '../bundleSources';
+import { exportProductionApp } from '../productionExport';
 import { RunnerError } from '../RunnerError';
-import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from '../settings';
-import { getPackageBinary, runCommand, type Supervisor } from '../Supervisor';
-
-const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
-const PLATFORMS = ['ios', 'android'];
+import { ROOT_DIRECTORY } from '../settings';
+import { runCommand, type Supervisor } from '../Supervisor';
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const metafileSchema = z.object({ inputs: z.record(z.string(), z.unknown()) });
@@ -31,17 +29,7 @@ async function checkFunctionsBundle(supervisor: Supervisor): Promise<void> {
 }
 
 async function checkAppBundles(supervisor: Supervisor): Promise<void> {
-  const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  // The Hermes compiler has no build for Linux on Arm.
-  const bytecodeArgs = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  const isBuilt = await supervisor.runProcess({
-    command: getPackageBinary('expo'),
-    args: ['export', ...platformArgs, ...bytecodeArgs, '--source-maps', '--output-dir', EXPORT_DIRECTORY],
-    env: EXPO_ENVIRONMENT,
-  });
-  if (!isBuilt) throw new RunnerError('The iOS and Android export failed.');
-  for (const platform of PLATFORMS) {
-    const directory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
+  for (const { platform, directory } of await exportProductionApp(supervisor, ['ios', 'android'])) {
     const sources = readdirSync(directory)
       .filter((fileName) => fileName.endsWith('.map'))
       .flatMap((fileName) => sourceMapSchema.parse(readJson(directory, fileName)).sources);
