@@ -22,12 +22,16 @@ export interface DateFormatters {
   formatDay: (date: string) => string;
   /** "Sat" */
   formatWeekday: (date: string) => string;
-  /** "August" for 8. */
+  /** "August" for 8. It is a label, so it is capitalised in every language. */
   formatMonthName: (month: number) => string;
   /** "7 February 2027": the date of `timestampMs` in the device's time zone. */
   formatTimestampDate: (timestampMs: number) => string;
   /** "5 minutes ago", or "just now" within a minute. */
   formatRelativeTime: (timestampMs: number, nowMs: number) => string;
+}
+
+function capitaliseText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function createDateFormatters(language: Language): DateFormatters {
@@ -45,7 +49,7 @@ export function createDateFormatters(language: Language): DateFormatters {
     formatMonthLabel: createFormatter(datePatterns.monthLabel),
     formatDay: createFormatter('d'),
     formatWeekday: createFormatter('EEE'),
-    formatMonthName: (month) => format(new Date(2000, month - 1, 1), 'LLLL', { locale }),
+    formatMonthName: (month) => capitaliseText(format(new Date(2000, month - 1, 1), 'LLLL', { locale })),
     formatTimestampDate: (timestampMs) => format(timestampMs, datePatterns.long, { locale }),
     formatRelativeTime: (timestampMs, nowMs) =>
       Math.abs(nowMs - timestampMs) < MINUTE_MS

@@ -82,7 +82,8 @@ export function useExport(): Exporter {
       finishedGames,
       usesDecimalComma: getLocales()[0].decimalSeparator === ',',
     };
-    exportFile({ baseName: `${table} ${playerName}`, extension: 'csv' }, async (write, reportProgress) => {
+    const baseName = t(`export.fileName.${table}`, { name: playerName });
+    exportFile({ baseName, extension: 'csv' }, async (write, reportProgress) => {
       for (const { text, progress } of generateCsv(table, source)) {
         await write(new TextEncoder().encode(text));
         await reportProgress(progress);
@@ -91,8 +92,11 @@ export function useExport(): Exporter {
   }
 
   function exportArchive(part: ArchivePart): void {
-    const partSuffix = archiveParts.length > 1 ? `${archiveParts.indexOf(part) + 1} of ${archiveParts.length}` : '';
-    exportFile({ baseName: `full copy ${partSuffix}`, extension: 'zip' }, async (write, reportProgress) => {
+    const baseName =
+      archiveParts.length > 1
+        ? t('export.fileName.part', { part: archiveParts.indexOf(part) + 1, total: archiveParts.length })
+        : t('export.fileName.fullCopy');
+    exportFile({ baseName, extension: 'zip' }, async (write, reportProgress) => {
       const recordsJson = generateRecordsJson(records, Date.now());
       const missingPaths = await writeArchive({ recordsJson, part, openMediaFile, write, reportProgress });
       if (missingPaths.length === 0) return;
