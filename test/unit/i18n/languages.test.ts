@@ -32,8 +32,10 @@ test.each([
   ['it', 'sab 1 mar', '1 marzo 2025', 'marzo 2025'],
   ['pt', 'sáb, 1 mar', '1 de março de 2025', 'março de 2025'],
 ])('dates in %s are "%s", "%s" and "%s"', (language, ...expected) => {
-  const { shortDate, longDate, monthLabel } = getFormatters(language);
-  expect([shortDate, longDate, monthLabel].map((formatDate) => formatDate('2025-03-01'))).toEqual(expected);
+  const { formatShortDate, formatLongDate, formatMonthLabel } = getFormatters(language);
+  expect([formatShortDate, formatLongDate, formatMonthLabel].map((formatDate) => formatDate('2025-03-01'))).toEqual(
+    expected,
+  );
 });
 
 test.each([
@@ -43,7 +45,7 @@ test.each([
   ['it', '1,95 GB'],
   ['pt', '1,95 GB'],
 ])('a size in %s is "%s"', (language, expected) => {
-  expect(getFormatters(language).bytes(1.95e9)).toBe(expected);
+  expect(getFormatters(language).formatBytes(1.95e9)).toBe(expected);
 });
 
 test.each([
