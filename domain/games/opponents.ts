@@ -1,14 +1,8 @@
 import type { Game } from '../records';
-
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
-const APOSTROPHE_PATTERN = /['’]/g;
+import { toSearchKey } from '../utils/text';
 
 /** Opponent names, keyed by their search form, most recently played first. */
 export type OpponentIndex = ReadonlyMap<string, string>;
-
-export function toSearchKey(name: string): string {
-  return name.trim().toLowerCase().normalize('NFD').replace(COMBINING_MARK_PATTERN, '').replace(APOSTROPHE_PATTERN, '');
-}
 
 /** `games` is newest first, so the latest spelling of a name is kept. */
 export function createOpponentIndex(games: readonly Pick<Game, 'opponent'>[]): OpponentIndex {

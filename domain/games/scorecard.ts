@@ -1,3 +1,4 @@
+import { calculateAverage, calculateSum } from '../utils/numbers';
 import { getActionTypes, type ActionCategory, type ActionType } from './actionTypes';
 import { calculateActionPoints, calculateMinutePoints } from './points';
 import type { Game } from '../records';
@@ -28,14 +29,6 @@ export interface Scorecard {
   readonly shooting: SuccessRate;
   readonly passing: SuccessRate;
   readonly dribbling: SuccessRate;
-}
-
-export function calculateSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-export function calculateAverage(values: readonly number[]): number | null {
-  return values.length === 0 ? null : calculateSum(values) / values.length;
 }
 
 function calculateCategoryTotal(tally: Tally, category: ActionCategory): CategoryTotal {

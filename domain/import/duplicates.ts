@@ -1,4 +1,5 @@
 import type { Game } from '../records';
+import { groupItems } from '../utils/groupItems';
 import type { ImportPreview } from './preview';
 import { toLookupKey } from './text';
 import type { ImportedGame } from './types';
@@ -23,11 +24,7 @@ function hasSameFigures(left: ComparableGame, right: ComparableGame): boolean {
  * opponent. Among several such rows it takes the most similar, and otherwise the first.
  */
 function findDuplicates(games: readonly ImportedGame[], existingGames: readonly ComparableGame[]): Set<ImportedGame> {
-  const unmatchedByKey = new Map<string, ComparableGame[]>();
-  for (const game of existingGames) {
-    const key = getFixtureKey(game);
-    unmatchedByKey.set(key, [...(unmatchedByKey.get(key) ?? []), game]);
-  }
+  const unmatchedByKey: Map<string, ComparableGame[]> = groupItems(existingGames, getFixtureKey);
 
   const candidates = games.map((game) => ({ game, unmatchedGames: unmatchedByKey.get(getFixtureKey(game)) ?? [] }));
   const duplicates = new Set<ImportedGame>();

@@ -1,5 +1,6 @@
 import type { Game } from '../records';
 import type { Change } from '../sync/changes';
+import { groupItems } from '../utils/groupItems';
 import type { ImportedGame } from './types';
 
 interface ImportTarget {
@@ -35,15 +36,12 @@ export interface PastImport {
 
 /** Returns the latest import first. */
 export function listPastImports(games: readonly Game[]): PastImport[] {
-  const importsById = new Map<string, PastImport>();
-  for (const game of games) {
-    const { importId: id, playerId, createdAt } = game;
-    if (id === null) continue;
-    const pastImport = importsById.get(id) ?? { id, playerId, importedAt: createdAt, games: [] };
-    pastImport.games.push(game);
-    importsById.set(id, pastImport);
-  }
-  return [...importsById.values()].sort((left, right) => right.importedAt - left.importedAt);
+  return [...groupItems(games, (game) => game.importId)]
+    .flatMap(([id, importedGames]) => {
+      const [{ playerId, createdAt }] = importedGames;
+      return id === null ? [] : { id, playerId, importedAt: createdAt, games: importedGames };
+    })
+    .sort((left, right) => right.importedAt - left.importedAt);
 }
 
 export function isEditedSinceImport(game: Game): boolean {

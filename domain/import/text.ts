@@ -1,11 +1,11 @@
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+import { foldText } from '../utils/text';
+
 /** Keeps `%`, so that a percentage column is not taken for a count. */
 const WORD_PATTERN = /[\p{L}%]+|\d+/gu;
 
 /** Splits `text` into lower-case words and numbers with no accents. */
 export function splitWords(text: string): string[] {
-  const foldedText = text.toLowerCase().normalize('NFD').replace(COMBINING_MARK_PATTERN, '').replace(/ß/g, 'ss');
-  return foldedText.match(WORD_PATTERN) ?? [];
+  return foldText(text).replace(/ß/g, 'ss').match(WORD_PATTERN) ?? [];
 }
 
 /** Equal for texts that differ only in letter case, accents, spacing or punctuation. */

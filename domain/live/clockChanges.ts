@@ -1,3 +1,4 @@
+import { clampNumber } from '../utils/numbers';
 import { correctClock, getElapsedMs, isClockRunning, MAX_CLOCK_MS, pauseClock, startClock, type Clock } from './clock';
 import { findParticipant, getBenchPlayerIds, type LiveFixture, type Participant } from './liveFixture';
 import { createMissingGameChanges } from './matchGames';
@@ -32,7 +33,7 @@ function getPitchParticipants(fixture: LiveFixture): Participant[] {
 }
 
 function shiftClock(clock: Clock, offsetMs: number, now: number): Clock {
-  return correctClock(clock, Math.min(Math.max(getElapsedMs(clock, now) + offsetMs, 0), MAX_CLOCK_MS), now);
+  return correctClock(clock, clampNumber(getElapsedMs(clock, now) + offsetMs, 0, MAX_CLOCK_MS), now);
 }
 
 export function createStartChanges(fixture: LiveFixture, now: number): Change[] {

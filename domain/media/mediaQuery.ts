@@ -1,4 +1,5 @@
 import type { MediaItem } from '../records';
+import { calculateSum } from '../utils/numbers';
 
 /** Describes a list of items, so that the viewer can page through the list from which it was opened. */
 export interface MediaQuery {
@@ -33,5 +34,5 @@ export function selectMediaItems(items: readonly MediaItem[], query: MediaQuery)
 }
 
 export function sumSizeBytes(files: readonly Pick<MediaItem, 'sizeBytes'>[]): number {
-  return files.reduce((total, file) => total + file.sizeBytes, 0);
+  return calculateSum(files.map((file) => file.sizeBytes));
 }

@@ -1,3 +1,4 @@
+import { calculateSum } from '../utils/numbers';
 import { readFourCharacterCode, readUint64 } from './bytes';
 import { getRequiredBox, MalformedVideoError, type Box, type BoxReader } from './videoBoxes';
 
@@ -63,6 +64,6 @@ export async function findTelemetryRanges(reader: BoxReader, track: Box): Promis
     samplesPerChunk = chunkRuns.get(chunkIndex) ?? samplesPerChunk;
     const chunkSampleSizes = sampleSizes.slice(sampleIndex, sampleIndex + samplesPerChunk);
     sampleIndex += samplesPerChunk;
-    return { start, end: chunkSampleSizes.reduce((end, size) => end + size, start) };
+    return { start, end: start + calculateSum(chunkSampleSizes) };
   });
 }

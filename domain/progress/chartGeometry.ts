@@ -1,4 +1,4 @@
-import { calculateAverage } from '../games/scorecard';
+import { calculateAverage, clampNumber } from '../utils/numbers';
 
 const MAX_TICK_INTERVAL_COUNT = 4;
 const TICK_STEP_FACTORS = [1, 2, 5];
@@ -57,8 +57,10 @@ function calculateTickValues(min: number, max: number): number[] {
 }
 
 function buildLinePath(points: readonly ChartPoint[]): string {
-  const round = (coordinate: number): number => Math.round(coordinate * 10) / 10;
-  return points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${round(x)} ${round(y)}`).join('');
+  const roundCoordinate = (coordinate: number): number => Math.round(coordinate * 10) / 10;
+  return points
+    .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${roundCoordinate(x)} ${roundCoordinate(y)}`)
+    .join('');
 }
 
 /** Returns null when `values` is empty. A single value is centred horizontally. */
@@ -92,7 +94,7 @@ export function buildChartGeometry(values: readonly number[], frame: ChartFrame)
 
   const points = values.map((value, index) => ({ x: getX(index), y: getY(value) }));
   const linePath = buildLinePath(points);
-  const baselineY = getY(Math.min(Math.max(0, scaleMin), scaleMax));
+  const baselineY = getY(clampNumber(0, scaleMin, scaleMax));
   return {
     points,
     linePath,
@@ -111,5 +113,5 @@ export function buildChartGeometry(values: readonly number[], frame: ChartFrame)
 export function findNearestIndex(x: number, valueCount: number, { width, inset }: ChartFrame): number {
   const lastIndex = valueCount - 1;
   const index = Math.round(((x - inset) / (width - 2 * inset)) * lastIndex);
-  return Math.min(Math.max(index, 0), lastIndex);
+  return clampNumber(index, 0, lastIndex);
 }

@@ -23,13 +23,3 @@ export function filterGames(games: readonly Game[], filter: GameFilter, seasonSt
 export function listSeasonYears(games: readonly Game[], seasonStartMonth: number): number[] {
   return [...new Set(games.map((game) => getSeasonYear(game.date, seasonStartMonth)))];
 }
-
-export function groupGamesByPlayerId(games: readonly Game[]): ReadonlyMap<string, readonly Game[]> {
-  const gamesByPlayerId = new Map<string, Game[]>();
-  for (const game of games) {
-    const playerGames = gamesByPlayerId.get(game.playerId);
-    if (playerGames) playerGames.push(game);
-    else gamesByPlayerId.set(game.playerId, [game]);
-  }
-  return gamesByPlayerId;
-}

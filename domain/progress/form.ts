@@ -1,5 +1,5 @@
 import type { Game } from '../records';
-import { calculateAverage } from '../games/scorecard';
+import { calculateAverage } from '../utils/numbers';
 import { filterGames } from './filters';
 import { buildRateBasis } from './rates';
 

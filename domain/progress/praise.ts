@@ -1,7 +1,8 @@
 import { ACTION_DEFINITIONS } from '../games/actionTypes';
 import type { Game } from '../records';
-import { buildScorecard, calculateAverage } from '../games/scorecard';
+import { buildScorecard } from '../games/scorecard';
 import { getSeasonYear } from '../seasons';
+import { calculateAverage } from '../utils/numbers';
 import { MIN_COMPARISON_GAME_COUNT } from './bests';
 import { filterGames } from './filters';
 import { ACTION_METRICS, ACTION_TYPES_BY_METRIC, countMetricActions, type ActionMetric } from './metrics';

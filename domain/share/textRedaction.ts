@@ -1,4 +1,4 @@
-import { toSearchKey } from '../games/opponents';
+import { toSearchKey } from '../utils/text';
 import type { Disclosure } from './disclosure';
 
 export const REDACTION_MARK = '[…]';

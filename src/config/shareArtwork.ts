@@ -1,3 +1,5 @@
+import { clampNumber } from '../../domain/utils/numbers';
+
 export const POSTER_PIXEL_WIDTH = 1080;
 
 /** The square artwork of a poster or book cover with no photo: a tilted pitch behind the shirt number. */
@@ -23,5 +25,5 @@ const MIN_NAME_SCALE = 0.4;
 
 /** Returns the factor for the font size of a headline `name`. At the minimum, 60 characters take two lines. */
 export function calculateNameScale(name: string): number {
-  return Math.max(MIN_NAME_SCALE, Math.min(1, FULL_SIZE_NAME_LENGTH / name.length));
+  return clampNumber(FULL_SIZE_NAME_LENGTH / name.length, MIN_NAME_SCALE, 1);
 }

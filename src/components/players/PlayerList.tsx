@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { filterGames, groupGamesByPlayerId } from '../../../domain/progress/filters';
+import { filterGames } from '../../../domain/progress/filters';
 import type { Player } from '../../../domain/records';
 import { formatSeasonYear } from '../../../domain/seasons';
+import { groupItems } from '../../../domain/utils/groupItems';
 import { createStyles } from '../../hooks/createStyles';
 import { useCurrentSeasonYear } from '../../hooks/players/useCurrentSeasonYear';
 import { useFinishedGames, useSettings } from '../../hooks/data/useRecords';
@@ -27,7 +28,8 @@ export function PlayerList({ players, onAddPlayer }: PlayerListProps): ReactElem
   const { seasonStartMonth } = useSettings();
   const seasonYear = useCurrentSeasonYear();
   const games = useFinishedGames();
-  const seasonGamesByPlayerId = groupGamesByPlayerId(filterGames(games, { seasonYear }, seasonStartMonth));
+  const seasonGames = filterGames(games, { seasonYear }, seasonStartMonth);
+  const seasonGamesByPlayerId = groupItems(seasonGames, (game) => game.playerId);
   const seasonLabel = formatSeasonYear(seasonYear, seasonStartMonth);
 
   return (

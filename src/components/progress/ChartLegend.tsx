@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Line } from 'react-native-svg';
 import { MAX_SPARSE_VALUE_COUNT, MOVING_AVERAGE_WINDOW } from '../../../domain/progress/chartGeometry';
-import { calculateAverage } from '../../../domain/games/scorecard';
+import { calculateAverage } from '../../../domain/utils/numbers';
 import type { ColorName } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { clampNumber } from '../../../domain/utils/numbers';
 import type { ColorName } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
@@ -17,7 +18,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, progress, valueText, color = 'primary' }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const percentage = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percentage = Math.round(clampNumber(progress, 0, 1) * 100);
   return (
     <View
       accessible

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { toSearchKey } from '../../../domain/utils/text';
 import { createStyles } from '../../hooks/createStyles';
 import { AppText } from './AppText';
 import { InputBox } from './InputBox';
@@ -15,15 +16,6 @@ interface SearchableOptionListProps<Value> {
   renderOption: (option: SelectOption<Value>) => ReactElement;
 }
 
-/** Removes case and accents, so that "malaga" finds "Málaga". */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
-
 export function SearchableOptionList<Value>({
   label,
   options,
@@ -33,11 +25,9 @@ export function SearchableOptionList<Value>({
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
-  const searchText = normalizeSearchText(query);
-  const matches = searchText
-    ? options.filter((option) =>
-        normalizeSearchText(`${option.label} ${option.description ?? ''}`).includes(searchText),
-      )
+  const searchKey = toSearchKey(query);
+  const matches = searchKey
+    ? options.filter((option) => toSearchKey(`${option.label} ${option.description ?? ''}`).includes(searchKey))
     : options;
 
   return (

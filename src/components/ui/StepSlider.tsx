@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { clampNumber } from '../../../domain/utils/numbers';
 import type { ColorName } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -42,8 +43,8 @@ export function StepSlider({
   const isEmpty = value === null;
   const valueText = isEmpty && emptyLabel ? emptyLabel : formatValue(value);
 
-  function changeBy(delta: number): void {
-    onChange(Math.min(max, Math.max(min, (value ?? middleValue) + delta)));
+  function shiftValue(delta: number): void {
+    onChange(clampNumber((value ?? middleValue) + delta, min, max));
   }
 
   const readout = (
@@ -71,7 +72,7 @@ export function StepSlider({
           icon="remove"
           label={t('fields.decrease', { label })}
           disabled={value === min}
-          onPress={() => changeBy(-step)}
+          onPress={() => shiftValue(-step)}
         />
         <SliderTrack
           label={label}
@@ -88,7 +89,7 @@ export function StepSlider({
           icon="add"
           label={t('fields.increase', { label })}
           disabled={value === max}
-          onPress={() => changeBy(step)}
+          onPress={() => shiftValue(step)}
         />
       </Row>
     </FieldFrame>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { emailSchema } from '../../../domain/account/signIn';
 import { DeletionSummary } from '../../components/account/DeletionSummary';
 import { RestoreGate } from '../../components/sync/RestoreGate';
 import { AppText, BackHeader, Button, Notice, Screen } from '../../components/ui';
@@ -21,7 +22,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   const submitForm = handleSubmit(async ({ typedEmail }) => {
     setOutcome(null);
-    if (typedEmail.trim().toLowerCase() === email) setOutcome(await deleteAccount());
+    if (emailSchema.safeParse(typedEmail).data === email) setOutcome(await deleteAccount());
     else setError('typedEmail', { message: t('deletion.mismatch', { email }) }, { shouldFocus: true });
   });
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countActions } from '../../../domain/games/tally';
+import { calculateSum } from '../../../domain/utils/numbers';
 import { PlayerFilter } from '../../components/players/PlayerFilter';
 import { RestoreGate } from '../../components/sync/RestoreGate';
 import { TaskProgress } from '../../components/transfer/TaskProgress';
@@ -17,7 +18,7 @@ export function ExportScreen(): ReactElement {
   const [playerId, setPlayerId] = useState<string | null>(null);
   const player = players.find(({ id }) => id === playerId);
   const games = useFinishedGames(player?.id);
-  const actionCount = games.reduce((count, game) => count + countActions(game.tally), 0);
+  const actionCount = calculateSum(games.map((game) => countActions(game.tally)));
   const { progress, cancelTask, hasFailed, archiveParts, exportCsv, exportArchive } = useExport();
   const isBusy = progress !== null;
   const isSplit = archiveParts.length > 1;
