@@ -20,6 +20,10 @@ export interface NumberFormatters {
   formatNumber: (value: number | null) => string;
   /** "+10", "−1", "0" */
   formatSigned: (value: number | null) => string;
+  /** "13 Points", "−1 Point" */
+  formatPoints: (points: number) => string;
+  /** "+10 Points" */
+  formatSignedPoints: (points: number) => string;
   /** "76%" for 0.76. */
   formatPercent: (ratio: number | null) => string;
   /** "1.95 GB": powers of ten, to three significant digits. */
@@ -44,12 +48,17 @@ function formatClock(totalSeconds: number): string {
 }
 
 export function createNumberFormatters(language: Language): NumberFormatters {
+  const formatInteger = createFormatter(language, { maximumFractionDigits: 0 });
   const formatNumber = createFormatter(language, { maximumFractionDigits: 1 });
   const formatUnitCount = createFormatter(language, { maximumFractionDigits: 2 });
 
   function formatSigned(value: number | null): string {
     const text = formatNumber(value);
     return value !== null && value > 0 && text !== '0' ? `+${text}` : text;
+  }
+
+  function addPointsUnit(points: number, pointsText: string): string {
+    return i18n.t('pointsCount', { ns: 'games', lng: language, count: Math.abs(points), points: pointsText });
   }
 
   function formatBytes(byteCount: number): string {
@@ -60,10 +69,12 @@ export function createNumberFormatters(language: Language): NumberFormatters {
   }
 
   return {
-    formatInteger: createFormatter(language, { maximumFractionDigits: 0 }),
+    formatInteger,
     formatDecimal: createFormatter(language, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
     formatNumber,
     formatSigned,
+    formatPoints: (points) => addPointsUnit(points, formatInteger(points)),
+    formatSignedPoints: (points) => addPointsUnit(points, formatSigned(points)),
     formatPercent: createFormatter(language, { style: 'percent' }),
     formatBytes,
     formatClock,

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { ACTION_CATEGORIES, getActionTypes, type ActionType } from '../../../domain/games/actionTypes';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
+import { getCategoryColor } from '../../utils/scoreColors';
 import { AppText, FieldFrame, Row, Touchable } from '../ui';
-import { getActionColor } from './actionColor';
 
 interface ActionTypeFieldProps {
   value: ActionType | undefined;
@@ -21,7 +21,7 @@ export function ActionTypeField({ value, onChange, includesSave, error }: Action
   const styles = useStyles();
 
   function renderOption(type: ActionType): ReactElement {
-    const color = colors[getActionColor(type)];
+    const color = colors[getCategoryColor(type)];
     const isSelected = type === value;
     return (
       <Touchable
@@ -31,7 +31,7 @@ export function ActionTypeField({ value, onChange, includesSave, error }: Action
         onPress={() => onChange(type)}
         style={[styles.option, isSelected && { backgroundColor: color }]}
       >
-        <AppText variant="condensed" color={isSelected ? 'onPrimary' : getActionColor(type)} align="center">
+        <AppText variant="condensed" color={isSelected ? 'onPrimary' : getCategoryColor(type)} align="center">
           {t(`action.${type}`)}
         </AppText>
       </Touchable>

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGameTitle } from '../../hooks/games/useGames';
 import { joinFacts } from '../../utils/format';
+import { getPointsColor } from '../../utils/scoreColors';
 import { AppText, Chip, Row, StatTile } from '../ui';
 
 /** The header may truncate a longer title on a small phone, so the hero repeats it in full. */
@@ -54,11 +55,7 @@ export function GameHero({ game }: GameHeroProps): ReactElement {
         </AppText>
       </View>
       <Row align="stretch">
-        <StatTile
-          label={t('points')}
-          value={formatInteger(game.points)}
-          color={game.points < 0 ? 'error' : 'primary'}
-        />
+        <StatTile label={t('points')} value={formatInteger(game.points)} color={getPointsColor(game.points)} />
         <StatTile
           label={t('summary.rating')}
           value={formatDecimal(game.rating)}

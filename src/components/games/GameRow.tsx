@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/data/useRecords';
 import { joinFacts } from '../../utils/format';
+import { getPointsColor } from '../../utils/scoreColors';
 import { AppText, DiaryRow, Icon, PulsingDot, Row } from '../ui';
 
 interface GameRowProps {
@@ -16,7 +17,7 @@ interface GameRowProps {
 
 export function GameRow({ game }: GameRowProps): ReactElement {
   const { t } = useTranslation('games');
-  const { formatDecimal, formatInteger, formatLongDate } = useFormatters();
+  const { formatDecimal, formatInteger, formatLongDate, formatPoints } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const playerName = useRecord('player', game.playerId)?.firstName ?? '';
@@ -27,7 +28,7 @@ export function GameRow({ game }: GameRowProps): ReactElement {
     formatLongDate(game.date),
     t(`competition.${game.competition}`),
     isLive ? t('status.live') : result && t(`result.long.${result.outcome}`, { ...result }),
-    t('pointsCount', { count: Math.abs(game.points), points: formatInteger(game.points) }),
+    formatPoints(game.points),
     game.rating !== null && t('list.rating', { rating: formatDecimal(game.rating) }),
   ]);
 
@@ -72,7 +73,7 @@ export function GameRow({ game }: GameRowProps): ReactElement {
         </Row>
       </View>
       <View style={styles.points}>
-        <AppText variant="figureMd" color={game.points < 0 ? 'error' : 'primary'}>
+        <AppText variant="figureMd" color={getPointsColor(game.points)}>
           {formatInteger(game.points)}
         </AppText>
         <AppText variant="small" color="muted">

@@ -9,6 +9,7 @@ import { gameFieldsSchema } from '../../../domain/schemas';
 import { countActions, sumTallies, type Tally } from '../../../domain/games/tally';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getPointsColor } from '../../utils/scoreColors';
 import { AppText, Row } from '../ui';
 
 interface RunningTotalProps {
@@ -19,14 +20,14 @@ interface RunningTotalProps {
 /** The Points that the nearest `FormProvider`'s totals and minutes would score. */
 export function RunningTotal({ timedTally = {} }: RunningTotalProps): ReactElement {
   const { t } = useTranslation('games');
-  const { formatInteger } = useFormatters();
+  const { formatPoints } = useFormatters();
   const totals = useWatch<EditGameValues, 'totals'>({ name: 'totals' });
   const typedMinutes = useWatch<EditGameValues, 'minutesPlayed'>({ name: 'minutesPlayed' });
   const tally = sumTallies([timedTally, totals]);
   const actionCount = countActions(tally);
   const isOverLimit = actionCount > MAX_ACTIONS_PER_GAME;
   const points = calculatePoints(tally, gameFieldsSchema.shape.minutesPlayed.safeParse(typedMinutes).data ?? 0);
-  const pointsText = t('pointsCount', { count: Math.abs(points), points: formatInteger(points) });
+  const pointsText = formatPoints(points);
   useAnnouncement(pointsText);
 
   return (
@@ -41,7 +42,7 @@ export function RunningTotal({ timedTally = {} }: RunningTotalProps): ReactEleme
         aria-live="polite"
         aria-label={pointsText}
         variant="figureLg"
-        color={points < 0 ? 'error' : 'primary'}
+        color={getPointsColor(points)}
       >
         {pointsText}
       </AppText>

@@ -17,7 +17,7 @@ interface TeammateLinksProps {
 /** Renders nothing for a game of one player. A link replaces the summary, so that Back leaves the whole match. */
 export function TeammateLinks({ game }: TeammateLinksProps): ReactElement | null {
   const { t } = useTranslation('games');
-  const { formatInteger } = useFormatters();
+  const { formatPoints } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const players = usePlayers();
@@ -40,7 +40,7 @@ export function TeammateLinks({ game }: TeammateLinksProps): ReactElement | null
           <Chip
             key={id}
             icon="person-outline"
-            label={joinFacts([firstName, t('pointsCount', { count: Math.abs(points), points: formatInteger(points) })])}
+            label={joinFacts([firstName, formatPoints(points)])}
             onPress={() => navigation.setParams({ gameId: id })}
           />
         ))}

@@ -7,8 +7,8 @@ import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinFacts } from '../../utils/format';
+import { getCategoryColor } from '../../utils/scoreColors';
 import { AppText, Row, Touchable } from '../ui';
-import { getActionColor } from './actionColor';
 import { TimelineClip } from './TimelineClip';
 
 const BADGE_WIDTH = 40;
@@ -38,7 +38,7 @@ interface ActionRowProps {
 
 function ActionRow({ item, onEdit }: ActionRowProps): ReactElement {
   const { t } = useTranslation('games');
-  const { formatSigned } = useFormatters();
+  const { formatSigned, formatSignedPoints } = useFormatters();
   const styles = useStyles();
   const { type } = item.action;
   const action = t(`action.${type}`);
@@ -64,17 +64,14 @@ function ActionRow({ item, onEdit }: ActionRowProps): ReactElement {
   return (
     <Row gap="smd">
       <Touchable
-        aria-label={joinFacts([
-          description,
-          t('pointsCount', { count: Math.abs(points), points: formatSigned(points) }),
-        ])}
+        aria-label={joinFacts([description, formatSignedPoints(points)])}
         accessibilityHint={t('timeline.editHint')}
         onPress={() => onEdit(item)}
         style={styles.row}
       >
         <Badge
           text={isGroup ? t('timeline.total', { total: item.actionCount }) : t('minuteMark', { minute: item.minute })}
-          color={getActionColor(type)}
+          color={getCategoryColor(type)}
         />
         <AppText variant={type === 'goal' ? 'bodyStrong' : 'body'} style={styles.label}>
           {action}

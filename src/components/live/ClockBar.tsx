@@ -9,6 +9,7 @@ import { useClockReading } from '../../hooks/live/useClockReading';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGamePoints } from '../../hooks/live/useGameFigures';
 import type { FixtureOutline, LineupPlayer } from '../../hooks/live/useLiveFixture';
+import { getPointsColor } from '../../utils/scoreColors';
 import { AppText, Icon, Row, Touchable } from '../ui';
 import { ClockControls } from './ClockControls';
 import { ClockSheet } from './ClockSheet';
@@ -59,11 +60,9 @@ interface PointsFigureProps {
 }
 
 function PointsFigure({ gameId }: PointsFigureProps): ReactElement {
-  const { t } = useTranslation('games');
-  const { formatInteger } = useFormatters();
+  const { formatInteger, formatPoints } = useFormatters();
   const points = useGamePoints(gameId);
-  const text = formatInteger(points);
-  const label = t('pointsCount', { count: Math.abs(points), points: text });
+  const label = formatPoints(points);
   useAnnouncement(label);
   return (
     <AppText
@@ -71,11 +70,11 @@ function PointsFigure({ gameId }: PointsFigureProps): ReactElement {
       aria-live="polite"
       aria-label={label}
       variant="figureXxl"
-      color={points < 0 ? 'error' : 'primary'}
+      color={getPointsColor(points)}
       align="right"
       maxFontSizeMultiplier={1}
     >
-      {text}
+      {formatInteger(points)}
     </AppText>
   );
 }

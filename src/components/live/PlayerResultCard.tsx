@@ -11,6 +11,7 @@ import { countActions } from '../../../domain/games/tally';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/data/useRecords';
+import { getPointsColor } from '../../utils/scoreColors';
 import { AppText, Card, Row } from '../ui';
 import { MinutesInput, RatingInput } from './GameFormParts';
 
@@ -23,8 +24,8 @@ interface PlayerResultCardProps {
 
 /** One player's minutes and rating, with the Points that those minutes would give. */
 export function PlayerResultCard({ participant, index, isMatch }: PlayerResultCardProps): ReactElement {
-  const { t } = useTranslation(['live', 'games']);
-  const { formatInteger } = useFormatters();
+  const { t } = useTranslation('live');
+  const { formatPoints } = useFormatters();
   const styles = useStyles();
   const name = useRecord('player', participant.playerId)?.firstName;
   const { control } = useFormContext<FinishFormValues>();
@@ -43,8 +44,8 @@ export function PlayerResultCard({ participant, index, isMatch }: PlayerResultCa
             {name}
           </AppText>
           {hasGame && (
-            <AppText variant="figureLg" color={points < 0 ? 'error' : 'primary'}>
-              {t('games:pointsCount', { count: Math.abs(points), points: formatInteger(points) })}
+            <AppText variant="figureLg" color={getPointsColor(points)}>
+              {formatPoints(points)}
             </AppText>
           )}
           <AppText variant="caption" color="muted">

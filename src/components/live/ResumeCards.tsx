@@ -19,8 +19,8 @@ interface ResumeCardProps {
 }
 
 function ResumeCard({ fixture: { record, participants }, playerId }: ResumeCardProps): ReactElement {
-  const { t } = useTranslation(['live', 'games']);
-  const { formatInteger } = useFormatters();
+  const { t } = useTranslation('live');
+  const { formatPoints } = useFormatters();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const title = useFixtureTitle(participants, record.opponent);
@@ -29,7 +29,7 @@ function ResumeCard({ fixture: { record, participants }, playerId }: ResumeCardP
     t('resume.live'),
     !isClockRunning(record.clock) && t(hasClockStarted(record.clock) ? 'clock.paused' : 'clock.notStarted'),
     record.entity === 'game'
-      ? t('games:pointsCount', { count: Math.abs(record.points), points: formatInteger(record.points) })
+      ? formatPoints(record.points)
       : t('resume.pitchCount', { count: participants.filter(({ isOnBench }) => !isOnBench).length }),
   ]);
 

@@ -1,8 +1,8 @@
 import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/games/actionTypes';
 import type { ColorName } from '../../config/theme';
+import { getCategoryColor } from '../../utils/scoreColors';
 
 /** The category's colour, or the error colour for an action that costs Points. */
 export function getActionColor(type: ActionType): ColorName {
-  const { category, weight } = ACTION_DEFINITIONS[type];
-  return weight < 0 ? 'error' : (category ?? 'text');
+  return ACTION_DEFINITIONS[type].weight < 0 ? 'error' : getCategoryColor(type);
 }

@@ -25,10 +25,7 @@ function createGameOption(
       return t('gameLabel', { opponent: game.opponent, date: formatters.formatMediumDate(game.date) });
     },
     get description(): string {
-      return joinFacts([
-        t(`games:competition.${game.competition}`),
-        t('games:pointsCount', { count: Math.abs(game.points), points: formatters.formatInteger(game.points) }),
-      ]);
+      return joinFacts([t(`games:competition.${game.competition}`), formatters.formatPoints(game.points)]);
     },
   };
 }

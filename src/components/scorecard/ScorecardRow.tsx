@@ -30,14 +30,14 @@ export function ScorecardRow({
   isExpanded,
   onToggle,
 }: ScorecardRowProps): ReactElement {
-  const { t } = useTranslation(['progress', 'games', 'common']);
+  const { t } = useTranslation(['progress', 'common']);
   const { colors } = useTheme();
-  const { formatSigned } = useFormatters();
+  const { formatSigned, formatSignedPoints } = useFormatters();
   const styles = useStyles();
 
-  const pointsValues = points === undefined ? null : { count: Math.abs(points), points: formatSigned(points) };
-  const accessibleName = pointsValues
-    ? t('scorecard.rowLabel', { label, value, points: t('games:pointsCount', pointsValues) })
+  const hasPoints = points !== undefined;
+  const accessibleName = hasPoints
+    ? t('scorecard.rowLabel', { label, value, points: formatSignedPoints(points) })
     : t('common:fields.labelWithValue', { label, value });
   const containerProps = {
     'aria-label': accessibleName,
@@ -58,7 +58,7 @@ export function ScorecardRow({
       </View>
       <AppText variant={accent ? 'figureMd' : 'figureSm'}>{value}</AppText>
       <AppText variant="caption" color="muted" align="right" style={styles.points}>
-        {pointsValues && t('scorecard.shortPoints', pointsValues)}
+        {hasPoints && t('scorecard.shortPoints', { count: Math.abs(points), points: formatSigned(points) })}
       </AppText>
       <View style={styles.chevron}>
         {onToggle && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="xs" color="muted" />}

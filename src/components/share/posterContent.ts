@@ -1,4 +1,3 @@
-import { ACTION_DEFINITIONS } from '../../../domain/games/actionTypes';
 import { getGameResult } from '../../../domain/games/gameResult';
 import { ACTION_TYPES_BY_METRIC } from '../../../domain/progress/metrics';
 import type { Praise } from '../../../domain/progress/praise';
@@ -7,6 +6,7 @@ import { listDisclosedPoints, type GameReport, type SeasonReport } from '../../.
 import type { ColorName } from '../../config/theme';
 import { joinFacts } from '../../utils/format';
 import { describeMilestone, describePraise } from '../../utils/progressText';
+import { getCategoryColor } from '../../utils/scoreColors';
 import {
   describeSharedPlayer,
   listGameFigures,
@@ -40,7 +40,7 @@ export interface PosterContent {
 /** A metric's last action type is its own; the others are counted towards it from another category. */
 function getMetricColor(metric: Praise['metric']): ColorName {
   const type = metric === 'minutesPlayed' ? undefined : ACTION_TYPES_BY_METRIC[metric].at(-1);
-  return (type && ACTION_DEFINITIONS[type].category) ?? 'text';
+  return type ? getCategoryColor(type) : 'text';
 }
 
 function createHighlights({ t }: ShareText, praiseItems: readonly Praise[]): Highlight[] {

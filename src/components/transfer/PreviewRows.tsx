@@ -8,6 +8,7 @@ import { createStyles } from '../../hooks/createStyles';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinFacts } from '../../utils/format';
 import { describeRowProblem } from '../../utils/importText';
+import { getPointsColor } from '../../utils/scoreColors';
 import { AppText, Row, RowLabel } from '../ui';
 
 interface PreviewGameRowProps {
@@ -16,7 +17,7 @@ interface PreviewGameRowProps {
 
 export function PreviewGameRow({ game }: PreviewGameRowProps): ReactElement {
   const { t } = useTranslation(['games', 'transfer']);
-  const { formatDecimal, formatInteger, formatMediumDate } = useFormatters();
+  const { formatDecimal, formatInteger, formatMediumDate, formatPoints } = useFormatters();
   const styles = useStyles();
   const result = getGameResult(game);
   const title = joinFacts([game.opponent, result && t(`result.short.${result.outcome}`, { ...result })]);
@@ -33,13 +34,8 @@ export function PreviewGameRow({ game }: PreviewGameRowProps): ReactElement {
       return total !== undefined && t('transfer:preview.total', { action: t(`actionTotal.${type}`), total });
     }),
   ]);
-  const points = formatInteger(game.points);
-  const accessibleName = joinFacts([
-    title,
-    t('pointsCount', { count: Math.abs(game.points), points }),
-    fixture,
-    figures,
-  ]);
+
+  const accessibleName = joinFacts([title, formatPoints(game.points), fixture, figures]);
 
   return (
     <Row accessible role="group" aria-label={accessibleName} gap="md" style={styles.row}>
@@ -51,8 +47,8 @@ export function PreviewGameRow({ game }: PreviewGameRowProps): ReactElement {
         </AppText>
       </View>
       <View>
-        <AppText variant="figureMd" align="right" color={game.points < 0 ? 'error' : 'primary'}>
-          {points}
+        <AppText variant="figureMd" align="right" color={getPointsColor(game.points)}>
+          {formatInteger(game.points)}
         </AppText>
         <AppText variant="small" align="right" color="muted">
           {t('points')}
