@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { darkTheme, lightTheme, type Theme } from '../config/theme';
 import { usePreferencesStore } from '../stores/preferencesStore';
@@ -19,5 +19,5 @@ export function ThemeProvider({ scheme, children }: ThemeProviderProps): ReactEl
 }
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return use(ThemeContext);
 }

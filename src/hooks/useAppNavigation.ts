@@ -1,5 +1,5 @@
 import { NavigationContainerRefContext, StackActions, useNavigation } from '@react-navigation/native';
-import { useContext } from 'react';
+import { use } from 'react';
 import type { AppNavigation, FeatureParamList } from '../types/navigation';
 
 type OpenInTabs = <Name extends keyof FeatureParamList>(name: Name, params: FeatureParamList[Name]) => void;
@@ -11,7 +11,7 @@ export function useAppNavigation(): AppNavigation {
 /** Returns a function that closes every screen above the tabs, and opens an `insideTabs` route in the selected tab. */
 export function useOpenInTabs(): OpenInTabs {
   const navigation = useAppNavigation();
-  const container = useContext(NavigationContainerRefContext);
+  const container = use(NavigationContainerRefContext);
   return (name, params) => {
     const mainState = container?.getRootState()?.routes[0]?.state;
     const tabsState = mainState?.routes[0]?.state;

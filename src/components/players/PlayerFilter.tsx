@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlayers } from '../../hooks/data/useRecords';
-import { describePlayer } from '../../utils/playerText';
+import { usePlayerOptions } from '../../hooks/players/usePlayerOptions';
 import { FilterButton } from '../ui';
 
 interface PlayerFilterProps {
@@ -12,10 +11,6 @@ interface PlayerFilterProps {
 
 export function PlayerFilter({ value, onChange }: PlayerFilterProps): ReactElement {
   const { t } = useTranslation('players');
-  const players = usePlayers();
-  const options = [
-    { value: null, label: t('filter.all') },
-    ...players.map((player) => ({ value: player.id, label: player.firstName, description: describePlayer(t, player) })),
-  ];
+  const options = [{ value: null, label: t('filter.all') }, ...usePlayerOptions()];
   return <FilterButton label={t('filter.label')} options={options} value={value} onChange={onChange} />;
 }

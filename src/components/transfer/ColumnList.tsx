@@ -1,26 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ACTION_DEFINITIONS, type ActionType } from '../../../domain/games/actionTypes';
 import { assignField } from '../../../domain/import/columnMapping';
 import { IMPORT_FIELDS, type ColumnMapping, type ImportField, type SheetColumn } from '../../../domain/import/types';
+import { useFieldLabel } from '../../hooks/transfer/useFieldLabel';
 import { joinFacts } from '../../utils/format';
 import { describeColumn, hasContent } from '../../utils/importText';
 import { SelectSheet, SettingsGroup, SettingsRow } from '../ui';
 import { TransferSection } from './TransferSection';
 
 const VISIBLE_SAMPLE_COUNT = 2;
-
-function isActionType(field: ImportField): field is ActionType {
-  return field in ACTION_DEFINITIONS;
-}
-
-export function useFieldLabel(): (field: ImportField | null) => string {
-  const { t } = useTranslation(['transfer', 'games']);
-  return (field) => {
-    if (field === null) return t('columns.ignored');
-    return isActionType(field) ? t(`games:actionTotal.${field}`) : t(`field.${field}`);
-  };
-}
 
 interface ColumnRowProps {
   label: string;

@@ -1,5 +1,3 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../../domain/utils/calendarDate';
 import type { Clock } from '../../../domain/live/clock';
@@ -13,6 +11,7 @@ import {
 import { isActiveRecord, type RecordLookup } from '../../../domain/records';
 import { useReplicaSession } from '../../context/ReplicaContext';
 import type { RecordView } from '../../services/sync/recordView';
+import { useDerivedSelector } from '../data/useDerivedSelector';
 import { usePlayers } from '../data/useRecords';
 import { useReplicaSelector } from '../data/useReplicaSelector';
 
@@ -32,15 +31,6 @@ export interface FixtureOutline {
   readonly opponent: string;
   readonly clock: Clock;
   readonly lineup: readonly LineupPlayer[];
-}
-
-/** For a selector that builds a new object on each call: the parts that are deeply equal keep their identity. */
-function useDerivedSelector<Value>(selectValue: (view: RecordView) => Value): Value {
-  const previousRef = useRef<Value>(undefined);
-  return useReplicaSelector((view) => {
-    previousRef.current = replaceEqualDeep(previousRef.current, selectValue(view));
-    return previousRef.current;
-  });
 }
 
 function toLineupPlayer({ game, ...participant }: Participant, getRecord: RecordLookup): LineupPlayer {

@@ -7,8 +7,8 @@ import {
   type NewGameValues,
 } from '../../../domain/live/newGame';
 import type { Game, Match } from '../../../domain/records';
-import { createId } from '../../utils/createId';
 import { useCommit } from '../data/useCommit';
+import { useNewRecordId } from '../data/useNewRecordId';
 import { useFinishedGames, useMatches, usePlayers } from '../data/useRecords';
 
 interface NewGame {
@@ -21,8 +21,7 @@ export function useNewGame(request: NewGameRequest): NewGame {
   const history = { players: usePlayers(), games: useFinishedGames(), matches: useMatches() };
   const commit = useCommit();
   const [defaultValues] = useState(() => getNewGameDefaults(request, history, toCalendarDate(new Date())));
-  // One id for the form's lifetime makes a double submit create one record.
-  const [id] = useState(createId);
+  const id = useNewRecordId();
 
   return {
     defaultValues,

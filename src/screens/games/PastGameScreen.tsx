@@ -6,13 +6,13 @@ import { createTotals } from '../../../domain/games/gameTotals';
 import { sharedFieldsSchema, type SharedFields } from '../../../domain/live/sharedFields';
 import { PastGameForm } from '../../components/games/PastGameForm';
 import { PlayerRequired } from '../../components/games/PlayerRequired';
+import { useNewRecordId } from '../../hooks/data/useNewRecordId';
 import { useOpenInTabs } from '../../hooks/useAppNavigation';
 import { useInitialPlayerId } from '../../hooks/players/usePlayerOptions';
 import { usePlayers } from '../../hooks/data/useRecords';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
 import type { PastGameParams } from '../../types/navigation/games';
-import { createId } from '../../utils/createId';
 
 function getSharedFields(params: PastGameParams): SharedFields {
   return {
@@ -32,7 +32,7 @@ export function PastGameScreen({ route: { params = {} } }: ScreenProps<'PastGame
   const showToast = useToast();
   const requestedIds = params.playerIds?.split(',') ?? [params.playerId];
   const lineup = usePlayers().filter((player) => requestedIds.includes(player.id));
-  const [matchId] = useState(createId);
+  const matchId = useNewRecordId();
   const [sharedFields, setSharedFields] = useState(() => getSharedFields(params));
   const [playerIndex, setPlayerIndex] = useState(0);
   const player = lineup[playerIndex];

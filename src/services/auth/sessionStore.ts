@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
 
 export const SESSION_STORAGE_KEY = 'bootnotes:session:v1';
 
@@ -50,12 +51,11 @@ export function createSessionStore(
   storage: SessionStorage,
   recoverSession: () => Promise<StoredSession>,
 ): SessionStore {
-  const listeners = new Set<() => void>();
-  let state: SessionState = { status: 'loading', uid: null, email: null };
+  const store = createStore<SessionState>(() => ({ status: 'loading', uid: null, email: null }));
 
   function publishState(session: StoredSession): void {
-    state = session;
-    listeners.forEach((listener) => listener());
+    // Replaces the state, so that no optional field of the previous session remains.
+    store.setState(session, true);
   }
 
   async function setState(session: StoredSession): Promise<void> {
@@ -70,13 +70,5 @@ export function createSessionStore(
     else await setState(await recoverSession());
   }
 
-  return {
-    loaded: loadState(),
-    getState: () => state,
-    setState,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { loaded: loadState(), getState: store.getState, setState, subscribe: store.subscribe };
 }
