@@ -6,13 +6,12 @@ import { HeroBackdrop } from '../ui';
 
 interface PlayerBackdropProps {
   player: Player;
-  height?: number;
 }
 
 /** The player's photo or gradient, for `Screen`'s `backdrop`. */
-export function PlayerBackdrop({ player, height }: PlayerBackdropProps): ReactElement {
+export function PlayerBackdrop({ player }: PlayerBackdropProps): ReactElement {
   return (
-    <HeroBackdrop seed={player.id} height={height}>
+    <HeroBackdrop seed={player.id}>
       {player.photoMediaId !== null && (
         <MediaImage mediaId={player.photoMediaId} fallback={null} style={StyleSheet.absoluteFill} />
       )}

@@ -44,7 +44,7 @@ export function PlayerCard({ player, seasonGames, seasonLabel }: PlayerCardProps
         onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
         style={styles.card}
       >
-        <PlayerPortrait player={player} size="poster" />
+        <PlayerPortrait player={player} shape="poster" />
         <View style={styles.body}>
           <View>
             <AppText variant="heading" numberOfLines={1}>

@@ -7,26 +7,25 @@ import { getPlayerMonogram } from '../../utils/playerText';
 import { MediaImage } from '../media/MediaImage';
 import { AppText, HueGradient } from '../ui';
 
-type PortraitSize = 'small' | 'large' | 'poster';
+type PortraitShape = 'disc' | 'poster';
 
-const SIZES: Record<PortraitSize, { width: number; height: number; textVariant: TextVariant }> = {
-  small: { width: 36, height: 36, textVariant: 'figureSm' },
-  large: { width: 72, height: 72, textVariant: 'figureXl' },
+const SIZES: Record<PortraitShape, { width: number; height: number; textVariant: TextVariant }> = {
+  disc: { width: 72, height: 72, textVariant: 'figureXl' },
   poster: { width: 84, height: 126, textVariant: 'figureXxl' },
 };
 
 interface PlayerPortraitProps {
   player: Player;
-  /** `small` and `large` are discs, and `poster` is a 2:3 rectangle. */
-  size?: PortraitSize;
+  /** `poster` is a 2:3 rectangle. */
+  shape: PortraitShape;
 }
 
 /** Decorative: the player's name is always beside it. */
-export function PlayerPortrait({ player, size = 'small' }: PlayerPortraitProps): ReactElement {
+export function PlayerPortrait({ player, shape }: PlayerPortraitProps): ReactElement {
   const styles = useStyles();
-  const { width, height, textVariant } = SIZES[size];
+  const { width, height, textVariant } = SIZES[shape];
   return (
-    <View aria-hidden style={[size === 'poster' ? styles.poster : styles.disc, { width, height }]}>
+    <View aria-hidden style={[shape === 'poster' ? styles.poster : styles.disc, { width, height }]}>
       <HueGradient seed={player.id} style={styles.gradient}>
         <AppText variant={textVariant} color="onMedia" allowFontScaling={false}>
           {getPlayerMonogram(player)}

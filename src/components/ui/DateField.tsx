@@ -8,11 +8,7 @@ import { loadLocale } from '../../i18n';
 import { PickerField } from './PickerField';
 import type { DateFieldProps } from './types';
 
-function parseOptionalDate(date: string | undefined): Date | undefined {
-  return date ? parseCalendarDate(date) : undefined;
-}
-
-export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldProps }: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { colors, isDark } = useTheme();
   const { formatLongDate } = useFormatters();
@@ -36,9 +32,7 @@ export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldP
       <DateTimePickerModal
         isVisible={isOpen}
         mode="date"
-        date={parseOptionalDate(value)}
-        minimumDate={parseOptionalDate(minimumDate)}
-        maximumDate={parseOptionalDate(maximumDate)}
+        date={value ? parseCalendarDate(value) : undefined}
         isDarkModeEnabled={isDark}
         themeVariant={isDark ? 'dark' : 'light'}
         buttonTextColorIOS={colors.primary}

@@ -9,15 +9,7 @@ import { useFieldStyles } from './useFieldStyles';
 const LATEST_DATE = '9999-12-31';
 
 /** The phone's date picker has no web implementation, so browsers use their own. */
-export function DateField({
-  label,
-  hint,
-  error,
-  value,
-  onChange,
-  minimumDate,
-  maximumDate,
-}: DateFieldProps): ReactElement {
+export function DateField({ label, hint, error, value, onChange }: DateFieldProps): ReactElement {
   const { colors, isDark, typography } = useTheme();
   const fieldStyles = useFieldStyles();
   const [isFocused, setFocused] = useState(false);
@@ -29,8 +21,7 @@ export function DateField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={value}
-          min={minimumDate}
-          max={maximumDate ?? LATEST_DATE}
+          max={LATEST_DATE}
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

@@ -11,10 +11,8 @@ import { DateField } from './DateField';
 import { NumberField, type NumberFieldProps } from './NumberField';
 import { SegmentedControl, type SegmentedControlProps } from './SegmentedControl';
 import { SelectField, type SelectFieldProps } from './SelectField';
-import { Stepper, type StepperProps } from './Stepper';
 import { StepSlider, type StepSliderProps } from './StepSlider';
 import { TextField, type TextFieldProps } from './TextField';
-import { Toggle, type ToggleProps } from './Toggle';
 import type { DateFieldProps } from './types';
 
 /** The props of a field whose value and error come from react-hook-form. */
@@ -87,22 +85,4 @@ export function FormStepSlider<Values extends FieldValues, Output>({
 }: BoundProps<StepSliderProps, Values, Output>): ReactElement {
   const { value, onChange, error } = useBoundField(control, name);
   return <StepSlider {...props} value={value ?? null} onChange={onChange} error={error} />;
-}
-
-export function FormStepper<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<StepperProps, Values, Output>): ReactElement {
-  const { value, onChange } = useBoundField(control, name);
-  return <Stepper {...props} value={value ?? 0} onChange={onChange} />;
-}
-
-export function FormToggle<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<ToggleProps, Values, Output>): ReactElement {
-  const { value, onChange } = useBoundField(control, name);
-  return <Toggle {...props} value={value ?? false} onChange={onChange} />;
 }

@@ -10,11 +10,10 @@ interface FormHeaderProps {
   /** Omit it when the form has its own submit button. */
   onSave?: () => void;
   saveLabel?: string;
-  saving?: boolean;
   saveDisabled?: boolean;
 }
 
-export function FormHeader({ title, onSave, saveLabel, saving, saveDisabled }: FormHeaderProps): ReactElement {
+export function FormHeader({ title, onSave, saveLabel, saveDisabled }: FormHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -23,13 +22,7 @@ export function FormHeader({ title, onSave, saveLabel, saving, saveDisabled }: F
       left={<IconButton icon="close" label={t('actions.close')} onPress={() => navigation.goBack()} />}
       right={
         onSave && (
-          <Button
-            variant="text"
-            label={saveLabel ?? t('actions.save')}
-            onPress={onSave}
-            loading={saving}
-            disabled={saveDisabled}
-          />
+          <Button variant="text" label={saveLabel ?? t('actions.save')} onPress={onSave} disabled={saveDisabled} />
         )
       }
     />

@@ -11,18 +11,16 @@ const PICTURE_OVERLAY_ALPHA = 0.6;
 
 interface HeroBackdropProps {
   seed: string;
-  /** Measured from the bottom of the status bar. */
-  height?: number;
   /** A picture that covers the gradient. */
   children?: ReactNode;
 }
 
 /** A gradient or picture that fades into the page, for `Screen`'s `backdrop`. Text over it uses the page's colours. */
-export function HeroBackdrop({ seed, height, children }: HeroBackdropProps): ReactElement {
+export function HeroBackdrop({ seed, children }: HeroBackdropProps): ReactElement {
   const { colors, isDark, sizes } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
-    <View aria-hidden style={[styles.backdrop, { height: top + (height ?? sizes.hero) }]}>
+    <View aria-hidden style={[styles.backdrop, { height: top + sizes.hero }]}>
       <HueGradient seed={seed} shade={isDark ? 'deep' : 'pale'} style={StyleSheet.absoluteFill}>
         {children}
       </HueGradient>

@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import type { ColorName } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
 
 const PULSE_KEYFRAMES = { from: { opacity: 1 }, to: { opacity: 0.3 } };
 
-interface PulsingDotProps {
-  color?: ColorName;
-}
-
-export function PulsingDot({ color = 'primary' }: PulsingDotProps): ReactElement {
+export function PulsingDot(): ReactElement {
   const { colors, durations, radii, sizes } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
@@ -19,7 +14,7 @@ export function PulsingDot({ color = 'primary' }: PulsingDotProps): ReactElement
         width: sizes.dot,
         height: sizes.dot,
         borderRadius: radii.full,
-        backgroundColor: colors[color],
+        backgroundColor: colors.primary,
         animationName: isMotionReduced ? 'none' : PULSE_KEYFRAMES,
         animationDuration: durations.pulse,
         animationDirection: 'alternate',

@@ -12,10 +12,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Drawn behind the status bar, header and content, such as a `HeroBackdrop`. It scrolls with the content. */
   backdrop?: ReactNode;
-  /** Pass false for a screen that holds its own list or never scrolls. */
+  /** Pass false for a screen that holds its own list or never scrolls. Its content is then unpadded. */
   scroll?: boolean;
-  /** Pads the content and spaces its children. Defaults to the value of `scroll`. */
-  padded?: boolean;
   /** Lets a keyboard focus and scroll content that has no control of its own. */
   textOnly?: boolean;
   onRefresh?: RefreshHandler;
@@ -29,7 +27,6 @@ export function Screen({
   footer,
   backdrop,
   scroll = true,
-  padded,
   textOnly = false,
   onRefresh,
   scrollRef,
@@ -40,7 +37,6 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
-  const paddingStyle = (padded ?? scroll) && styles.padded;
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => {
     scrollOffset.set(Math.max(0, event.contentOffset.y));
@@ -60,12 +56,12 @@ export function Screen({
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[styles.scrollContent, paddingStyle, contentStyle]}
+            contentContainerStyle={[styles.scrollContent, contentStyle]}
           >
             {children}
           </Animated.ScrollView>
         ) : (
-          <View style={[styles.fill, paddingStyle, contentStyle]}>{children}</View>
+          <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
@@ -77,8 +73,7 @@ const useStyles = createStyles(({ borders, colors, spacing }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   backdrop: { position: 'absolute', inset: 0 },
   fill: { flex: 1 },
-  scrollContent: { flexGrow: 1 },
-  padded: { padding: spacing.md, gap: spacing.md },
+  scrollContent: { flexGrow: 1, padding: spacing.md, gap: spacing.md },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

@@ -26,12 +26,10 @@ export interface FieldProps {
   error?: string;
 }
 
-/** All dates are `YYYY-MM-DD`. `value` is an empty string while there is no complete date. */
+/** Dates are `YYYY-MM-DD`. `value` is an empty string while there is no complete date. */
 export interface DateFieldProps extends FieldProps {
   value: string;
   onChange: (date: string) => void;
-  minimumDate?: string;
-  maximumDate?: string;
 }
 
 export interface SliderTrackProps {

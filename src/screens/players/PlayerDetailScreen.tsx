@@ -48,7 +48,7 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
       contentStyle={styles.content}
     >
       <View style={styles.hero}>
-        <PlayerPortrait player={player} size="large" />
+        <PlayerPortrait player={player} shape="disc" />
         <AppText variant="caption" color="muted" align="center">
           {joinFacts([
             describePlayer(t, player),
