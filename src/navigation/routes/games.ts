@@ -2,11 +2,6 @@ import type { GamesParamList } from '../../types/navigation/games';
 import type { RouteTable } from './types';
 
 export const gamesRoutes: RouteTable<GamesParamList> = {
-  NewGame: {
-    path: 'new-game',
-    placement: 'aboveTabs',
-    getComponent: () => require('../../screens/live/NewGameScreen').NewGameScreen,
-  },
   PastGame: {
     path: 'past-game',
     parse: { scoreFor: Number, scoreAgainst: Number },

@@ -6,7 +6,7 @@ import { journalRoutes } from './journal';
 import { liveRoutes } from './live';
 import { mediaRoutes } from './media';
 import { playersRoutes } from './players';
-import { progressRoutes } from './progress';
+import { shareRoutes } from './share';
 import { syncRoutes } from './sync';
 import { transferRoutes } from './transfer';
 import type { RouteDefinition, RouteTable } from './types';
@@ -19,7 +19,7 @@ const routeTable: RouteTable<FeatureParamList> = {
   ...liveRoutes,
   ...mediaRoutes,
   ...playersRoutes,
-  ...progressRoutes,
+  ...shareRoutes,
   ...syncRoutes,
   ...transferRoutes,
 };

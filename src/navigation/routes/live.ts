@@ -2,6 +2,11 @@ import type { LiveParamList } from '../../types/navigation/live';
 import type { RouteTable } from './types';
 
 export const liveRoutes: RouteTable<LiveParamList> = {
+  NewGame: {
+    path: 'new-game',
+    placement: 'aboveTabs',
+    getComponent: () => require('../../screens/live/NewGameScreen').NewGameScreen,
+  },
   LiveLog: {
     path: 'live/:gameId',
     placement: 'aboveTabs',

@@ -13,4 +13,4 @@ export interface RouteDefinition {
   options?: NativeStackNavigationOptions;
 }
 
-export type RouteTable<ParamList> = { [Name in keyof ParamList]?: RouteDefinition };
+export type RouteTable<ParamList> = Record<keyof ParamList, RouteDefinition>;

@@ -10,7 +10,6 @@ export type PastGameParams = Partial<FixtureFields> & {
 };
 
 export type GamesParamList = {
-  NewGame: { playerId?: string; afterGameId?: string } | undefined;
   PastGame: PastGameParams | undefined;
   GameSummary: { gameId: string };
   EditGame: { gameId: string };

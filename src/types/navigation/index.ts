@@ -7,7 +7,7 @@ import type { JournalParamList } from './journal';
 import type { LiveParamList } from './live';
 import type { MediaParamList } from './media';
 import type { PlayersParamList } from './players';
-import type { ProgressParamList } from './progress';
+import type { ShareParamList } from './share';
 import type { SyncParamList } from './sync';
 import type { TransferParamList } from './transfer';
 
@@ -19,7 +19,7 @@ export type FeatureParamList = AboutParamList &
   LiveParamList &
   MediaParamList &
   PlayersParamList &
-  ProgressParamList &
+  ShareParamList &
   SyncParamList &
   TransferParamList;
 

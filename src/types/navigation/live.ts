@@ -1,4 +1,5 @@
 export type LiveParamList = {
+  NewGame: { playerId?: string; afterGameId?: string } | undefined;
   /** A game of an open match opens that match, with the game's player selected. */
   LiveLog: { gameId: string };
   LiveMatch: { matchId: string; playerId?: string };

@@ -1,4 +1,4 @@
-export type ProgressParamList = {
+export type ShareParamList = {
   ShareGame: { gameId: string };
   SharePlayer: { playerId: string };
   SeasonBook: { playerId: string; seasonYear: number };

@@ -1,7 +1,7 @@
-import type { ProgressParamList } from '../../types/navigation/progress';
+import type { ShareParamList } from '../../types/navigation/share';
 import type { RouteTable } from './types';
 
-export const progressRoutes: RouteTable<ProgressParamList> = {
+export const shareRoutes: RouteTable<ShareParamList> = {
   ShareGame: {
     path: 'share-game/:gameId',
     placement: 'aboveTabs',
