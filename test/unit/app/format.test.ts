@@ -61,6 +61,8 @@ describe('numbers', () => {
     ['formatSigned', -1, '−1'],
     ['formatSigned', 0, '0'],
     ['formatSigned', 0.01, '0'],
+    ['formatPoints', -1, '−1 Point'],
+    ['formatSignedPoints', 10, '+10 Points'],
     ['formatPercent', 0.756, '76%'],
     ['formatPercent', null, '–'],
   ] as const)('%s formats %s as "%s"', (formatterName, value, expected) => {
