@@ -41,8 +41,23 @@ export function appendAction(log: string, action: GameAction): string {
   return `${log.slice(0, -1)}${separator}${encodeAction(action)}]`;
 }
 
+function findTupleStart(log: string, actionId: string): number {
+  return log.indexOf(`["${actionId}",`);
+}
+
 export function containsAction(log: string, actionId: string): boolean {
-  return log.includes(`["${actionId}",`);
+  return findTupleStart(log, actionId) !== -1;
+}
+
+/** Parses only the removed tuple, since lowering a game's totals removes hundreds of actions in one commit. */
+export function removeAction(log: string, actionId: string): { log: string; action: GameAction } | undefined {
+  const start = findTupleStart(log, actionId);
+  if (start === -1) return undefined;
+  const separatorIndex = log.indexOf(TUPLE_SEPARATOR, start);
+  const isLastTuple = separatorIndex === -1;
+  const action = decodeAction(JSON.parse(log.slice(start, isLastTuple ? -1 : separatorIndex)) as ActionTuple);
+  if (isLastTuple) return { action, log: `${log.slice(0, Math.max(1, start - TUPLE_SEPARATOR.length))}]` };
+  return { action, log: log.slice(0, start) + log.slice(separatorIndex + TUPLE_SEPARATOR.length) };
 }
 
 /** Returns the action that `deviceId` logged last, parsing from the end of `log`. */

@@ -13,6 +13,13 @@ export function createTally(actions: readonly { readonly type: ActionType }[]): 
   return tally;
 }
 
+export function adjustTally(tally: Tally, type: ActionType, difference: number): Tally {
+  const count = (tally[type] ?? 0) + difference;
+  if (count > 0) return { ...tally, [type]: count };
+  const { [type]: _removedCount, ...otherCounts } = tally;
+  return otherCounts;
+}
+
 export function sumTallies(tallies: readonly Tally[]): Tally {
   const total: Partial<Record<ActionType, number>> = {};
   for (const type of ACTION_TYPES) {

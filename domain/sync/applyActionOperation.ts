@@ -1,8 +1,8 @@
-import { appendAction, containsAction, decodeActionLog, encodeActionLog } from '../games/actionLog';
+import { appendAction, containsAction, decodeActionLog, encodeActionLog, removeAction } from '../games/actionLog';
 import { deriveGameTotals } from '../games/gameStatus';
 import { MAX_ACTION_IDS_PER_GAME, MAX_ACTIONS_PER_GAME } from '../limits';
 import { isActiveRecord, isTombstone, type Game, type GameAction, type RecordLookup } from '../records';
-import { countActions, createTally } from '../games/tally';
+import { adjustTally, countActions, createTally } from '../games/tally';
 import { acceptRecord, refuseOperation, UNCHANGED, type ApplyResult } from './applyResult';
 import type { PendingOp } from './operations';
 import { CREATE_SCHEMAS, UPDATE_SCHEMAS } from './payloadSchemas';
@@ -38,7 +38,7 @@ function createAction(game: Game, operation: PendingOp): ApplyResult {
     updatedAt,
     stamps: {},
   };
-  const tally = { ...game.tally, [type]: (game.tally[type] ?? 0) + 1 };
+  const tally = adjustTally(game.tally, type, 1);
   return acceptGame({ ...game, actions: appendAction(game.actions, action), tally }, operation);
 }
 
@@ -57,10 +57,10 @@ function updateAction(game: Game, operation: PendingOp): ApplyResult {
 
 function deleteAction(game: Game, operation: PendingOp): ApplyResult {
   const { id } = operation.payload;
-  if (!containsAction(game.actions, id) && hasReachedIdLimit(game)) return refuseOperation('tooLarge');
-  const remainingActions = decodeActionLog(game.actions).filter((action) => action.id !== id);
-  const removedActionIds = [...game.removedActionIds, id];
-  return acceptGame({ ...replaceActions(game, remainingActions), removedActionIds }, operation);
+  const removal = removeAction(game.actions, id);
+  if (!removal && hasReachedIdLimit(game)) return refuseOperation('tooLarge');
+  const logFields = removal && { actions: removal.log, tally: adjustTally(game.tally, removal.action.type, -1) };
+  return acceptGame({ ...game, ...logFields, removedActionIds: [...game.removedActionIds, id] }, operation);
 }
 
 export function applyActionOperation(operation: PendingOp, getRecord: RecordLookup): ApplyResult {
