@@ -1,6 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { Activity, useLayoutEffect, useState, type ReactElement } from 'react';
+import { Activity, useLayoutEffect, useState, type ReactElement, type RefObject } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+interface OrderedCellProps extends ViewProps {
+  ref: RefObject<(View & HTMLElement) | null>;
+  index: number;
+}
+
+/** Recycling leaves cells out of document order, so CSS gives keyboards and screen readers the visible order. */
+function OrderedCell({ ref, index, ...viewProps }: OrderedCellProps): ReactElement {
+  useLayoutEffect(() => {
+    ref.current?.parentElement?.style.setProperty('reading-flow', 'source-order');
+    ref.current?.style.setProperty('reading-order', String(index));
+  }, [ref, index]);
+  return <View ref={ref} {...viewProps} />;
+}
 
 /**
  * In browsers a covered screen has `display: none`, so FlashList would measure every row as 0 high and render all of
@@ -19,7 +34,7 @@ export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
 
   return (
     <Activity mode={isFocused ? 'visible' : 'hidden'}>
-      <FlashList {...renderedProps} />
+      <FlashList CellRendererComponent={OrderedCell} {...renderedProps} />
     </Activity>
   );
 }
