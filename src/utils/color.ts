@@ -8,13 +8,17 @@ export function addAlpha(hexColor: string, alpha: number): string {
   );
 }
 
-/** Hashes `seed` to a hue from 0 to 359, which is the same on every device. */
+/** Oranges and yellows lie below this hue, and turn brown and olive when darkened. */
+const MIN_HUE = 135;
+const MAX_HUE = 335;
+
+/** Hashes `seed` to a hue from `MIN_HUE` to `MAX_HUE`, which is the same on every device. */
 export function getStableHue(seed: string): number {
   let hash = 0;
   for (let index = 0; index < seed.length; index += 1) {
     hash = (Math.imul(hash, 31) + seed.charCodeAt(index)) >>> 0;
   }
-  return hash % 360;
+  return MIN_HUE + (hash % (MAX_HUE - MIN_HUE + 1));
 }
 
 /** Returns the two stops of the gradient for `seed`. `deep` carries light text, and `pale` carries dark text. */

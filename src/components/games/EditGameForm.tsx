@@ -61,7 +61,7 @@ export function EditGameForm({ game }: EditGameFormProps): ReactElement {
         <FixtureInputs />
         {hasTotals && <TotalsInputs playerId={game.playerId} hint={t('totals.editHint')} />}
         <Button
-          variant="text"
+          variant="outline"
           color="error"
           icon="trash-outline"
           label={t('delete.action')}

@@ -40,7 +40,7 @@ export function EntryList({ playerId, onPlayerChange }: EntryListProps): ReactEl
     ...ENTRY_CATEGORIES.map((value) => ({ value, label: t(`category.${value}`), icon: ENTRY_CATEGORY_ICONS[value] })),
   ];
   const filters = (
-    <Row>
+    <Row wrap>
       {onPlayerChange && <PlayerFilter value={playerId} onChange={onPlayerChange} />}
       <FilterButton label={t('form.category')} options={categoryOptions} value={category} onChange={setCategory} />
     </Row>

@@ -46,12 +46,9 @@ export function MediaBrowser({ playerId }: MediaBrowserProps): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <Row>
+      <Row wrap>
         {!playerId && <PlayerFilter value={filterPlayerId} onChange={setSelectedPlayerId} />}
-        {/* The wrapper does not shrink, so a long player name is the one that is cut short. */}
-        <View>
-          <FilterButton label={t('filter.label')} options={eventOptions} value={eventType} onChange={setEventType} />
-        </View>
+        <FilterButton label={t('filter.label')} options={eventOptions} value={eventType} onChange={setEventType} />
         <AppText variant="caption" color="muted" align="right" style={styles.count}>
           {t('itemCount', { count: items.length })}
         </AppText>

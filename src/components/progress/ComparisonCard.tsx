@@ -6,6 +6,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { AppText, Card, Row } from '../ui';
 
 const COLUMN_WIDTH = '19%';
+/** The largest scale at which a season's label fits its column on a 360-point screen. */
+const MAX_CELL_FONT_SCALE = 1.3;
 
 interface ComparisonCardProps {
   title: string;
@@ -36,13 +38,18 @@ export function ComparisonCard({ title, previousLabel, currentLabel, changes }: 
         gap="xxs"
       >
         <AppText style={styles.label}>{text.label}</AppText>
-        <AppText variant="figureSm" color="muted" style={styles.cell}>
+        <AppText variant="figureSm" color="muted" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.cell}>
           {text.previous}
         </AppText>
-        <AppText variant="figureSm" style={styles.cell}>
+        <AppText variant="figureSm" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.cell}>
           {text.current}
         </AppText>
-        <AppText variant="figureSm" color={change > 0 ? 'primary' : 'muted'} style={styles.cell}>
+        <AppText
+          variant="figureSm"
+          color={change > 0 ? 'primary' : 'muted'}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          style={styles.cell}
+        >
           {text.change}
         </AppText>
       </Row>
@@ -56,7 +63,14 @@ export function ComparisonCard({ title, previousLabel, currentLabel, changes }: 
           {title}
         </AppText>
         {[previousLabel, currentLabel, t('form.change')].map((columnLabel) => (
-          <AppText key={columnLabel} aria-hidden variant="small" color="muted" style={styles.cell}>
+          <AppText
+            key={columnLabel}
+            aria-hidden
+            variant="small"
+            color="muted"
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            style={styles.cell}
+          >
             {columnLabel}
           </AppText>
         ))}

@@ -6,6 +6,7 @@ import { createStyles } from '../../hooks/createStyles';
 import { AppText } from './AppText';
 
 const MAX_TITLE_SCALE = 1.4;
+const LEFT_SHRINK_FACTOR = 100_000;
 
 interface HeaderBarProps {
   title?: string;
@@ -29,7 +30,7 @@ export function HeaderBar({
   const [rightWidth, setRightWidth] = useState(sizes.touchTarget);
   return (
     <View style={[styles.bar, !borderless && styles.border]}>
-      <View style={[styles.side, { width: rightWidth }]}>{left}</View>
+      <View style={[styles.side, styles.left, { width: rightWidth }]}>{left}</View>
       <View style={styles.title}>
         {title ? (
           <AppText
@@ -55,5 +56,7 @@ const useStyles = createStyles(({ borders, colors, sizes, spacing }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.header, paddingHorizontal: spacing.xs },
   border: { borderBottomWidth: borders.thin, borderBottomColor: colors.line },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.touchTarget },
-  title: { flex: 1, paddingHorizontal: spacing.xs },
+  // A long title takes the left side's spare width before it is truncated.
+  left: { flexShrink: LEFT_SHRINK_FACTOR },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 }));

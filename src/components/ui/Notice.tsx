@@ -42,7 +42,9 @@ export function Notice({
       padded={false}
       style={styles.card}
     >
-      <Icon name={icon ?? toneIcon} color={iconColor ?? color} />
+      <View style={Boolean(children) && styles.topIcon}>
+        <Icon name={icon ?? toneIcon} color={iconColor ?? color} />
+      </View>
       <View style={styles.body}>
         {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
         <AppText variant={title ? 'caption' : 'body'} color={title ? 'muted' : 'text'}>
@@ -57,6 +59,7 @@ export function Notice({
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.smd },
+  topIcon: { alignSelf: 'flex-start', marginTop: spacing.smd },
   body: { flex: 1, padding: spacing.smd },
   children: { gap: spacing.sm, marginTop: spacing.sm },
   action: { maxWidth: '40%', paddingRight: spacing.smd },

@@ -41,6 +41,12 @@ export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps):
   );
 }
 
-const useStyles = createStyles(({ sizes }) => ({
-  text: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+  },
 }));
