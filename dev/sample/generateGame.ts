@@ -13,21 +13,6 @@ export interface PlayingProfile {
   readonly minutesPlayedChoices: readonly [number, ...number[]];
 }
 
-const OPPONENTS = [
-  'Oakfield',
-  'Northgate',
-  'Castle Colts',
-  'St Anne’s',
-  'Harbour Town',
-  'Brookside',
-  'Eastfield',
-  'Parkview',
-  'Mill Lane',
-  'Kingsway Rovers',
-  'Ashby Juniors',
-  'Westbury Wasps',
-] as const;
-
 const BASE_RATING = 5.5;
 const POINTS_PER_RATING_STEP = 8;
 
@@ -43,6 +28,7 @@ export function generateGame(
   playerId: string,
   profile: PlayingProfile,
   date: CalendarDate,
+  opponent: string,
 ): [ChangeOf<'game'>, ...Change[]] {
   const minutesPlayed = pickItem(random, profile.minutesPlayedChoices);
   const actions = generateActions(random, profile.actionsPerHour, minutesPlayed);
@@ -51,7 +37,7 @@ export function generateGame(
   const fields = {
     date,
     startedAt: parseCalendarDate(date).getTime(),
-    opponent: pickItem(random, OPPONENTS),
+    opponent,
     competition: pickItem(random, ['league', 'league', 'league', 'league', 'cup', 'friendly', 'tournament'] as const),
     homeAway: pickItem(random, ['home', 'away'] as const),
     scoreFor: countActions(tally, ['goal', 'assist']) + pickInteger(random, 0, 2),

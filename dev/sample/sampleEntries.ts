@@ -10,15 +10,14 @@ type EntryText = Pick<EntryFields, 'title' | 'note' | 'category'>;
 
 interface EntryTemplate {
   /** Chooses the game that the entry is about from a player's games, oldest first. */
-  readonly findGame: (games: readonly Game[]) => Game | undefined;
+  readonly findGame: (games: readonly Game[], player: Player) => Game | undefined;
   readonly writeText: (player: Player, game: Game) => EntryText;
   readonly daysAfterGame: number;
-  readonly pictureCount: number;
 }
 
 const TEMPLATES: readonly EntryTemplate[] = [
   {
-    findGame: (games) => games.slice(-4).sort((left, right) => right.points - left.points)[0],
+    findGame: (games, { position }) => games.at(position === 'DEF' ? -2 : -1),
     writeText: ({ firstName, position }, { opponent }) =>
       position === 'DEF'
         ? {
@@ -32,7 +31,6 @@ const TEMPLATES: readonly EntryTemplate[] = [
             note: `Chosen by the ${opponent} coach. ${firstName} kept asking for the ball, and tracked back all game.`,
           },
     daysAfterGame: 0,
-    pictureCount: 2,
   },
   {
     findGame: (games) => games.find((game) => game.tally.goal),
@@ -45,17 +43,15 @@ const TEMPLATES: readonly EntryTemplate[] = [
           : `Left foot, low into the corner, against ${opponent}. Grandad was there to see it.`,
     }),
     daysAfterGame: 0,
-    pictureCount: 1,
   },
   {
-    findGame: (games) => games[13],
+    findGame: (games) => games[12],
     writeText: () => ({
       category: 'selection',
       title: 'Picked for the district trial',
       note: 'The letter came this morning. It’s on the fridge.',
     }),
     daysAfterGame: 3,
-    pictureCount: 0,
   },
   {
     findGame: (games) => games[6],
@@ -63,7 +59,7 @@ const TEMPLATES: readonly EntryTemplate[] = [
       position === 'DEF'
         ? {
             category: 'selection',
-            title: 'Named captain for Sunday',
+            title: 'Captain for the day',
             note: 'The armband needs folding twice to stay up.',
           }
         : {
@@ -71,31 +67,30 @@ const TEMPLATES: readonly EntryTemplate[] = [
             title: '50 keepy-uppies',
             note: 'In the garden, nearly in the dark. The old record was 31.',
           },
-    daysAfterGame: 4,
-    pictureCount: 1,
+    daysAfterGame: 0,
   },
 ];
 
-/** Journal entries that agree with `games`. Each player's `pictures` are attached in order, while they last. */
+/** Journal entries that agree with `games`. Each has its player's `pictures` of that date attached. */
 export function buildSampleEntries(
   games: readonly Game[],
   players: readonly Player[],
-  pictures: readonly Pick<MediaItem, 'id' | 'playerId'>[],
+  pictures: readonly Pick<MediaItem, 'id' | 'playerId' | 'date'>[],
 ): Change[] {
   return players.flatMap((player) => {
     const playerGames = games
       .filter((game) => game.playerId === player.id)
       .sort(compareNewestFirst)
       .reverse();
-    const unusedPictureIds = pictures.filter((picture) => picture.playerId === player.id).map((picture) => picture.id);
-    return TEMPLATES.flatMap(({ findGame, writeText, daysAfterGame, pictureCount }) => {
-      const game = findGame(playerGames);
+    const playerPictures = pictures.filter((picture) => picture.playerId === player.id);
+    return TEMPLATES.flatMap(({ findGame, writeText, daysAfterGame }) => {
+      const game = findGame(playerGames, player);
       if (!game) return [];
       const date = toCalendarDate(addDays(parseCalendarDate(game.date), daysAfterGame));
       return buildEntry(player.id, {
         ...writeText(player, game),
         date,
-        mediaIds: unusedPictureIds.splice(0, pictureCount),
+        mediaIds: playerPictures.filter((picture) => picture.date === date).map((picture) => picture.id),
       });
     });
   });

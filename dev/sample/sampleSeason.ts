@@ -8,18 +8,42 @@ import { createRandom } from './random';
 interface SamplePlayer extends PlayingProfile {
   readonly fields: CreateFields<'player'>;
   readonly age: number;
+  /** Chosen so that the player's Points rise over the season. */
+  readonly seed: number;
   readonly matchDay: Day;
-  readonly weekCount: number;
+  /** One a week, newest first. */
+  readonly opponents: readonly string[];
 }
 
-const SAMPLE_SEED = 9;
+const OPPONENTS = [
+  'Oakfield',
+  'Northgate',
+  'Castle Colts',
+  'St Anne’s',
+  'Harbour Town',
+  'Brookside',
+  'Eastfield',
+  'Parkview',
+  'Mill Lane',
+  'Kingsway Rovers',
+  'Ashby Juniors',
+  'Westbury Wasps',
+];
 
+// The ids are fixed because a player's colour derives from the id.
 const SAMPLE_PLAYERS: readonly SamplePlayer[] = [
   {
-    fields: { firstName: 'Maya', shirtNumber: 9, position: 'FWD', teamName: 'Riverside U12' },
+    fields: {
+      id: 'b1c709ce-24c8-49f7-8526-e982599b30cd',
+      firstName: 'Maya',
+      shirtNumber: 9,
+      position: 'FWD',
+      teamName: 'Riverside U12',
+    },
     age: 12,
+    seed: 842,
     matchDay: 6,
-    weekCount: 16,
+    opponents: [...OPPONENTS, ...OPPONENTS.slice(0, 4)],
     minutesPlayedChoices: [45, 50, 60, 60],
     actionsPerHour: {
       goal: 0.8,
@@ -36,10 +60,17 @@ const SAMPLE_PLAYERS: readonly SamplePlayer[] = [
     },
   },
   {
-    fields: { firstName: 'Theo', shirtNumber: 4, position: 'DEF', teamName: 'Riverside U9' },
+    fields: {
+      id: 'a2efd87e-729f-43c0-b931-bc703d49d07f',
+      firstName: 'Theo',
+      shirtNumber: 4,
+      position: 'DEF',
+      teamName: 'Riverside U9',
+    },
     age: 9,
+    seed: 41,
     matchDay: 0,
-    weekCount: 11,
+    opponents: OPPONENTS.slice(1),
     minutesPlayedChoices: [30, 35, 40, 40],
     actionsPerHour: {
       goal: 0.2,
@@ -59,11 +90,13 @@ const SAMPLE_PLAYERS: readonly SamplePlayer[] = [
 
 /** Two invented players, each with a game a week up to `today`. */
 export function buildSampleSeason(today: Date): Change[] {
-  const random = createRandom(SAMPLE_SEED);
   return SAMPLE_PLAYERS.flatMap((sample) => {
+    const random = createRandom(sample.seed);
     const player = buildPlayer({ ...sample.fields, birthYear: today.getFullYear() - sample.age });
     const lastMatchDay = previousDay(today, sample.matchDay);
-    const dates = Array.from({ length: sample.weekCount }, (_, index) => toCalendarDate(subWeeks(lastMatchDay, index)));
-    return [player, ...dates.flatMap((date) => generateGame(random, player.payload.id, sample, date))];
+    const games = sample.opponents.flatMap((opponent, weekIndex) =>
+      generateGame(random, player.payload.id, sample, toCalendarDate(subWeeks(lastMatchDay, weekIndex)), opponent),
+    );
+    return [player, ...games];
   });
 }

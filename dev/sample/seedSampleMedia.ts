@@ -12,24 +12,27 @@ interface SamplePicture extends Partial<MediaFields> {
   readonly gameIndex: number;
 }
 
+// Three pictures a date fill whole rows of the grid, however the dates fall into months.
 const SAMPLE_PICTURES: readonly SamplePicture[] = [
-  { scene: 'trophy', playerIndex: 0, gameIndex: 0, caption: 'Ours to keep for a week' },
-  { scene: 'celebration', playerIndex: 0, gameIndex: 0, caption: 'The final whistle' },
-  { scene: 'goal', playerIndex: 0, gameIndex: 1 },
-  { scene: 'shot', playerIndex: 0, gameIndex: 2, minute: 18, caption: 'First time, from the edge of the box' },
-  { scene: 'cones', playerIndex: 0, gameIndex: 3, eventType: 'training', gameId: null },
+  { scene: 'scorer', playerIndex: 0, gameIndex: 0, caption: 'The winner' },
   {
-    scene: 'floodlights',
+    scene: 'trophy',
     playerIndex: 0,
-    gameIndex: 6,
-    eventType: 'training',
+    gameIndex: 0,
+    eventType: 'other',
     gameId: null,
-    caption: 'Under the lights',
+    caption: 'Ours to keep for a week',
   },
-  { scene: 'medal', playerIndex: 1, gameIndex: 0, caption: 'Star of the week' },
-  { scene: 'lineup', playerIndex: 1, gameIndex: 0 },
-  { scene: 'corner', playerIndex: 1, gameIndex: 2, minute: 12 },
+  { scene: 'celebration', playerIndex: 0, gameIndex: 0, eventType: 'other', gameId: null, caption: 'The team photo' },
+  { scene: 'goal', playerIndex: 0, gameIndex: 1 },
+  { scene: 'shot', playerIndex: 0, gameIndex: 1, minute: 18, caption: 'First time, from the edge of the box' },
+  { scene: 'floodlights', playerIndex: 0, gameIndex: 1, caption: 'Under the lights' },
+  { scene: 'medal', playerIndex: 1, gameIndex: 1, caption: 'Star of the week' },
+  { scene: 'lineup', playerIndex: 1, gameIndex: 1 },
+  { scene: 'corner', playerIndex: 1, gameIndex: 1, minute: 12 },
   { scene: 'captain', playerIndex: 1, gameIndex: 4, caption: 'Captain for the day' },
+  { scene: 'clearance', playerIndex: 1, gameIndex: 4 },
+  { scene: 'cones', playerIndex: 1, gameIndex: 4, eventType: 'training', gameId: null },
 ];
 
 /** Adds the drawn pictures to the account's games, through the same calls as an upload. */

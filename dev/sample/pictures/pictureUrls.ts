@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset';
 import { SAMPLE_ID_PREFIX, type SceneName } from './scenes';
 
 const ASSET_MODULES: Readonly<Record<string, number>> = {
+  scorer: require('./scorer.jpg'),
   trophy: require('./trophy.jpg'),
   celebration: require('./celebration.jpg'),
   goal: require('./goal.jpg'),
@@ -11,6 +12,7 @@ const ASSET_MODULES: Readonly<Record<string, number>> = {
   medal: require('./medal.jpg'),
   lineup: require('./lineup.jpg'),
   corner: require('./corner.jpg'),
+  clearance: require('./clearance.jpg'),
   captain: require('./captain.jpg'),
 } satisfies Record<SceneName, number>;
 

@@ -24,6 +24,12 @@ function drawTeam(pose: 'standing' | 'cheering', kitColor: string, shirtNumbers:
 
 /** The layers of each picture, from back to front. */
 export const SCENES = {
+  scorer: [
+    drawField(SKIES.sunset, 130),
+    positionShape(150, 150, 0.9, drawGoal()),
+    positionShape(120, 141, 0.45, drawBall()),
+    positionShape(255, 215, 1.75, drawPlayer('cheering', RED_KIT, 9)),
+  ],
   trophy: [
     drawField(SKIES.sunset, 190),
     positionShape(185, 262, 1.6, drawTrophy()),
@@ -58,6 +64,11 @@ export const SCENES = {
     drawField(SKIES.day, 130),
     positionShape(170, 205, 1.1, drawCornerFlag()),
     positionShape(215, 222, 1.2, drawBall()),
+  ],
+  clearance: [
+    drawField(SKIES.day, 160),
+    positionShape(160, 268, 2.2, drawPlayer('kicking', BLUE_KIT, 4)),
+    positionShape(295, 110, 0.9, drawBall()),
   ],
   captain: [drawField(SKIES.sunset, 190), positionShape(200, 275, 2.5, drawPlayer('cheering', BLUE_KIT, 4))],
 };
