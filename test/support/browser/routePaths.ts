@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { buildAction, buildLiveGame, buildPlayer } from '../../dev/client/changeBuilders';
-import { restoreReplica, sendChanges } from '../../dev/client/nodeReplica';
-import type { SignedInClient } from '../../dev/client/signIn';
-import { seedSampleAccount } from '../../dev/sample/seedSampleAccount';
-import { createNewGameChange } from '../../domain/live/newGame';
-import { DEFAULT_SEASON_START_MONTH, getSeasonYear } from '../../domain/seasons';
-import type { TabStackParamList } from '../../src/types/navigation';
-import { ports } from './environment';
+import { buildAction, buildLiveGame, buildPlayer } from '../../../dev/client/changeBuilders';
+import { restoreReplica, sendChanges } from '../../../dev/client/nodeReplica';
+import type { SignedInClient } from '../../../dev/client/signIn';
+import { seedSampleAccount } from '../../../dev/sample/seedSampleAccount';
+import { createNewGameChange } from '../../../domain/live/newGame';
+import { DEFAULT_SEASON_START_MONTH, getSeasonYear } from '../../../domain/seasons';
+import type { TabStackParamList } from '../../../src/types/navigation';
+import { ports } from '../environment';
 
 /** Seeds the sample account, a live game and a live match. Returns a path with content for each signed-in route. */
 export async function seedRoutePaths(client: SignedInClient) {
