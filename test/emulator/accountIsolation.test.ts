@@ -79,7 +79,8 @@ describe('a second account', () => {
   });
 
   test('cannot delete the first', async () => {
-    await stranger.callFunction('deleteAccount', { uid: owner.uid, email: owner.email });
+    const deletion = stranger.callFunction('deleteAccount', { uid: owner.uid, email: owner.email });
+    await expect(deletion).rejects.toMatchObject({ reason: 'invalidRequest' });
     await expectOwnerUnchanged();
   });
 });
