@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../domain/utils/time';
 import { interceptFetch, restoreFetch } from '../support/emulator/interceptFetch';
 import { readSignInCode } from '../../dev/client/inbox';
 import { SESSION_STORAGE_KEY } from '../../src/services/auth/sessionStore';
@@ -32,7 +33,7 @@ function failRequests(urlPattern) {
 }
 
 function expireIdToken() {
-  const twoHoursLater = Date.now() + 7_200_000;
+  const twoHoursLater = Date.now() + 2 * HOUR_MS;
   jest.spyOn(Date, 'now').mockReturnValue(twoHoursLater);
 }
 

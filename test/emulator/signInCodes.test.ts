@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { getCallErrorReason } from '../../domain/errorReasons';
+import { HOUR_MS, MINUTE_MS } from '../../domain/utils/time';
 import { DEFAULT_SIGN_IN_LIMITS, deleteSignInData } from '../../functions/src/signIn';
 import { requestSignInCode, verifySignInCode } from '../../functions/src/signIn/codeSignIn';
 import { hashEmail } from '../../functions/src/signIn/hashEmail';
@@ -10,8 +11,6 @@ jest.mock('firebase-functions/logger');
 
 // These tests run the handlers in this process, with the production limits and a controlled clock.
 const LIMITS = { ...DEFAULT_SIGN_IN_LIMITS, totalRequestsPerHour: Infinity };
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 const mailer = { sendMail: jest.fn() };
 let email, now;

@@ -1,10 +1,10 @@
 import { buildMediaItem } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
 import { getCallErrorReason } from '../../domain/errorReasons';
-import { createFirestoreAccountStore } from '../../functions/src/account/firestoreAccountStore';
 import { handleStartUpload } from '../../functions/src/uploads/uploadHandlers';
 import { createSignedInClient } from '../support/emulator/accounts';
 import { adminFirestore } from '../support/emulator/admin';
+import { createEmulatorDependencies } from '../support/emulator/purchases';
 import { readServerAccount, readServerRecords } from '../support/emulator/serverData';
 
 test('parallel uploads cannot pass the storage limit', async () => {
@@ -14,7 +14,7 @@ test('parallel uploads cannot pass the storage limit', async () => {
   await adminFirestore.doc(`users/${client.uid}`).update({ storageUsedBytes: 1.75e9 });
 
   // The handlers run in this process, because the Functions emulator starts a process for each concurrent call.
-  const dependencies = { store: createFirestoreAccountStore(adminFirestore), getTime: Date.now };
+  const dependencies = createEmulatorDependencies();
   const outcomes = await Promise.all(
     items.map(({ payload }) =>
       handleStartUpload(dependencies, client, { mediaId: payload.id }).then(() => 'reserved', getCallErrorReason),

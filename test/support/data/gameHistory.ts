@@ -1,9 +1,9 @@
 import { addWeeks } from 'date-fns';
 import { parseCalendarDate, toCalendarDate } from '../../../domain/utils/calendarDate';
 import { compareNewestFirst } from '../../../domain/ordering';
-import { isActiveRecord } from '../../../domain/records';
-import { prepareChanges, type CreateFields } from '../../../domain/sync/changes';
+import type { CreateFields } from '../../../domain/sync/changes';
 import { buildFinishedGame, buildPlayer } from '../../../dev/client/changeBuilders';
+import { createRecords } from './applyChanges';
 
 const FIRST_DATE = parseCalendarDate('2025-08-02');
 
@@ -15,13 +15,7 @@ export function buildGameHistory(fieldsByGame: readonly GameFields[]) {
   const games = fieldsByGame.map((fields, index) =>
     buildFinishedGame(player.payload.id, { date: toCalendarDate(addWeeks(FIRST_DATE, index)), ...fields }),
   );
-  const prepared = prepareChanges(
-    [player, ...games],
-    { now: 0, firstClientSeq: 0, createId: () => 'id' },
-    () => undefined,
-  );
-  if (prepared.outcome === 'refused') throw new Error(`The games were refused with reason=${prepared.reason}`);
-  return prepared.records.filter((record) => isActiveRecord(record, 'game')).sort(compareNewestFirst);
+  return createRecords([player, ...games], 'game').sort(compareNewestFirst);
 }
 
 export function repeatFields(gameCount: number, fields: GameFields = {}) {

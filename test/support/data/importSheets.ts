@@ -3,19 +3,14 @@ import { guessMapping } from '../../../domain/import/columnMapping';
 import { buildPreview } from '../../../domain/import/preview';
 import { readSheet } from '../../../domain/import/readSheet';
 import { INITIAL_DEFAULTS, type ImportSettings } from '../../../domain/import/types';
-import { isActiveRecord, type RecordEntity } from '../../../domain/records';
 import type { Change } from '../../../domain/sync/changes';
-import { applyChanges } from './applyChanges';
+import { createRecords } from './applyChanges';
 
 /** Reads `content` with the guessed columns, as the app does before the user changes anything. */
 export function previewSheet(content: string | Buffer, settings: Partial<ImportSettings> = {}) {
   const sheet = readSheet(Buffer.from(content));
   const mapping = guessMapping(sheet.columns);
   return buildPreview(sheet, { mapping, answers: {}, defaults: INITIAL_DEFAULTS, today: '2026-01-01', ...settings });
-}
-
-export function createRecords<Entity extends RecordEntity>(changes: readonly Change[], entity: Entity) {
-  return [...applyChanges(changes).values()].filter((record) => isActiveRecord(record, entity));
 }
 
 export function exportCsvText(table: CsvTable, changes: readonly Change[], usesDecimalComma = false) {

@@ -10,5 +10,5 @@ export function addAccountHandlers(server: MemoryServer) {
   const dependencies = Object.assign(server.dependencies, { receiptVerifier: verifier });
   server.handlers.redeemReceipt = (data) => withSettle(handleRedeemReceipt)(dependencies, server.caller, data);
   server.handlers.deleteAccount = (data) => handleDeleteAccount(dependencies, server.caller, data);
-  return { ...server, verifier, getAccount: () => server.store.accounts.get(server.uid)! };
+  return { ...server, verifier };
 }

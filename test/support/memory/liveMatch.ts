@@ -17,20 +17,20 @@ function createPhone(replica: Replica, getTime: () => number) {
   const { view, deviceId } = replica;
   const readFixture = () => readLiveFixture(MATCH_ID, view.getRecord)!;
   const commit = (changes: Change[]) => void commitOrThrow(replica, changes);
-  const run = (buildChanges: (fixture: LiveFixture, now: number) => Change[]) =>
+  const runCommand = (buildChanges: (fixture: LiveFixture, now: number) => Change[]) =>
     commit(buildChanges(readFixture(), getTime()));
 
   return {
     replica,
     readFixture,
     commit,
-    run,
+    runCommand,
     logAction: (playerId: string, type: ActionType) =>
-      run((fixture, now) => createLogChanges(fixture, playerId, { id: randomUUID(), type, deviceId }, now)),
+      runCommand((fixture, now) => createLogChanges(fixture, playerId, { id: randomUUID(), type, deviceId }, now)),
     substitutePlayer: (playerId: string, destination: 'pitch' | 'bench') =>
-      run((fixture, now) => createSubstitutionChanges(fixture, playerId, destination, now)),
+      runCommand((fixture, now) => createSubstitutionChanges(fixture, playerId, destination, now)),
     finishMatch: (overrides: Partial<FixtureResult> = {}) =>
-      run((fixture, now) => {
+      runCommand((fixture, now) => {
         const result = { results: getFinishDefaults(fixture, now).results, editedScore: {}, ...overrides };
         return createFixtureFinishChanges(fixture, result, view.getRecord, now);
       }),

@@ -117,6 +117,6 @@ export class MediaPhone {
   }
 
   getUsedBytes() {
-    return this.server.store.accounts.get(this.server.uid)!.storageUsedBytes;
+    return this.server.getAccount().storageUsedBytes;
   }
 }

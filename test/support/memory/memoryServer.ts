@@ -1,5 +1,6 @@
 import type { Plan } from '../../../domain/account/plans';
-import { createAccountDocument } from '../../../functions/src/account/accountDocument';
+import { isActiveRecord, type RecordEntity } from '../../../domain/records';
+import { createAccountDocument, type AccountDocument } from '../../../functions/src/account/accountDocument';
 import { handleSync } from '../../../functions/src/sync/handleSync';
 import type { PullLimits } from '../../../functions/src/sync/pullRecords';
 import { handleFinishUpload, handleStartUpload } from '../../../functions/src/uploads/uploadHandlers';
@@ -40,7 +41,25 @@ export function createMemoryServer({
     return copyOverWire(await handler(copyOverWire(request)));
   };
 
-  return { uid, caller, store, dependencies, handlers, callFunction, getTime, records: store.getRecords(uid) };
+  const records = store.getRecords(uid);
+  const getAccount = () => store.accounts.get(uid)!;
+
+  return {
+    uid,
+    caller,
+    store,
+    dependencies,
+    handlers,
+    callFunction,
+    getTime,
+    records,
+    getAccount,
+    updateAccount(fields: Partial<AccountDocument>) {
+      store.accounts.set(uid, { ...getAccount(), ...fields });
+    },
+    listRecords: <Entity extends RecordEntity>(entity: Entity) =>
+      [...records.values()].filter((record) => isActiveRecord(record, entity)),
+  };
 }
 
 export type MemoryServer = ReturnType<typeof createMemoryServer>;

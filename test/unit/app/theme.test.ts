@@ -16,7 +16,7 @@ const TEXT_COLORS = [
 ] as const;
 
 // Relative luminance as WCAG 2 defines it.
-function getLuminance(hexColor: string) {
+function calculateLuminance(hexColor: string) {
   return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
     const channel = parseInt(hexColor.slice(1 + index * 2, 3 + index * 2), 16) / 255;
     return sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4);
@@ -24,7 +24,7 @@ function getLuminance(hexColor: string) {
 }
 
 function getContrastRatio(foreground: string, background: string) {
-  const luminances = [getLuminance(foreground), getLuminance(background)];
+  const luminances = [calculateLuminance(foreground), calculateLuminance(background)];
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 

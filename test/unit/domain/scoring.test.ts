@@ -1,14 +1,9 @@
-import { buildFinishedGame, buildPlayer } from '../../../dev/client/changeBuilders';
 import { calculatePoints } from '../../../domain/games/points';
-import { isActiveRecord } from '../../../domain/records';
 import { buildScorecard } from '../../../domain/games/scorecard';
-import type { CreateFields } from '../../../domain/sync/changes';
-import { applyChanges } from '../../support/data/applyChanges';
+import { buildGameHistory, type GameFields } from '../../support/data/gameHistory';
 
-function buildScorecardOf(...gameFields: Partial<CreateFields<'game'>>[]) {
-  const player = buildPlayer();
-  const records = applyChanges([player, ...gameFields.map((fields) => buildFinishedGame(player.payload.id, fields))]);
-  return buildScorecard([...records.values()].filter((record) => isActiveRecord(record, 'game')));
+function buildScorecardOf(...gameFields: GameFields[]) {
+  return buildScorecard(buildGameHistory(gameFields));
 }
 
 describe('Points', () => {

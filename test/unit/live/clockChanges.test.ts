@@ -14,7 +14,7 @@ test('Start creates a game only for the players on the pitch', async () => {
   const { phone } = await setUpMatch();
   expect(phone.getGamesByPlayer()).toEqual({});
 
-  phone.run(createStartChanges);
+  phone.runCommand(createStartChanges);
 
   expect(Object.keys(phone.getGamesByPlayer()).sort()).toEqual(['maya', 'theo']);
 });
@@ -31,7 +31,7 @@ test('each player’s minutes equal their time on the pitch while the match cloc
 
     for (const { toggle, minutes } of steps) {
       isActive[toggle] = !isActive[toggle];
-      if (toggle === 'clock') phone.run(isActive.clock ? createStartChanges : createPauseChanges);
+      if (toggle === 'clock') phone.runCommand(isActive.clock ? createStartChanges : createPauseChanges);
       else phone.substitutePlayer(toggle, isActive[toggle] ? 'pitch' : 'bench');
       advanceMinutes(minutes);
       for (const playerId of ['maya', 'theo', 'ava'] as const) {
@@ -47,28 +47,28 @@ test('each player’s minutes equal their time on the pitch while the match cloc
 
 test('correcting the match clock moves only the players on the pitch', async () => {
   const { phone } = await setUpMatch();
-  phone.run((fixture, now) => createCorrectionChanges(fixture, 5 * MINUTE_MS, now));
+  phone.runCommand((fixture, now) => createCorrectionChanges(fixture, 5 * MINUTE_MS, now));
   expect(phone.getMinutesByPlayer()).toEqual({ maya: 5, theo: 5, ava: 0 });
 });
 
 test('a correction never takes a substitute below zero', async () => {
   const { phone, advanceMinutes } = await setUpMatch();
-  phone.run(createStartChanges);
+  phone.runCommand(createStartChanges);
   advanceMinutes(20);
   phone.substitutePlayer('ava', 'pitch');
   advanceMinutes(2);
 
-  phone.run((fixture, now) => createCorrectionChanges(fixture, -10 * MINUTE_MS, now));
+  phone.runCommand((fixture, now) => createCorrectionChanges(fixture, -10 * MINUTE_MS, now));
 
   expect(phone.getMinutesByPlayer()).toEqual({ maya: 12, theo: 12, ava: 0 });
 });
 
 test('one player’s corrected clock keeps running', async () => {
   const { phone, advanceMinutes } = await setUpMatch();
-  phone.run(createStartChanges);
+  phone.runCommand(createStartChanges);
   advanceMinutes(20);
 
-  phone.run((fixture, now) => createPlayerCorrectionChanges(fixture, 'theo', -8 * MINUTE_MS, now));
+  phone.runCommand((fixture, now) => createPlayerCorrectionChanges(fixture, 'theo', -8 * MINUTE_MS, now));
   advanceMinutes(1);
 
   expect(phone.getMinutesByPlayer()).toEqual({ maya: 21, theo: 13, ava: 0 });
@@ -76,14 +76,14 @@ test('one player’s corrected clock keeps running', async () => {
 
 test('a late arrival joins on the bench with no game', async () => {
   const { phone } = await setUpMatch();
-  phone.run(createStartChanges);
-  phone.run((fixture) => createLateArrivalChanges(fixture, 'ben'));
+  phone.runCommand(createStartChanges);
+  phone.runCommand((fixture) => createLateArrivalChanges(fixture, 'ben'));
   expect(phone.readFixture().participants.at(-1)).toMatchObject({ playerId: 'ben', isOnBench: true, game: undefined });
 });
 
 test('substitutions made on two offline phones both hold', async () => {
   const { phone, otherPhone, advanceMinutes, syncPhones } = await setUpMatch();
-  phone.run(createStartChanges);
+  phone.runCommand(createStartChanges);
   await syncPhones();
 
   advanceMinutes(10);
@@ -91,8 +91,8 @@ test('substitutions made on two offline phones both hold', async () => {
   advanceMinutes(5);
   otherPhone.substitutePlayer('maya', 'bench');
   await syncPhones();
-  phone.run(createPauseChanges);
-  phone.run(createStartChanges);
+  phone.runCommand(createPauseChanges);
+  phone.runCommand(createStartChanges);
   advanceMinutes(5);
 
   expect(phone.getMinutesByPlayer()).toEqual({ maya: 15, theo: 20, ava: 10 });
@@ -100,12 +100,12 @@ test('substitutions made on two offline phones both hold', async () => {
 
 test('Stop on a clock left running does not let the auto-finish credit 150 minutes', async () => {
   const { phone, advanceMinutes, syncPhones } = await setUpMatch();
-  phone.run(createStartChanges);
+  phone.runCommand(createStartChanges);
   advanceMinutes(50);
   phone.logAction('maya', 'goal');
   advanceMinutes(5 * 60);
 
-  phone.run(createStopChanges);
+  phone.runCommand(createStopChanges);
   advanceMinutes(24 * 60);
   await syncPhones();
 

@@ -9,7 +9,7 @@ import { setUpMatch } from '../../support/memory/liveMatch';
 
 test('an action for an unused substitute creates their game, at their own minute', async () => {
   const { phone, advanceMinutes } = await setUpMatch();
-  phone.run(createStartChanges);
+  phone.runCommand(createStartChanges);
   advanceMinutes(30);
 
   phone.logAction('ava', 'goal');
@@ -29,7 +29,7 @@ test('two offline phones that log the same player create one game with both acti
 
 test('a clock started offline survives a game that another phone created later', async () => {
   const { phone, otherPhone, advanceMinutes, syncPhones } = await setUpMatch();
-  otherPhone.run(createStartChanges);
+  otherPhone.runCommand(createStartChanges);
   advanceMinutes(10);
   phone.logAction('maya', 'goal');
 
@@ -54,14 +54,14 @@ test('Undo takes this phone’s last action, whichever player it was for', async
 
 test('a moved action takes the minute that its new player had when it was logged', async () => {
   const { phone, advanceMinutes } = await setUpMatch();
-  phone.run(createStartChanges);
+  phone.runCommand(createStartChanges);
   advanceMinutes(30);
   phone.substitutePlayer('ava', 'pitch');
   advanceMinutes(4);
   phone.logAction('maya', 'goal');
   advanceMinutes(3);
 
-  phone.run((fixture) => createReassignChanges(fixture, listFixtureActions(fixture)[0]!, 'ava', 'moved'));
+  phone.runCommand((fixture) => createReassignChanges(fixture, listFixtureActions(fixture)[0]!, 'ava', 'moved'));
 
   expect(listFixtureActions(phone.readFixture())).toMatchObject([{ playerId: 'ava', type: 'goal', minute: 4 }]);
 });

@@ -9,7 +9,7 @@ import { MATCH_ID, setUpMatch } from '../../support/memory/liveMatch';
 
 async function setUpPlayedMatch() {
   const match = await setUpMatch();
-  match.phone.run(createStartChanges);
+  match.phone.runCommand(createStartChanges);
   match.advanceMinutes(40);
   await match.syncPhones();
   return match;
@@ -23,7 +23,7 @@ describe('finishing a match', () => {
   test('an unused substitute whose only action was undone gets no game', async () => {
     const { phone } = await setUpPlayedMatch();
     phone.logAction('ava', 'goal');
-    phone.run((fixture) => listFixtureActions(fixture).map(createActionDeleteChange));
+    phone.runCommand((fixture) => listFixtureActions(fixture).map(createActionDeleteChange));
 
     phone.finishMatch();
 
@@ -91,7 +91,7 @@ describe('the offer to resume', () => {
 
   test('it ends when the match is discarded, with its games', async () => {
     const { phone } = await setUpPlayedMatch();
-    phone.run(createFixtureDiscardChanges);
+    phone.runCommand(createFixtureDiscardChanges);
     expect([phone.getResumableIds(), phone.getGamesByPlayer()]).toEqual([[], {}]);
   });
 

@@ -7,7 +7,7 @@ const TODAY = '2026-12-19';
 
 async function createHistory() {
   const { phone, advanceMinutes } = await setUpMatch();
-  phone.run(createStartChanges);
+  phone.runCommand(createStartChanges);
   advanceMinutes(20);
   phone.finishMatch();
   const { players, finishedGames, matches } = phone.replica.view;

@@ -19,7 +19,7 @@ async function createAccount() {
     startUpload: () => server.callFunction('startUpload', { mediaId }),
     finishUpload: (stored: unknown = STORED) => server.callFunction('finishUpload', { mediaId, stored }),
     fillStorage: () => Promise.all(otherIds.map((id) => server.callFunction('startUpload', { mediaId: id }))),
-    getUsedBytes: () => server.store.accounts.get(server.uid)!.storageUsedBytes,
+    getUsedBytes: () => server.getAccount().storageUsedBytes,
     async advanceOneDay() {
       clock.now += DAY_MS;
       await replica.sync();

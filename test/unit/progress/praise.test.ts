@@ -11,13 +11,13 @@ const SEASON_START_DATE = '2026-08-01';
 loadLocale('en');
 const t = i18n.getFixedT('en', 'progress');
 
-function praiseLatestGame(fieldsByGame: GameFields[]) {
+function selectLatestGamePraise(fieldsByGame: GameFields[]) {
   const games = buildGameHistory(fieldsByGame);
   return selectPraise(games[0]!, games, SEASON_START_MONTH);
 }
 
 function describeGame(fields: GameFields) {
-  return praiseLatestGame([fields]).map((praise) => describePraise(t, praise));
+  return selectLatestGamePraise([fields]).map((praise) => describePraise(t, praise));
 }
 
 test('goals and assists come first', () => {
@@ -64,7 +64,7 @@ test.each([
     { date: '2025-05-01', totals: { clearance: 20 } },
     ...[2, 2, 12, clearance].map((count) => ({ totals: { clearance: count } })),
   ];
-  expect(praiseLatestGame(history)).toMatchObject([{ comparison }]);
+  expect(selectLatestGamePraise(history)).toMatchObject([{ comparison }]);
 });
 
 test('a best outranks a larger ordinary count', () => {
@@ -72,7 +72,7 @@ test('a best outranks a larger ordinary count', () => {
     ...repeatFields(3, { totals: { passCompleted: 20 } }),
     { totals: { passCompleted: 20, clearance: 2 } },
   ];
-  expect(praiseLatestGame(history).map((praise) => praise.metric)).toEqual(['clearances', 'passesCompleted']);
+  expect(selectLatestGamePraise(history).map((praise) => praise.metric)).toEqual(['clearances', 'passesCompleted']);
 });
 
 describe('for any history', () => {
@@ -84,10 +84,10 @@ describe('for any history', () => {
   });
   const historyArbitrary = fc.array(gameArbitrary, { minLength: 1, maxLength: 10 }).map(buildGameHistory);
 
-  function assertForEachGame(check: (praiseItems: Praise[], game: Game, otherGames: Game[]) => void) {
+  function assertForEachGame(assertPraise: (praiseItems: Praise[], game: Game, otherGames: Game[]) => void) {
     const property = fc.property(historyArbitrary, (games) => {
       for (const game of games) {
-        check(
+        assertPraise(
           selectPraise(game, games, SEASON_START_MONTH),
           game,
           games.filter((other) => other !== game),

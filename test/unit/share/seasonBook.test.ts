@@ -2,7 +2,7 @@ import { buildEntry, buildMediaItem, buildPlayer } from '../../../dev/client/cha
 import { replaySeason } from '../../../dev/replay/replaySeason';
 import { readSeasonFile } from '../../../dev/replay/seasonFile';
 import { compareNewestFirst } from '../../../domain/ordering';
-import { isActiveRecord, type Game, type Player } from '../../../domain/records';
+import type { Game, Player } from '../../../domain/records';
 import { calculatePhotoEdge, listEntryPhotos, type BookEntry } from '../../../domain/share/bookJournal';
 import { DEFAULT_DISCLOSURE, DISCLOSURE_OPTIONS, type Disclosure } from '../../../domain/share/disclosure';
 import { buildGameReport, buildSeasonReport, type ReportSource } from '../../../domain/share/reports';
@@ -15,7 +15,7 @@ import { i18n } from '../../../src/i18n';
 import { renderBook } from '../../../src/services/book/renderBook';
 import { getFormatters } from '../../../src/utils/format';
 import { SHARE_NAMESPACES } from '../../../src/utils/shareText';
-import { applyChanges } from '../../support/data/applyChanges';
+import { applyChanges, createRecords } from '../../support/data/applyChanges';
 import { buildGameHistory, createPointsFields, repeatFields, type GameFields } from '../../support/data/gameHistory';
 import { createMemoryServer } from '../../support/memory/memoryServer';
 import { getSeasonPath, HAS_SAMPLES, readRawSeason, SEASON_FILE_NAMES } from '../../support/data/sampleSeasons';
@@ -128,12 +128,8 @@ test('every entry’s first photo comes before any entry’s second', () => {
   ];
   const ids = media.map(({ payload }) => payload.id);
   const entries = [ids.slice(0, 3), ids.slice(3)].map((mediaIds) => buildEntry(player.payload.id, { mediaIds }));
-  const records = [...applyChanges([player, ...media, ...entries]).values()];
-
-  const photos = listEntryPhotos(
-    records.filter((record) => isActiveRecord(record, 'entry')),
-    records.filter((record) => isActiveRecord(record, 'media')),
-  );
+  const changes = [player, ...media, ...entries];
+  const photos = listEntryPhotos(createRecords(changes, 'entry'), createRecords(changes, 'media'));
 
   expect(photos.map(({ id }) => id)).toEqual([ids[1], ids[3], ids[2]]);
 });

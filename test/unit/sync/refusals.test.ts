@@ -45,7 +45,7 @@ test('a refused player’s game stays in view and parked after a restart', async
 
 test('a plan change sends the parked work', async () => {
   const { server, phone, refused } = await createRefusedPlayer();
-  server.store.accounts.set(server.uid, { ...server.store.accounts.get(server.uid)!, plan: 'silver' });
+  server.updateAccount({ plan: 'silver' });
   await phone.sync();
   expect(server.records.get(refused.gameId)).toMatchObject({ points: 10 });
 });

@@ -43,10 +43,7 @@ test('a restore reads each record once', async () => {
 
 test('a record past the account’s document limit is refused', async () => {
   const { server, phone, playerId } = await createSyncedGame();
-  server.store.accounts.set(server.uid, {
-    ...server.store.accounts.get(server.uid)!,
-    recordCount: MAX_DOCUMENTS_PER_ACCOUNT,
-  });
+  server.updateAccount({ recordCount: MAX_DOCUMENTS_PER_ACCOUNT });
   await phone.commitAndSync(buildLiveGame(playerId));
   expect(phone.queue.parkedGroups).toMatchObject([{ reason: 'tooLarge' }]);
 });

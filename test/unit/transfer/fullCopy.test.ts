@@ -5,7 +5,7 @@ import { generateRecordsJson, getArchivePath, planArchiveParts } from '../../../
 import { DEFAULT_SETTINGS } from '../../../domain/sync/applyOperation';
 import { writeArchive } from '../../../src/services/transfer/writeArchive';
 import { TaskCancelledError } from '../../../src/utils/longTask';
-import { createRecords } from '../../support/data/importSheets';
+import { createRecords } from '../../support/data/applyChanges';
 
 const PHOTO_BYTES = randomBytes(3_000_000);
 const player = buildPlayer({ firstName: 'Zoë' });

@@ -76,8 +76,8 @@ describe('files', () => {
     ['empty and total rows', (text) => `${text},,,,,\n \nTotal,,,95,2,\n`],
     ['a repeated header', (text) => text.replace('2025-09-13', `${text.split('\n')[0]}\n2025-09-13`)],
     ['trailing separators on data rows', (text) => text.replace(/(\d)\n/g, '$1,\n')],
-  ])('%s give the games of the clean file', async (_name, resave) => {
-    const { games } = await previewSheet(resave(CLEAN_SHEET));
+  ])('%s give the games of the clean file', async (_name, transformText) => {
+    const { games } = await previewSheet(transformText(CLEAN_SHEET));
 
     expect(games).toMatchObject([
       { date: '2025-09-06', opponent: 'Süd', scoreFor: 3, scoreAgainst: 1, rating: 8.5, points: 23 },

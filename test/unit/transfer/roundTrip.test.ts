@@ -8,7 +8,8 @@ import { createImportChanges } from '../../../domain/import/importChanges';
 import type { ImportedGame } from '../../../domain/import/types';
 import { COMPETITIONS, VENUES } from '../../../domain/schemas';
 import { buildScorecard } from '../../../domain/games/scorecard';
-import { createRecords, exportCsvText, previewSheet } from '../../support/data/importSheets';
+import { createRecords } from '../../support/data/applyChanges';
+import { exportCsvText, previewSheet } from '../../support/data/importSheets';
 
 const PROPERTY_OPTIONS = { seed: 8, numRuns: 100 };
 const player = buildPlayer({ firstName: 'Zoë' });
