@@ -49,7 +49,7 @@ test('a refused player’s game can be moved to another player', async ({ page, 
   expect(await readServerRecords(client.uid, 'game')).toMatchObject([{ playerId, opponent: 'Mill Lane', points: 10 }]);
 });
 
-test('a refused player goes up after an upgrade', async ({ page, context, client }) => {
+test('a refused player is sent after an upgrade', async ({ page, context, client }) => {
   await refuseWaitingPlayer(page, context, client);
   await getButton(page, 'Upgrade').click();
   await getButton(page, 'Buy Silver').click();
@@ -59,7 +59,7 @@ test('a refused player goes up after an upgrade', async ({ page, context, client
   expect(await readServerRecords(client.uid, 'game')).toMatchObject([{ points: 10 }]);
 });
 
-test('a refused player is discarded only after a confirmation that says what goes', async ({
+test('a refused player is discarded only after a confirmation that lists its records', async ({
   page,
   context,
   client,

@@ -8,7 +8,7 @@ import { expect, REFUSED_CALL_ERROR, test } from '../support/browser/fixtures';
 import { readServerRecords } from '../support/emulator/serverData';
 import { signIn } from '../support/browser/signIn';
 
-// A phone has the app installed, so these tests cut off only the backend and still serve the page.
+// A phone has the app installed, so these tests block only the backend and still serve the page.
 const BACKEND_URL = new RegExp(`:(${ports.functions}|${ports.auth})/`);
 
 async function openLiveLog(page: Page) {

@@ -75,7 +75,7 @@ test('another account is untouched', async () => {
   });
 });
 
-test('a second phone with a valid token brings nothing back', async () => {
+test('a second phone with a valid token recreates no data', async () => {
   const secondReplica = await restoreReplica(client);
   await commitOrThrow(secondReplica, [buildPlayer(), buildFinishedGame(playerId)]);
   const [{ id: mediaId }] = secondReplica.view.mediaItems.getAll();

@@ -74,7 +74,7 @@ test('a link session older than ten minutes cannot be exchanged', async () => {
   await expect(exchangeSignInLink(token, Date.now() + 601_000)).rejects.toMatchObject(UNAUTHENTICATED);
 });
 
-test('an address cannot be registered while its link is on the way', async () => {
+test('an address cannot be registered while its link is pending', async () => {
   await requestLink();
   await expect(createUserWithEmailAndPassword(strangerAuth, email, PASSWORD)).rejects.toMatchObject({
     code: 'auth/email-already-in-use',

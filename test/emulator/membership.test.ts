@@ -92,7 +92,7 @@ describe('at expiry', () => {
     expect(await syncAccount()).toMatchObject({ plan: 'silver', planExpiresAt: expiredAt + DEFAULT_PERIOD_MS });
   });
 
-  test('a lapsed purchase falls to Bronze', async () => {
+  test('a lapsed purchase downgrades to Bronze', async () => {
     await setExpiredPurchase(client, 'lapse');
     expect(await syncAccount()).toMatchObject({ plan: 'bronze', planExpiresAt: null });
   });

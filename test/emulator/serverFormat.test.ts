@@ -22,7 +22,7 @@ beforeEach(async () => {
   await Promise.all(fixture.records.map((record) => user.collection('records').doc(record.id).set(record)));
 });
 
-test('format 1 documents restore whole', async () => {
+test('format 1 documents are restored completely', async () => {
   const replica = await restoreReplica(client);
   expectFixtureRecords(replica.view);
   expect(replica.getConfirmed().account).toMatchObject({ plan: 'bronze', playerCount: 1, storageUsedBytes: 5000 });

@@ -121,7 +121,7 @@ describe('guesses', () => {
     expect(await submitCode(code)).toBe(expected);
   });
 
-  test('twenty in parallel get five tries in all', async () => {
+  test('twenty in parallel get five attempts in total', async () => {
     const code = await requestCode();
     const outcomes = await Promise.all(
       Array.from({ length: 20 }, (_, index) => submitCode(getWrongCode(code, index + 1))),

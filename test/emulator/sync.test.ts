@@ -27,7 +27,7 @@ test('the first sync creates a Bronze account', async () => {
   expect(await readServerAccount(client.uid)).toMatchObject({ email: client.email, plan: 'bronze', formatVersion: 1 });
 });
 
-test('the server holds the player limit', async () => {
+test('the server enforces the player limit', async () => {
   await expect(sendChanges(await createSignedInClient(), [buildPlayer(), buildPlayer()])).rejects.toThrow(
     'reason=playerLimit',
   );

@@ -103,7 +103,7 @@ export function assertDeletesAreFinal(entries: readonly HistoryEntry[], server: 
     const { id, gameId, replacementId } = operation.payload;
     const canBeParked = gameId !== undefined || replacementId !== undefined;
     if (operation.op !== 'delete' || !(isApplied || (isSaved && !canBeParked))) continue;
-    assert.ok(!presentIds.has(id), `The deleted id=${id} is back`);
+    assert.ok(!presentIds.has(id), `The deleted id=${id} reappeared`);
   }
 
   const tombstoneIds = new Set(server.records.filter(isTombstone).map((record) => record.id));

@@ -96,7 +96,8 @@ export class Simulation {
       case 'deliverDelayed':
         return this.network.deliverDelayed(step.targetIndex);
       case 'scheduleKill':
-        return (phone.storage.writesUntilKill = step.amount % 8);
+        phone.storage.writesUntilKill = step.amount % 8;
+        return;
       case 'restart':
         return phone.start();
       case 'backUp':
@@ -104,13 +105,16 @@ export class Simulation {
       case 'restoreBackup':
         return phone.restoreBackup();
       case 'fillStorage':
-        return (phone.storage.capacity = phone.storage.getUsedLength() + step.amount * 40);
+        phone.storage.capacity = phone.storage.getUsedLength() + step.amount * 40;
+        return;
       case 'freeStorage':
-        return (phone.storage.capacity = Infinity);
+        phone.storage.capacity = Infinity;
+        return;
       case 'changePlan':
         return this.setPlan(pickTarget(PLANS, step.amount)!);
       case 'advanceTime':
-        return (this.now += step.amount * HOUR_MS);
+        this.now += step.amount * HOUR_MS;
+        return;
       case 'upload':
         return this.sendUploadCall(step, phone);
       case 'resolveParkedGroup':

@@ -81,7 +81,7 @@ test('a late arrival joins on the bench with no game', async () => {
   expect(phone.readFixture().participants.at(-1)).toMatchObject({ playerId: 'ben', isOnBench: true, game: undefined });
 });
 
-test('substitutions made on two offline phones both hold', async () => {
+test('substitutions made on two offline phones both apply', async () => {
   const { phone, otherPhone, advanceMinutes, syncPhones } = await setUpMatch();
   phone.runCommand(createStartChanges);
   await syncPhones();

@@ -66,17 +66,19 @@ test('a moved action takes the minute that its new player had when it was logged
   expect(listFixtureActions(phone.readFixture())).toMatchObject([{ playerId: 'ava', type: 'goal', minute: 4 }]);
 });
 
-test('each phone knows whether it or another has logged', async () => {
-  const { phone, otherPhone, syncPhones } = await setUpMatch();
-  const getDevices = () =>
-    [phone, otherPhone].map(({ readFixture, replica }) => getLoggingDevices(readFixture(), replica.deviceId));
-  expect(getDevices()).toEqual(['none', 'none']);
+test.each([
+  [false, false, 'none'],
+  [true, false, 'thisDevice'],
+  [false, true, 'otherDevices'],
+  [true, true, 'both'],
+])(
+  'hasOwnAction=%s and hasOtherAction=%s give the logging devices "%s"',
+  async (hasOwnAction, hasOtherAction, expected) => {
+    const { phone, otherPhone, syncPhones } = await setUpMatch();
+    if (hasOwnAction) phone.logAction('maya', 'goal');
+    if (hasOtherAction) otherPhone.logAction('theo', 'goal');
+    await syncPhones();
 
-  phone.logAction('maya', 'goal');
-  await syncPhones();
-  expect(getDevices()).toEqual(['thisDevice', 'otherDevices']);
-
-  otherPhone.logAction('theo', 'goal');
-  await syncPhones();
-  expect(getDevices()).toEqual(['both', 'both']);
-});
+    expect(getLoggingDevices(phone.readFixture(), phone.replica.deviceId)).toBe(expected);
+  },
+);

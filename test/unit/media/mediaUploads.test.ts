@@ -10,11 +10,6 @@ import { createMemoryServer } from '../../support/memory/memoryServer';
 
 let phone: MediaPhone;
 
-function updateAccount(fields: object) {
-  const { store, uid } = phone.server;
-  store.accounts.set(uid, { ...store.accounts.get(uid)!, ...fields });
-}
-
 beforeEach(async () => {
   jest.useFakeTimers();
   phone = await MediaPhone.create(createMemoryServer({ plan: 'bronze' }));
@@ -25,25 +20,47 @@ afterEach(() => {
   jest.clearAllTimers();
 });
 
-test('an upload makes the item ready, counts its bytes and leaves no local file', async () => {
-  const id = await phone.addVideo(5e6);
-  await phone.sync();
-  expect(phone.getServerItem(id)).toMatchObject({ status: 'ready', kind: 'video', sizeBytes: 5e6, durationSec: 10 });
-  expect(phone.getUsedBytes()).toBe(5e6);
-  expect(phone.platform.listUris('')).toEqual([]);
+describe('a completed upload', () => {
+  let id: string;
+
+  beforeEach(async () => {
+    id = await phone.addVideo(5e6);
+    await phone.sync();
+  });
+
+  test('makes its item ready', () => {
+    expect(phone.getServerItem(id)).toMatchObject({ status: 'ready', kind: 'video', sizeBytes: 5e6, durationSec: 10 });
+  });
+
+  test('counts its bytes', () => {
+    expect(phone.getUsedBytes()).toBe(5e6);
+  });
+
+  test('leaves no local file', () => {
+    expect(phone.platform.listUris('')).toEqual([]);
+  });
 });
 
-test('a file added offline shows at once, survives a restart and a purged cache, and uploads on reconnect', async () => {
-  phone.device.network = 'offline';
-  const id = await phone.addVideo();
-  phone.platform.listUris('cache/').forEach(phone.platform.files.releaseTemporaryFile);
-  await phone.restart();
-  expect(await phone.library.getUri(id, 'thumbnail')).not.toBeNull();
-  expect(phone.upload).not.toHaveBeenCalled();
+describe('a file added offline, after a restart and a purged cache,', () => {
+  let id: string;
 
-  phone.device.network = 'online';
-  await phone.sync();
-  expect(phone.getServerItem(id).status).toBe('ready');
+  beforeEach(async () => {
+    phone.device.network = 'offline';
+    id = await phone.addVideo();
+    phone.platform.listUris('cache/').forEach(phone.platform.files.releaseTemporaryFile);
+    await phone.restart();
+  });
+
+  test('has a thumbnail before it is uploaded', async () => {
+    expect(await phone.library.getUri(id, 'thumbnail')).not.toBeNull();
+    expect(phone.upload).not.toHaveBeenCalled();
+  });
+
+  test('is uploaded on reconnect', async () => {
+    phone.device.network = 'online';
+    await phone.sync();
+    expect(phone.getServerItem(id).status).toBe('ready');
+  });
 });
 
 test('an item left uploading by a killed app is uploaded at the next start, and counted once', async () => {
@@ -56,7 +73,7 @@ test('an item left uploading by a killed app is uploaded at the next start, and 
   expect(phone.getUsedBytes()).toBe(5e6);
 });
 
-test('a running transfer does not hold up the sync of a game', async () => {
+test('a running transfer does not block the sync of a game', async () => {
   phone.holdNextTransfer();
   await phone.addVideo();
   await phone.sync();
@@ -65,20 +82,33 @@ test('a running transfer does not hold up the sync of a game', async () => {
   expect(phone.server.records.has(gameId)).toBe(true);
 });
 
-test('a failed transfer frees its bytes and waits for Retry, also across a restart', async () => {
-  phone.upload.mockRejectedValueOnce(new Error('refused'));
-  const id = await phone.addVideo();
-  await phone.sync();
-  await phone.restart();
-  expect(phone.getServerItem(id).status).toBe('failed');
-  expect(phone.getUsedBytes()).toBe(0);
+describe('a failed transfer', () => {
+  let id: string;
 
-  await phone.library.localFiles.updateFile(id, { failure: null });
-  await runPendingWork();
-  expect(phone.getServerItem(id).status).toBe('ready');
+  beforeEach(async () => {
+    phone.upload.mockRejectedValueOnce(new Error('refused'));
+    id = await phone.addVideo();
+    await phone.sync();
+  });
+
+  test('frees its bytes', () => {
+    expect(phone.getUsedBytes()).toBe(0);
+  });
+
+  test('is not repeated by a restart', async () => {
+    await phone.restart();
+    expect(phone.getServerItem(id).status).toBe('failed');
+  });
+
+  test('is repeated by Retry after a restart', async () => {
+    await phone.restart();
+    await phone.library.localFiles.updateFile(id, { failure: null });
+    await runPendingWork();
+    expect(phone.getServerItem(id).status).toBe('ready');
+  });
 });
 
-test('a transfer cut off by a lost signal resumes with no Retry', async () => {
+test('a transfer interrupted by a lost connection resumes with no Retry', async () => {
   phone.upload.mockImplementationOnce(async () => {
     phone.device.network = 'offline';
     throw new Error('connection reset');
@@ -90,7 +120,7 @@ test('a transfer cut off by a lost signal resumes with no Retry', async () => {
   expect(phone.getServerItem(id).status).toBe('ready');
 });
 
-test('a transfer cut off in the background resumes with no Retry', async () => {
+test('a transfer interrupted in the background resumes with no Retry', async () => {
   phone.holdNextTransfer();
   const id = await phone.addVideo();
   await phone.sync();
@@ -101,7 +131,7 @@ test('a transfer cut off in the background resumes with no Retry', async () => {
   expect(phone.getServerItem(id).status).toBe('ready');
 });
 
-test('a stalled transfer fails, and the next file goes up', async () => {
+test('a stalled transfer fails, and the next file is uploaded', async () => {
   phone.holdNextTransfer();
   const ids = [await phone.addVideo(), await phone.addVideo()];
   await phone.sync();
@@ -145,12 +175,12 @@ test('an item deleted on another phone during its transfer leaves no stored file
 
 test('a file for which the server has no room is not transferred until the plan is upgraded', async () => {
   const id = await phone.addVideo();
-  updateAccount({ storageUsedBytes: 2e9 });
+  phone.server.updateAccount({ storageUsedBytes: 2e9 });
   await phone.sync();
   expect(phone.library.localFiles.getFile(id)?.failure).toBe('storageFull');
   expect(phone.upload).not.toHaveBeenCalled();
 
-  updateAccount({ plan: 'silver' });
+  phone.server.updateAccount({ plan: 'silver' });
   await phone.sync();
   expect(phone.getServerItem(id).status).toBe('ready');
 });
@@ -178,7 +208,7 @@ test('discarding a refused player deletes their waiting file', async () => {
   expect(phone.platform.listUris('')).toEqual([]);
 });
 
-test('a waiting file is kept across a sign-out, and goes up at the next sign-in', async () => {
+test('a waiting file is kept across a sign-out, and is uploaded at the next sign-in', async () => {
   phone.holdNextTransfer();
   const id = await phone.addVideo();
   await phone.sync();

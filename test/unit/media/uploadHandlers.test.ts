@@ -36,11 +36,16 @@ test('repeated calls count an item once', async () => {
   expect(account.server.records.get(account.mediaId)).toMatchObject({ ...STORED, status: 'ready', reservedAt: null });
 });
 
-test('a start past the limit is refused, while exactly the limit is allowed', async () => {
+test('reservations can reach exactly the limit', async () => {
+  const account = await createAccount();
+  await account.fillStorage();
+  expect(account.getUsedBytes()).toBe(2e9);
+});
+
+test('a start past the limit is refused', async () => {
   const account = await createAccount();
   await account.fillStorage();
   await expect(account.startUpload()).rejects.toMatchObject({ reason: 'storageFull' });
-  expect(account.getUsedBytes()).toBe(2e9);
 });
 
 test('a failure releases the reservation', async () => {
@@ -73,7 +78,7 @@ test('a late finish that no longer fits is refused', async () => {
   await expect(account.finishUpload()).rejects.toMatchObject({ reason: 'storageFull' });
 });
 
-test('a finish for a deleted item answers gone', async () => {
+test('a finish for a deleted item is refused with reason=gone', async () => {
   const account = await createAccount();
   await account.startUpload();
   await sendChanges(account.server, [createDeleteChange('media', account.mediaId)]);
@@ -87,7 +92,7 @@ test('a second stored file never replaces the first', async () => {
   await expect(account.finishUpload({ ...STORED, remoteId: 'remote-2' })).rejects.toMatchObject({ reason: 'gone' });
 });
 
-test('the id of another kind of record answers gone', async () => {
+test('the id of another kind of record is refused with reason=gone', async () => {
   const { server } = await createAccount();
   const player = buildPlayer();
   await sendChanges(server, [player]);

@@ -103,7 +103,7 @@ describe('inspectVideo', () => {
     expect(read.mock.calls.reduce((total, [, length]) => total + length, 0)).toBeLessThan(1000);
   });
 
-  test('gives up on a file of endless empty boxes', async () => {
+  test('refuses a file that exceeds the box limit', async () => {
     const video = buildVideo({ fileBoxes: [Buffer.alloc(8 * 30_000, buildBox('wide'))] });
     expect(await inspectVideo(createByteSource(video))).toBeNull();
   });

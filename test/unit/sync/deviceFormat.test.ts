@@ -13,7 +13,7 @@ function openFixture() {
   });
 }
 
-test('a format 1 cache opens whole', async () => {
+test('a format 1 cache is read completely', async () => {
   const replica = await openFixture();
   expectFixtureRecords(replica.view);
   expect(replica.getConfirmed()).toMatchObject({ cursor: 10, account: { plan: 'bronze', storageUsedBytes: 5000 } });

@@ -142,7 +142,7 @@ describe('2,000 games within Android’s limits', () => {
     expect(Math.max(...[...phone.storage.values.values()].map((value) => value.length))).toBeLessThan(MEGABYTE / 4);
   });
 
-  test('in 6 MB, history gives way to the player, the live game and its taps', async () => {
+  test('in 6 MB, history is evicted to keep the player, the live game and its taps', async () => {
     const phone = await restoreToAndroid(6 * MEGABYTE);
     const { gameId } = await phone.startGame();
     await phone.sync();
