@@ -9,9 +9,9 @@ import {
 import { sendChanges } from '../../dev/client/nodeReplica';
 import { MAX_ACTIONS_PER_GAME } from '../../domain/limits';
 import { DAY_MS } from '../../domain/utils/time';
-import { chooseOption, expectRowTexts, getButton, getField } from '../support/browser/controls';
+import { chooseOption, expectFigure, expectRowTexts, getButton, getField } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { expectPoints, maya, openGames, openSummary, readServerGame, theo } from '../support/browser/gameScreens';
+import { maya, openGames, openSummary, readServerGame, theo } from '../support/browser/gameScreens';
 import { readServerRecords, setServerPlan } from '../support/emulator/serverData';
 
 const fixture = { date: '2025-12-06', opponent: 'Oakfield', competition: 'tournament', homeAway: 'home' } as const;
@@ -62,28 +62,34 @@ test('actions are added, edited, deleted and restored on the timeline', async ({
   ] as const;
   await sendChanges(client, [maya, ...buildLoggedGame(maya.payload.id, { minutesPlayed: 60 }, actions)]);
   await openSummary(page, email);
-  await expectPoints(page, '6');
+  await expectFigure(page, 'Points: 6');
 
-  await getButton(page, 'Add action').click();
-  await page.getByRole('radio', { name: 'Assist' }).click();
-  await getField(page, 'Minute').fill('71');
-  await getButton(page, 'Save action').click();
-  await expect(page.getByText('Enter a whole number from 0 to 70.')).toBeVisible();
-  await getField(page, 'Minute').fill('70');
-  await getButton(page, 'Save action').click();
-  await expectPoints(page, '12');
+  await test.step('add an action within the minute limit', async () => {
+    await getButton(page, 'Add action').click();
+    await page.getByRole('radio', { name: 'Assist' }).click();
+    await getField(page, 'Minute').fill('71');
+    await getButton(page, 'Save action').click();
+    await expect(page.getByText('Enter a whole number from 0 to 70.')).toBeVisible();
+    await getField(page, 'Minute').fill('70');
+    await getButton(page, 'Save action').click();
+    await expectFigure(page, 'Points: 12');
+  });
 
-  await getButton(page, /^Shot on target, minute 30/).click();
-  await page.getByRole('radio', { name: 'Goal', exact: true }).click();
-  await getField(page, 'Minute').fill('9');
-  await getButton(page, 'Save action').click();
-  await expectRowTexts(getButton(page, /, minute \d+/), [/9′Goal/, /12′Pass lost/, /70′Assist/]);
+  await test.step('edit an action', async () => {
+    await getButton(page, /^Shot on target, minute 30/).click();
+    await page.getByRole('radio', { name: 'Goal', exact: true }).click();
+    await getField(page, 'Minute').fill('9');
+    await getButton(page, 'Save action').click();
+    await expectRowTexts(getButton(page, /, minute \d+/), [/9′Goal/, /12′Pass lost/, /70′Assist/]);
+  });
 
-  await getButton(page, /^Pass lost, minute 12/).click();
-  await getButton(page, 'Delete action').click();
-  await expectPoints(page, '20');
-  await getButton(page, 'Undo').click();
-  await expectPoints(page, '19');
+  await test.step('delete an action and undo the delete', async () => {
+    await getButton(page, /^Pass lost, minute 12/).click();
+    await getButton(page, 'Delete action').click();
+    await expectFigure(page, 'Points: 20');
+    await getButton(page, 'Undo').click();
+    await expectFigure(page, 'Points: 19');
+  });
 
   await expect
     .poll(() => readServerGame(client.uid))
@@ -153,7 +159,7 @@ test('an auto-finished game can be logged further, and a check confirms it', asy
   await expect(getField(page, 'Minutes played')).toHaveValue('31');
   await getButton(page, 'Save').click();
 
-  await expectPoints(page, '18');
+  await expectFigure(page, 'Points: 18');
   await expect(page.getByText('Finished automatically')).toHaveCount(0);
   await expect
     .poll(() => readServerGame(client.uid))
@@ -177,28 +183,34 @@ test('in a match, an action moves to the other child and the fixture is edited o
   ]);
   await openSummary(page, email);
 
-  await getButton(page, /^Tackle won, minute 15/).click();
-  await chooseOption(page, /^Player: /, 'Theo');
-  await getButton(page, 'Save action').click();
-  await getButton(page, 'Add the score').click();
-  await getField(page, 'Opponent').fill('Oakfield Reds');
-  await getField(page, 'Our score').fill('2');
-  await getField(page, 'Their score').fill('0');
-  await page.getByRole('slider', { name: 'Rating' }).fill('8');
-  await getButton(page, 'Save').click();
+  await test.step('move an action and edit the game', async () => {
+    await getButton(page, /^Tackle won, minute 15/).click();
+    await chooseOption(page, /^Player: /, 'Theo');
+    await getButton(page, 'Save action').click();
+    await getButton(page, 'Add the score').click();
+    await getField(page, 'Opponent').fill('Oakfield Reds');
+    await getField(page, 'Our score').fill('2');
+    await getField(page, 'Their score').fill('0');
+    await page.getByRole('slider', { name: 'Rating' }).fill('8');
+    await getButton(page, 'Save').click();
+  });
 
-  await getButton(page, 'Theo · 5 Points').click();
-  await expect(page.getByRole('heading', { name: 'Theo v Oakfield Reds' })).toBeVisible();
-  await expect(page.getByRole('group', { name: 'Won 2–0' })).toBeVisible();
-  await getButton(page, 'Next game').click();
-  await expect(page.getByRole('radio', { name: 'Tournament' })).toBeChecked();
+  await test.step('the other summary has the action and the fixture', async () => {
+    await getButton(page, 'Theo · 5 Points').click();
+    await expect(page.getByRole('heading', { name: 'Theo v Oakfield Reds' })).toBeVisible();
+    await expect(page.getByRole('group', { name: 'Won 2–0' })).toBeVisible();
+    await getButton(page, 'Next game').click();
+    await expect(page.getByRole('radio', { name: 'Tournament' })).toBeChecked();
+  });
 
-  const shared = { opponent: 'Oakfield Reds', scoreFor: 2, scoreAgainst: 0 };
-  await expect.poll(() => readServerGame(client.uid)).toMatchObject({ ...shared, rating: 8, actions: [] });
-  await expect
-    .poll(() => readServerGame(client.uid, theo.payload.id))
-    .toMatchObject({ ...shared, rating: 6, actions: [{ type: 'tackleWon', minute: 15 }] });
-  await expect.poll(() => readServerRecords(client.uid, 'match')).toMatchObject([{ opponent: 'Oakfield Reds' }]);
+  await test.step('the server has the shared fields, and a rating for each player', async () => {
+    const shared = { opponent: 'Oakfield Reds', scoreFor: 2, scoreAgainst: 0 };
+    await expect.poll(() => readServerGame(client.uid)).toMatchObject({ ...shared, rating: 8, actions: [] });
+    await expect
+      .poll(() => readServerGame(client.uid, theo.payload.id))
+      .toMatchObject({ ...shared, rating: 6, actions: [{ type: 'tackleWon', minute: 15 }] });
+    await expect.poll(() => readServerRecords(client.uid, 'match')).toMatchObject([{ opponent: 'Oakfield Reds' }]);
+  });
 });
 
 test('an action moved to an unused substitute gives them a game', async ({ page, email, client }) => {

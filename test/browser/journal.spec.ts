@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildEntry, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { chooseOption, getButton, getField } from '../support/browser/controls';
+import { chooseOption, getButton, getField, openTab } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
 import { readServerAccount, readServerRecords, setServerPlan } from '../support/emulator/serverData';
@@ -9,7 +9,7 @@ import { signIn } from '../support/browser/signIn';
 
 async function openJournal(page: Page, email: string) {
   await signIn(page, email);
-  await page.getByRole('tab', { name: 'Journal' }).click();
+  await openTab(page, 'Journal');
 }
 
 test('acceptance 10: an entry lists its two photos, and storage used rises by their size', async ({
@@ -56,37 +56,45 @@ test('entries are written, edited and deleted offline, and reach the server late
   await expect(getButton(page, /Written by mistake/)).toBeVisible();
   await context.setOffline(true);
 
-  await getButton(page, 'New entry').click();
-  await getField(page, 'Title').fill('x'.repeat(81));
-  await getField(page, 'Note').fill('A <b>header</b>\nfrom a corner');
-  await getButton(page, 'Save').click();
-  await expect(page.getByText('81 / 80')).toBeVisible();
-  await expect(page.getByText('Use 80 characters or fewer.')).toBeVisible();
-  await getField(page, 'Title').fill('  First goal ');
-  await page.getByLabel('Date').fill('2026-11-29');
-  await getButton(page, 'Save').click();
+  await test.step('create an entry, after a title that is too long', async () => {
+    await getButton(page, 'New entry').click();
+    await getField(page, 'Title').fill('x'.repeat(81));
+    await getField(page, 'Note').fill('A <b>header</b>\nfrom a corner');
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('81 / 80')).toBeVisible();
+    await expect(page.getByText('Use 80 characters or fewer.')).toBeVisible();
+    await getField(page, 'Title').fill('  First goal ');
+    await page.getByLabel('Date').fill('2026-11-29');
+    await getButton(page, 'Save').click();
+  });
 
-  await getButton(page, /First goal/).click();
-  await getButton(page, 'Edit entry').click();
-  await page.getByRole('radio', { name: 'Milestone' }).click();
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('main')).toContainText('Milestone · Maya');
-  await getButton(page, 'Back').click();
+  await test.step('edit its category', async () => {
+    await getButton(page, /First goal/).click();
+    await getButton(page, 'Edit entry').click();
+    await page.getByRole('radio', { name: 'Milestone' }).click();
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('main')).toContainText('Milestone · Maya');
+    await getButton(page, 'Back').click();
+  });
 
-  await getButton(page, /Written by mistake/).click();
-  await getButton(page, 'Delete entry').click();
-  await expect(page.getByRole('dialog')).toContainText('“Written by mistake” will be deleted.');
-  await getButton(page, 'Delete').click();
-  await expect(getButton(page, /First goal.*A <b>header<\/b> from a corner/)).toBeVisible();
-  await expect(getButton(page, /Written by mistake/)).toHaveCount(0);
-  await expect(page.getByText('Offline – 2 changes waiting')).toBeVisible();
+  await test.step('delete the other entry', async () => {
+    await getButton(page, /Written by mistake/).click();
+    await getButton(page, 'Delete entry').click();
+    await expect(page.getByRole('dialog')).toContainText('“Written by mistake” will be deleted.');
+    await getButton(page, 'Delete').click();
+    await expect(getButton(page, /First goal.*A <b>header<\/b> from a corner/)).toBeVisible();
+    await expect(getButton(page, /Written by mistake/)).toHaveCount(0);
+    await expect(page.getByText('Offline – 2 changes waiting')).toBeVisible();
+  });
 
-  await context.setOffline(false);
-  await expect
-    .poll(() => readServerRecords(client.uid, 'entry'))
-    .toMatchObject([
-      { title: 'First goal', note: 'A <b>header</b>\nfrom a corner', category: 'milestone', date: '2026-11-29' },
-    ]);
+  await test.step('reconnect', async () => {
+    await context.setOffline(false);
+    await expect
+      .poll(() => readServerRecords(client.uid, 'entry'))
+      .toMatchObject([
+        { title: 'First goal', note: 'A <b>header</b>\nfrom a corner', category: 'milestone', date: '2026-11-29' },
+      ]);
+  });
 });
 
 test('1,000 entries are filtered by player and category, and only a screenful is mounted', async ({

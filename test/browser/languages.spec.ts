@@ -7,12 +7,12 @@ import { ACTION_TYPES } from '../../domain/games/actionTypes';
 import { toCalendarDate } from '../../domain/utils/calendarDate';
 import { createNewGameChange } from '../../domain/live/newGame';
 import { LANGUAGE_CODES } from '../../src/i18n/languages';
-import { chooseOption, getButton, getField } from '../support/browser/controls';
+import { chooseOption, getButton, getField, openTab, pressButtons } from '../support/browser/controls';
 import { ports } from '../support/environment';
 import { expect, test } from '../support/browser/fixtures';
 import { getTranslator, setDeviceLanguage } from '../support/browser/languages';
 import { findTextFaults, measureScrollRange } from '../support/browser/layoutFaults';
-import { openLiveGame, pressButtons } from '../support/browser/liveLog';
+import { openLiveGame } from '../support/browser/liveLog';
 import { setServerPlan } from '../support/emulator/serverData';
 import { signIn } from '../support/browser/signIn';
 
@@ -86,7 +86,7 @@ test('a language chosen in Account survives a restart, with its dates and number
   const player = buildPlayer();
   await sendChanges(client, [player, buildFinishedGame(player.payload.id, { date: '2025-03-08', rating: 7.5 })]);
   await signIn(page, client.email);
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
 
   await chooseOption(page, /^Language/, 'Deutsch');
   await expect(getButton(page, 'Sprache: Deutsch')).toBeVisible();

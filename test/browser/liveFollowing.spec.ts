@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { SignedInClient } from '../../dev/client/signIn';
 import { MINUTE_MS } from '../../domain/utils/time';
-import { getButton } from '../support/browser/controls';
+import { getButton, pressButtons } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import {
   advanceMinutes,
@@ -9,7 +9,6 @@ import {
   expectServerGames,
   getClock,
   openLiveGame,
-  pressButtons,
 } from '../support/browser/liveLog';
 import { signIn } from '../support/browser/signIn';
 
@@ -26,19 +25,25 @@ test('a second phone follows a live game, takes over and finishes it', async ({ 
   await openOnTwoPhones(page, secondPage, client);
   await expect(getClock(secondPage)).toContainText('30:00');
 
-  await pressButtons(page, 'Key pass');
-  await expectLivePoints(secondPage, '13 Points');
-  await expect(secondPage.getByRole('listitem')).toHaveText([/Key pass/, /Goal/]);
+  await test.step('an action reaches the follower', async () => {
+    await pressButtons(page, 'Key pass');
+    await expectLivePoints(secondPage, '13 Points');
+    await expect(secondPage.getByRole('listitem')).toHaveText([/Key pass/, /Goal/]);
+  });
 
-  await pressButtons(secondPage, 'Take over logging', 'Assist');
-  await expectServerGames(client.uid, { 'Maya v Oakfield': { points: 19 } });
-  await pressButtons(page, 'Undo');
-  await expectLivePoints(page, '16 Points');
-  await expectLivePoints(secondPage, '16 Points');
+  await test.step('after a takeover, Undo removes only the action of its own phone', async () => {
+    await pressButtons(secondPage, 'Take over logging', 'Assist');
+    await expectServerGames(client.uid, { 'Maya v Oakfield': { points: 19 } });
+    await pressButtons(page, 'Undo');
+    await expectLivePoints(page, '16 Points');
+    await expectLivePoints(secondPage, '16 Points');
+  });
 
-  await pressButtons(secondPage, 'Stop', 'Finish game');
-  await expect(getButton(page, 'See the summary')).toBeVisible();
-  await expectServerGames(client.uid, { 'Maya v Oakfield': { minutesPlayed: 30, points: 18 } });
+  await test.step('a finish reaches the first phone', async () => {
+    await pressButtons(secondPage, 'Stop', 'Finish game');
+    await expect(getButton(page, 'See the summary')).toBeVisible();
+    await expectServerGames(client.uid, { 'Maya v Oakfield': { minutesPlayed: 30, points: 18 } });
+  });
 });
 
 test('a follower that loses its signal says how old its figures are', async ({ page, secondPage, client }) => {

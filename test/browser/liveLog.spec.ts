@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '../../domain/utils/time';
 import { getTimeline } from '../../domain/games/timeline';
-import { getButton, getField } from '../support/browser/controls';
+import { getButton, getField, pressButtons } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import {
   advanceMinutes,
@@ -9,7 +9,6 @@ import {
   expectServerGames,
   getClock,
   openLiveGame,
-  pressButtons,
   seedPlayers,
   submitNewGame,
 } from '../support/browser/liveLog';

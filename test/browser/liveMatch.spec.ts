@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
-import { getButton, getField } from '../support/browser/controls';
+import { getButton, getField, pressButtons } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import {
   advanceMinutes,
   expectLivePoints,
   expectServerGames,
-  pressButtons,
   seedPlayers,
   submitNewGame,
 } from '../support/browser/liveLog';
@@ -37,30 +36,38 @@ async function logActions(page: Page, name: string, ...actions: string[]) {
 }
 
 test('twins share a match with a substitution and a moved action', async ({ page, client }) => {
-  await seedPlayers(client, ['Maya', 'Theo']);
-  await openNewGame(page, client.email);
-  await startMatch(page, ['Theo']);
-  await logActions(page, 'Maya', 'Goal');
-  await expectServerGames(client.uid, { 'Maya v Oakfield': { points: 10 } });
+  await test.step('only the player on the pitch gets a game', async () => {
+    await seedPlayers(client, ['Maya', 'Theo']);
+    await openNewGame(page, client.email);
+    await startMatch(page, ['Theo']);
+    await logActions(page, 'Maya', 'Goal');
+    await expectServerGames(client.uid, { 'Maya v Oakfield': { points: 10 } });
+  });
 
-  await advanceMinutes(page, 35);
-  await pressButtons(page, 'Substitutions', 'Take off Maya', 'Bring on Theo', 'Done');
-  await expect(getPlayerTab(page, 'Theo')).toBeChecked();
-  await advanceMinutes(page, 20);
-  await expect(getPlayerTab(page, 'Maya')).toHaveAccessibleName('Maya, 35 minutes, on the bench');
-  await expect(getPlayerTab(page, 'Theo')).toHaveAccessibleName('Theo, 20 minutes, on the pitch');
+  await test.step('a substitution changes whose clock runs', async () => {
+    await advanceMinutes(page, 35);
+    await pressButtons(page, 'Substitutions', 'Take off Maya', 'Bring on Theo', 'Done');
+    await expect(getPlayerTab(page, 'Theo')).toBeChecked();
+    await advanceMinutes(page, 20);
+    await expect(getPlayerTab(page, 'Maya')).toHaveAccessibleName('Maya, 35 minutes, on the bench');
+    await expect(getPlayerTab(page, 'Theo')).toHaveAccessibleName('Theo, 20 minutes, on the pitch');
+  });
 
-  await logActions(page, 'Maya', 'Assist', 'Latest actions', 'Move Maya: Assist');
-  await page.getByRole('dialog', { name: 'Give it to' }).getByRole('radio', { name: 'Theo' }).click();
-  await pressButtons(page, 'Close');
-  await logActions(page, 'Theo', 'Tackle won');
-  await expectLivePoints(page, '9 Points');
+  await test.step('move an action to the other player', async () => {
+    await logActions(page, 'Maya', 'Assist', 'Latest actions', 'Move Maya: Assist');
+    await page.getByRole('dialog', { name: 'Give it to' }).getByRole('radio', { name: 'Theo' }).click();
+    await pressButtons(page, 'Close');
+    await logActions(page, 'Theo', 'Tackle won');
+    await expectLivePoints(page, '9 Points');
+  });
 
-  await pressButtons(page, 'Stop');
-  await getField(page, 'Our score').fill('3');
-  await getField(page, 'Their score').fill('0');
-  await page.getByRole('group', { name: 'Theo' }).getByRole('slider', { name: 'Rating' }).fill('8');
-  await pressButtons(page, 'Finish game');
+  await test.step('finish the match', async () => {
+    await pressButtons(page, 'Stop');
+    await getField(page, 'Our score').fill('3');
+    await getField(page, 'Their score').fill('0');
+    await page.getByRole('group', { name: 'Theo' }).getByRole('slider', { name: 'Rating' }).fill('8');
+    await pressButtons(page, 'Finish game');
+  });
 
   const [match] = await readServerRecords(client.uid, 'match');
   const sharedFields = { status: 'finished', matchId: match!.id, scoreFor: 3, scoreAgainst: 0 };

@@ -1,12 +1,11 @@
 import { buildFinishedGame } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { getButton, getField } from '../support/browser/controls';
+import { getButton, getField, pressButtons } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import {
   advanceMinutes,
   expectServerGames,
   openLiveGame,
-  pressButtons,
   seedPlayers,
   submitNewGame,
 } from '../support/browser/liveLog';

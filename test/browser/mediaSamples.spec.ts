@@ -4,7 +4,7 @@ import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { compareText } from '../../domain/ordering';
-import { getButton } from '../support/browser/controls';
+import { getButton, openTab } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { chooseFiles, readStoredFile } from '../support/browser/mediaFiles';
 import { HAS_SAMPLES } from '../support/data/sampleSeasons';
@@ -106,7 +106,7 @@ test('files as cameras save them are stored upright and with no location, or ref
 
   await test.step('the viewer plays a stored video with sound', async () => {
     await getButton(page, 'Done').click();
-    await page.getByRole('tab', { name: 'Media' }).click();
+    await openTab(page, 'Media');
     await getButton(page, /^Video, /)
       .first()
       .click();

@@ -1,7 +1,7 @@
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { expectRowTexts, getButton, getField } from '../support/browser/controls';
+import { expectFigure, expectRowTexts, getButton, getField } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
-import { expectPoints, maya, openGames, readServerGame, theo } from '../support/browser/gameScreens';
+import { maya, openGames, readServerGame, theo } from '../support/browser/gameScreens';
 import { readServerRecords, setServerPlan } from '../support/emulator/serverData';
 
 test('a past game is entered as totals in one operation, and corrected afterwards', async ({
@@ -17,37 +17,43 @@ test('a past game is entered as totals in one operation, and corrected afterward
   await getField(page, 'Opponent').fill('Oakfield');
   await getButton(page, /^Already played/).click();
 
-  await getButton(page, 'Increase Goals').click();
-  await getButton(page, 'Increase Goals').click();
-  await getField(page, 'Passes completed').fill('12');
-  await getField(page, 'Minutes played').fill('45');
-  await expect(page.getByRole('status', { name: '35 Points' })).toBeVisible();
-  await getButton(page, 'Save').click();
-  await expectPoints(page, '35');
-  await expect(page.getByText('Offline – 1 change waiting')).toBeVisible();
-  await context.setOffline(false);
-  await expect
-    .poll(() => readServerGame(client.uid))
-    .toMatchObject({ opponent: 'Oakfield', status: 'finished', points: 35 });
+  await test.step('the totals are saved as one change', async () => {
+    await getButton(page, 'Increase Goals').click();
+    await getButton(page, 'Increase Goals').click();
+    await getField(page, 'Passes completed').fill('12');
+    await getField(page, 'Minutes played').fill('45');
+    await expect(page.getByRole('status', { name: '35 Points' })).toBeVisible();
+    await getButton(page, 'Save').click();
+    await expectFigure(page, 'Points: 35');
+    await expect(page.getByText('Offline – 1 change waiting')).toBeVisible();
+    await context.setOffline(false);
+    await expect
+      .poll(() => readServerGame(client.uid))
+      .toMatchObject({ opponent: 'Oakfield', status: 'finished', points: 35 });
+  });
 
-  await getButton(page, /^Goal, 2 with no minute/).click();
-  await getField(page, 'Minute').fill('20');
-  await getButton(page, 'Save action').click();
-  await expectRowTexts(getButton(page, /minute.* · .* Points?$/), [/20′Goal/, /×1Goal/, /×12Pass completed/]);
+  await test.step('give one goal a minute', async () => {
+    await getButton(page, /^Goal, 2 with no minute/).click();
+    await getField(page, 'Minute').fill('20');
+    await getButton(page, 'Save action').click();
+    await expectRowTexts(getButton(page, /minute.* · .* Points?$/), [/20′Goal/, /×1Goal/, /×12Pass completed/]);
+  });
 
-  await getButton(page, 'Edit game').click();
-  await getField(page, 'Passes completed').fill('1');
-  await getButton(page, 'Save').click();
-  await expect
-    .poll(() => readServerGame(client.uid))
-    .toMatchObject({
-      points: 24,
-      actions: [
-        { type: 'goal', minute: 20 },
-        { type: 'goal', minute: null },
-        { type: 'passCompleted', minute: null },
-      ],
-    });
+  await test.step('lower a total', async () => {
+    await getButton(page, 'Edit game').click();
+    await getField(page, 'Passes completed').fill('1');
+    await getButton(page, 'Save').click();
+    await expect
+      .poll(() => readServerGame(client.uid))
+      .toMatchObject({
+        points: 24,
+        actions: [
+          { type: 'goal', minute: 20 },
+          { type: 'goal', minute: null },
+          { type: 'passCompleted', minute: null },
+        ],
+      });
+  });
 });
 
 test('a past match takes its fixture once, then each player’s totals', async ({ page, email, client }) => {

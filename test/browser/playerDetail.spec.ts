@@ -4,7 +4,7 @@ import { sendChanges } from '../../dev/client/nodeReplica';
 import type { SignedInClient } from '../../dev/client/signIn';
 import { replaySeason } from '../../dev/replay/replaySeason';
 import { readSeasonFile } from '../../dev/replay/seasonFile';
-import { chooseOption } from '../support/browser/controls';
+import { chooseOption, expectFigure } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import type { GameFields } from '../support/data/gameHistory';
 import { getSeasonPath, HAS_SAMPLES, readRawSeason, SEASON_FILE_NAMES } from '../support/data/sampleSeasons';
@@ -29,10 +29,6 @@ async function openPlayerDetail(page: Page, client: SignedInClient, games: GameF
   await sendChanges(client, [player, liveGame, ...games.map((fields) => buildFinishedGame(playerId, fields))]);
   await signIn(page, client.email);
   await page.getByRole('button', { name: /^Maya/ }).click();
-}
-
-async function expectFigure(page: Page, name: string) {
-  await expect(page.getByRole('group', { name, exact: true })).toBeVisible();
 }
 
 test('acceptance 5: All games averages 13 and 5 as 9, and one game shows only its figures', async ({

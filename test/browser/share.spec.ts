@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { buildEntry, buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { getButton, getField } from '../support/browser/controls';
+import { getButton, getField, openTab, startDownload } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
-import { createBookHtml, downloadPoster, printPdf, readPdfPages } from '../support/browser/sharedFiles';
+import { createBookHtml, printPdf, readPdfPages } from '../support/browser/sharedFiles';
 import { signIn } from '../support/browser/signIn';
 
 const PNG_WIDTH_OFFSET = 16;
@@ -36,7 +36,7 @@ test('a game card previews what is switched on, and downloads offline', async ({
   }
   await expect(preview).toContainText(/Riverside U12.*v Oakfield · Won 3–1.*8\.5.*12 of 15 passes completed/);
 
-  const download = await downloadPoster(page);
+  const download = await startDownload(page, 'Share image');
   const png = readFileSync(await download.path());
   expect(download.suggestedFilename()).toBe('Maya-2025-09-06.png');
   expect([png.readUInt32BE(PNG_WIDTH_OFFSET), png.readUInt32BE(PNG_HEIGHT_OFFSET)]).toEqual([1080, 1350]);
@@ -76,12 +76,12 @@ test('a book made offline embeds its fonts and a photo that is waiting to upload
   await signIn(page, client.email);
   await expect(getButton(page, /^Maya/)).toBeVisible();
   await context.setOffline(true);
-  await page.getByRole('tab', { name: 'Journal' }).click();
+  await openTab(page, 'Journal');
   await getButton(page, 'Write the first entry').click();
   await getField(page, 'Title').fill('New boots');
   await pickFiles(page, 'Add photo or video', await createPhotoFile(page, 'boots.jpg'));
   await getButton(page, 'Save').click();
-  await page.getByRole('tab', { name: 'Players' }).click();
+  await openTab(page, 'Players');
   await getButton(page, /^Maya/).click();
   await getButton(page, 'Share').click();
   await getButton(page, 'Season book').click();

@@ -3,7 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 import { buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
-import { chooseOption, getButton, getField } from '../support/browser/controls';
+import { chooseOption, getButton, getField, openTab, startDownload } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { createLargeSheet } from '../support/data/importSheets';
 import { chooseFiles, createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
@@ -40,9 +40,8 @@ async function openSheetPreview(page: Page) {
 }
 
 async function downloadFile(page: Page, buttonName: string) {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return readFile(await (await download).path());
+  const download = await startDownload(page, buttonName);
+  return readFile(await download.path());
 }
 
 test('a sheet is imported once, undone except for an edited game, and imported again', async ({
@@ -53,7 +52,7 @@ test('a sheet is imported once, undone except for an edited game, and imported a
   const readGames = () => readServerRecords(client.uid, 'game');
   await sendChanges(client, [buildPlayer()]);
   await signIn(page, email);
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await getButton(page, 'Import games').click();
 
   await test.step('a file that is not UTF-8 says how to save it', async () => {
@@ -138,7 +137,7 @@ test('one player’s games and a full copy with a photo are downloaded', async (
   await getField(page, 'First name').fill('Maya');
   await pickFiles(page, 'Add photo', await createPhotoFile(page, 'maya.jpg'));
   await getButton(page, 'Save').click();
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await getButton(page, 'Export').click();
 
   await chooseOption(page, /^Player: /, 'Zoë');

@@ -1,7 +1,7 @@
 import { buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
 import { openAccountTab, pressInDevPanel } from '../support/browser/accountScreen';
-import { getButton, getField } from '../support/browser/controls';
+import { getButton, getField, openTab } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { setExpiredPurchase } from '../support/emulator/purchases';
 import { readServerAccount, readServerRecords, setServerPlan } from '../support/emulator/serverData';
@@ -46,24 +46,30 @@ test('the plan changes only once the store completes a purchase', async ({ page,
   await getButton(page, 'Upgrade').click();
   await page.getByRole('radio', { name: /^Gold/ }).click();
 
-  await context.setOffline(true);
-  await getButton(page, 'Buy Gold').click();
-  await expect(page.getByText('Purchases need a connection to Bootnotes. Nothing was charged.')).toBeVisible();
-  await context.setOffline(false);
-
-  for (const [mode, message] of [
-    ['Fail', 'The store couldn’t complete the purchase. Your plan hasn’t changed.'],
-    ['Cancel', 'Purchase cancelled. Your plan hasn’t changed.'],
-    ['Pending', 'Gold is waiting for approval'],
-  ]) {
-    await pressInDevPanel(page, 'radio', mode);
+  await test.step('no purchase starts offline', async () => {
+    await context.setOffline(true);
     await getButton(page, 'Buy Gold').click();
-    await expect(page.getByRole('alert')).toContainText(message);
-  }
-  expect((await readServerAccount(client.uid)).plan).toBe('bronze');
+    await expect(page.getByText('Purchases need a connection to Bootnotes. Nothing was charged.')).toBeVisible();
+    await context.setOffline(false);
+  });
 
-  await pressInDevPanel(page, 'button', 'Approve the pending purchase');
-  await expect(getHeading(page, 'Gold')).toBeVisible();
+  await test.step('a failed, cancelled or pending purchase leaves Bronze', async () => {
+    for (const [mode, message] of [
+      ['Fail', 'The store couldn’t complete the purchase. Your plan hasn’t changed.'],
+      ['Cancel', 'Purchase cancelled. Your plan hasn’t changed.'],
+      ['Pending', 'Gold is waiting for approval'],
+    ]) {
+      await pressInDevPanel(page, 'radio', mode);
+      await getButton(page, 'Buy Gold').click();
+      await expect(page.getByRole('alert')).toContainText(message);
+    }
+    expect((await readServerAccount(client.uid)).plan).toBe('bronze');
+  });
+
+  await test.step('the approval gives Gold', async () => {
+    await pressInDevPanel(page, 'button', 'Approve the pending purchase');
+    await expect(getHeading(page, 'Gold')).toBeVisible();
+  });
 });
 
 test('a purchase that was paid for but not redeemed is redeemed at the next start', async ({
@@ -99,7 +105,7 @@ test('after a plan lapses, Account gives the reason and an existing player can s
   await openAccountTab(page);
   await expect(page.getByRole('alert')).toContainText('You have more than Bronze holds');
 
-  await page.getByRole('tab', { name: 'Players' }).click();
+  await openTab(page, 'Players');
   await getButton(page, /^Theo/).click();
   await getButton(page, 'New game').first().click();
   await getField(page, 'Opponent').fill('Mill Lane');

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton } from './controls';
+import { getButton, openTab } from './controls';
 
 export async function openAccountTab(page: Page) {
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await expect(getButton(page, /^Storage: /)).toBeVisible();
 }
 

@@ -8,6 +8,26 @@ export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+export async function pressButtons(page: Page, ...names: string[]) {
+  for (const name of names) await getButton(page, name).click();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Presses the button named `buttonName`, and returns the download that it starts. */
+export async function startDownload(page: Page, buttonName: string) {
+  const download = page.waitForEvent('download');
+  await getButton(page, buttonName).click();
+  return download;
+}
+
+/** `name` is a label with its value, such as "Points: 13". */
+export function expectFigure(page: Page, name: string) {
+  return expect(page.getByRole('group', { name, exact: true })).toBeVisible();
+}
+
 /** Opens the filter or select field named `buttonName`, and chooses `optionName` in its sheet. */
 export async function chooseOption(page: Page, buttonName: RegExp, optionName: string) {
   await getButton(page, buttonName).click();

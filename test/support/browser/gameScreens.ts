@@ -1,7 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { buildPlayer } from '../../../dev/client/changeBuilders';
 import { decodeActionLog } from '../../../domain/games/actionLog';
-import { getButton } from './controls';
+import { getButton, openTab } from './controls';
 import { readServerRecords } from '../emulator/serverData';
 import { signIn } from './signIn';
 
@@ -10,16 +10,12 @@ export const theo = buildPlayer({ firstName: 'Theo', position: 'GK' });
 
 export async function openGames(page: Page, email: string) {
   await signIn(page, email);
-  await page.getByRole('tab', { name: 'Games' }).click();
+  await openTab(page, 'Games');
 }
 
 export async function openSummary(page: Page, email: string) {
   await openGames(page, email);
   await getButton(page, /^Maya v Oakfield · /).click();
-}
-
-export function expectPoints(page: Page, points: string) {
-  return expect(page.getByRole('group', { name: `Points: ${points}`, exact: true })).toBeVisible();
 }
 
 /** Returns the player's only game, with its actions as the server logged them. */

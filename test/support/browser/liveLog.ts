@@ -4,13 +4,9 @@ import { sendChanges } from '../../../dev/client/nodeReplica';
 import type { SignedInClient } from '../../../dev/client/signIn';
 import { MINUTE_MS } from '../../../domain/utils/time';
 import type { CreateFields } from '../../../domain/sync/changes';
-import { getButton, getField } from './controls';
+import { getButton, getField, pressButtons } from './controls';
 import { readServerRecords, setServerPlan } from '../emulator/serverData';
 import { signIn } from './signIn';
-
-export async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) await getButton(page, name).click();
-}
 
 export function getClock(page: Page) {
   return page.getByRole('button', { name: /^Clock: / });

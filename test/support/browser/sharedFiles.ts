@@ -2,12 +2,6 @@ import { expect, type Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { getButton } from './controls';
 
-export async function downloadPoster(page: Page) {
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Share image').click();
-  return download;
-}
-
 /** Presses Share PDF, and returns the document that the app hands to the print window. */
 export async function createBookHtml(page: Page) {
   await getButton(page, 'Share PDF').click();
