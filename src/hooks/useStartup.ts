@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { BUNDLED_FONTS } from '../config/fonts';
 import { i18n } from '../i18n';
 import { resolveLanguage } from '../i18n/languages';
@@ -13,6 +13,7 @@ import { usePreferencesStore } from '../stores/preferencesStore';
 export function useStartup(): boolean {
   const [areFontsLoaded, fontError] = useFonts(BUNDLED_FONTS);
   const [arePreferencesLoaded, setPreferencesLoaded] = useState(false);
+  const [isLanguageLoaded, setLanguageLoaded] = useState(false);
   const preference = usePreferencesStore((state) => state.language);
   const deviceLanguageCodes = useLocales().map((locale) => locale.languageCode);
   const language = resolveLanguage(preference, deviceLanguageCodes);
@@ -26,9 +27,10 @@ export function useStartup(): boolean {
     void loadPreferences();
   }, []);
 
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [language]);
+  useEffect(() => {
+    // Before the preference is known, `language` is the device's, which may never be shown.
+    if (arePreferencesLoaded) void i18n.changeLanguage(language).then(() => setLanguageLoaded(true));
+  }, [arePreferencesLoaded, language]);
 
-  return arePreferencesLoaded && (areFontsLoaded || fontError !== null);
+  return isLanguageLoaded && (areFontsLoaded || fontError !== null);
 }

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreferences, type Appearance } from '../../hooks/usePreferences';
 import { useSeasonStart } from '../../hooks/account/useSeasonStart';
-import { LANGUAGES, resolveLanguage, type Language, type LanguagePreference } from '../../i18n/languages';
+import { LANGUAGE_CODES, LANGUAGES, resolveLanguage, type LanguagePreference } from '../../i18n/languages';
 import { SettingsGroup } from '../ui';
 import { SelectRow } from './SelectRow';
 
 const MONTHS = Array.from({ length: 12 }, (_value, index) => index + 1);
-const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
 
 export function PreferencesGroup(): ReactElement {
   const { t, i18n } = useTranslation('account');
