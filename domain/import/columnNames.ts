@@ -38,12 +38,13 @@ const NAMES = {
   passLost: 'fehlpässe',
   tackleWon: 'tklw',
   interception: `interceptions, interception, int, intercepciones, interceptaciones, abgefangene bälle, abgefangen,
-    intercetti, intercettazioni, interceções, intercepções, interceptações`,
+    intercetti, intercettazioni, interceções, intercepções, interceptações, pases cortados, passes cortados`,
   clearance: `clearances, clearance, clr, despejes, klärungen, klärungsaktionen, befreiungsschläge, dégagements, spazzate,
-    rinvii, cortes, alívios`,
+    rinvii, cortes, alívios, geklärte bälle, rebatidas`,
   errorLeadingToGoal: `errors leading to goal, error leading to goal, errors leading to a goal, errors leading to goals,
     errores que acaban en gol, errores de gol, fehler vor gegentor, erreurs menant à un but, errori da gol,
-    erros que resultaram em gol, erros que deram golo`,
+    erros que resultaram em gol, erros que deram golo, errores que cuestan gol,
+    fehler vor gegentoren, erreurs coûtant un but, errori che causano gol, falhas que geraram gol`,
   save: 'saves, save, paradas, atajadas, paraden, arrêts, parate, defesas',
 };
 
@@ -57,8 +58,8 @@ const ON_TARGET =
 const OFF_TARGET =
   'off target, off, wide, missed, fuera, desviados, daneben, neben das tor, non cadrés, fuori, para fora, fora';
 const SUCCESSFUL = `completed, complete, cmp, comp, successful, succ, accurate, won, completados, acertados, buenos, ganados,
-  ganadas, exitosos, angekommen, angekommene, erfolgreich, erfolgreiche, gewonnen, gewonnene, réussis, réussies, gagnés,
-  riusciti, completati, vinti, certos, completos, ganhos`;
+  ganadas, exitosos, logrados, angekommen, angekommene, erfolgreich, erfolgreiche, gewonnen, gewonnene, réussis,
+  réussies, gagnés, riusciti, completati, vinti, certos, completos, ganhos`;
 const UNSUCCESSFUL = `lost, failed, missed, incomplete, unsuccessful, misplaced, perdidos, fallados, fallidos, verloren,
   verlorene, ratés, ratées, perdus, perdues, manqués, manquées, sbagliati, persi, falliti, errados, falhados`;
 const ATTEMPTED =

@@ -1,4 +1,7 @@
 import appConfig from '../../../app.config';
+import { ACTION_TYPES } from '../../../domain/games/actionTypes';
+import { AMBIGUOUS_NAMES, FIELDS_BY_EXACT_NAME } from '../../../domain/import/columnNames';
+import { toLookupKey } from '../../../domain/import/text';
 import { createSignInCodeMail } from '../../../functions/src/mail/signInCodeMail';
 import { i18n } from '../../../src/i18n';
 import { LANGUAGE_CODES, resolveLanguage } from '../../../src/i18n/languages';
@@ -61,6 +64,17 @@ test.each([
 
 test.each(LANGUAGE_CODES)('the sign-in mail can be sent in %s', (language) => {
   expect(createSignInCodeMail('sam@example.test', '012345', language).html).toContain(`<html lang="${language}">`);
+});
+
+test.each(LANGUAGE_CODES)('the import recognises the action names in %s as column names', async (language) => {
+  await i18n.changeLanguage(language);
+
+  const fields = ACTION_TYPES.map((type) => {
+    const key = toLookupKey(i18n.t(`actionTotal.${type}`, { ns: 'games' }));
+    return FIELDS_BY_EXACT_NAME.get(key) ?? AMBIGUOUS_NAMES.find(([, keys]) => keys.includes(key))?.[0];
+  });
+
+  expect(fields).toEqual(ACTION_TYPES);
 });
 
 test('the phone builds declare every language', () => {
