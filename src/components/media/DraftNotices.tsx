@@ -30,7 +30,11 @@ export function DraftNotices({ drafts }: DraftNoticesProps): ReactElement {
       {drafts.isPreparing && (
         <Row role="status" aria-live="polite">
           <ActivityIndicator color={colors.muted} aria-hidden />
-          <AppText color="muted">{t('source.preparingCount', { count: drafts.preparingCount })}</AppText>
+          <AppText color="muted">
+            {drafts.preparingCount > 0
+              ? t('source.preparingCount', { count: drafts.preparingCount })
+              : t('source.preparing')}
+          </AppText>
         </Row>
       )}
       {drafts.refusedFiles.map((file) => (

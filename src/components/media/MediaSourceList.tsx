@@ -46,7 +46,6 @@ export function MediaSourceList({
 }: MediaSourceListProps): ReactElement {
   const { t } = useTranslation('media');
   const canUpload = useCanUpload();
-  // A picker stays pending while it downloads files from the cloud, after it has left the screen.
   const [pendingSource, setPendingSource] = useState<MediaSource | null>(null);
   const [failure, setFailure] = useState<PickFailure>();
   if (!canUpload) return <UploadsUnavailableNotice />;
@@ -65,7 +64,6 @@ export function MediaSourceList({
             key={source}
             icon={SOURCE_ICONS[source]}
             label={t(`source.${source}`)}
-            value={source === pendingSource ? t('source.preparing') : undefined}
             loading={source === pendingSource}
             onPress={() => pickFromSource(source)}
           />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { MediaSource, PickFailure } from '../../services/media/pickerTypes';
 import { BottomSheet } from '../ui';
 import { MediaSourceList, type MediaSourceListProps } from './MediaSourceList';
@@ -11,7 +11,7 @@ interface MediaSourceSheetProps extends MediaSourceListProps {
   children?: ReactNode;
 }
 
-/** Stays open beneath the picker, because iOS cannot present one while a sheet is closing. */
+/** Stays mounted beneath the picker, so that it can explain a denied permission afterwards. */
 export function MediaSourceSheet({
   visible,
   title,
@@ -20,14 +20,18 @@ export function MediaSourceSheet({
   children,
   ...listProps
 }: MediaSourceSheetProps): ReactElement {
+  const [isPicking, setIsPicking] = useState(false);
+
   async function pickAndClose(source: MediaSource): Promise<PickFailure | undefined> {
+    setIsPicking(true);
     const failure = await onPick(source);
+    setIsPicking(false);
     if (!failure) onClose();
     return failure;
   }
 
   return (
-    <BottomSheet visible={visible} title={title} onClose={onClose}>
+    <BottomSheet visible={visible} title={title} isCovered={isPicking} onClose={onClose}>
       <MediaSourceList {...listProps} onPick={pickAndClose} />
       {children}
     </BottomSheet>

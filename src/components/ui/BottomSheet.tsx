@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../hooks/createStyles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Overlay, type OverlayProps } from './Overlay';
 import { Scrim } from './Scrim';
 import { SlideIn } from './SlideIn';
 
-interface BottomSheetProps {
+interface BottomSheetProps extends Pick<OverlayProps, 'isCovered'> {
   visible: boolean;
   title: string;
   onClose: () => void;
@@ -25,6 +26,7 @@ export function BottomSheet({
   onClose,
   scroll = true,
   footer,
+  isCovered,
   children,
 }: BottomSheetProps): ReactElement | null {
   const { t } = useTranslation();
@@ -33,7 +35,7 @@ export function BottomSheet({
   if (!visible) return null;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} isCovered={isCovered} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
         <Scrim onPress={onClose} />
         <SlideIn onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
@@ -57,7 +59,7 @@ export function BottomSheet({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </SlideIn>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

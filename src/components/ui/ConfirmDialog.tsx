@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, ScrollView, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { ScrollView, View } from 'react-native';
 import type { ConfirmOptions } from '../../context/FeedbackContext';
 import { createStyles } from '../../hooks/createStyles';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Row } from './Row';
 import { Scrim } from './Scrim';
 
@@ -30,43 +30,36 @@ export function ConfirmDialog({
     onAnswer(false);
   }
 
-  const content = (
-    <View onAccessibilityEscape={cancelDialog} style={styles.container}>
-      <Scrim onPress={cancelDialog} />
-      <View style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <AppText role="heading" aria-level={2} variant="heading">
-            {title}
-          </AppText>
-          {message ? <AppText color="muted">{message}</AppText> : null}
-          <Row wrap style={styles.buttons}>
-            {cancelLabel !== null && (
+  return (
+    <Overlay label={title} onRequestClose={cancelDialog}>
+      <View onAccessibilityEscape={cancelDialog} style={styles.container}>
+        <Scrim onPress={cancelDialog} />
+        <View style={styles.dialog}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <AppText role="heading" aria-level={2} variant="heading">
+              {title}
+            </AppText>
+            {message ? <AppText color="muted">{message}</AppText> : null}
+            <Row wrap style={styles.buttons}>
+              {cancelLabel !== null && (
+                <Button
+                  variant="secondary"
+                  label={cancelLabel ?? t('actions.cancel')}
+                  onPress={cancelDialog}
+                  style={styles.button}
+                />
+              )}
               <Button
-                variant="secondary"
-                label={cancelLabel ?? t('actions.cancel')}
-                onPress={cancelDialog}
+                variant={destructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                onPress={() => onAnswer(true)}
                 style={styles.button}
               />
-            )}
-            <Button
-              variant={destructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
-              style={styles.button}
-            />
-          </Row>
-        </ScrollView>
+            </Row>
+          </ScrollView>
+        </View>
       </View>
-    </View>
-  );
-
-  // iOS cannot present a Modal beside another, and a dialog may open over a bottom sheet.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
-
-  return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={cancelDialog}>
-      {content}
-    </Modal>
+    </Overlay>
   );
 }
 

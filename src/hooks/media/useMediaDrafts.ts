@@ -25,13 +25,13 @@ export function useMediaDrafts(): MediaDrafts {
   const library = useMediaLibrary();
   const confirmCaptureDeletion = useCaptureQuestion();
   const [session] = useState(() => new DraftSession(library));
-  const { preparingCount, refusedFiles } = useStore(session.store);
+  const { isGalleryPending, preparingCount, refusedFiles } = useStore(session.store);
   const confirmAtClose = useEffectEvent((count: number) => confirmCaptureDeletion({ count, canKeepInMedia: true }));
 
   useEffect(() => () => void session.discardUnsavedFiles((count) => confirmAtClose(count)), [session]);
 
   return {
-    isPreparing: preparingCount > 0,
+    isPreparing: isGalleryPending || preparingCount > 0,
     preparingCount,
     refusedFiles,
     pickFiles: (request) => session.pickFiles(request),

@@ -21,6 +21,8 @@ export interface RefusedFile {
 }
 
 interface DraftState {
+  /** The gallery stays pending while it downloads files from the cloud, after it has left the screen. */
+  readonly isGalleryPending: boolean;
   readonly preparingCount: number;
   readonly refusedFiles: readonly RefusedFile[];
 }
@@ -29,7 +31,7 @@ type ConfirmCaptureDeletion = (count: number) => Promise<boolean>;
 
 /** The files picked while one form is open. */
 export class DraftSession {
-  readonly store = createStore<DraftState>(() => ({ preparingCount: 0, refusedFiles: [] }));
+  readonly store = createStore<DraftState>(() => ({ isGalleryPending: false, preparingCount: 0, refusedFiles: [] }));
   private readonly picks: Promise<unknown>[] = [];
   private readonly preparations: Promise<string | null>[] = [];
 
@@ -75,7 +77,9 @@ export class DraftSession {
   }
 
   private async pickFromGallery(request: PickRequest): Promise<PickFailure | undefined> {
+    this.store.setState({ isGalleryPending: true });
     const { files, failure } = await this.library.dependencies.picker.pickFromGallery(request);
+    this.store.setState({ isGalleryPending: false });
     // Items that are created together are ordered by id, so sorted ids keep the order of the pick.
     const ids = files.map(() => this.library.dependencies.createId()).sort();
     for (const [index, picked] of files.entries()) {
