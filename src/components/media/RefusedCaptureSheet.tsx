@@ -12,7 +12,7 @@ interface RefusedCaptureSheetProps {
 /** Every way of closing it asks first, because closing it deletes the only copy. */
 export function RefusedCaptureSheet({ capture }: RefusedCaptureSheetProps): ReactElement {
   const { t } = useTranslation(['media', 'common']);
-  const { saveStatus, saveCopy, keepWaiting, discardCapture } = useRefusedCaptureActions(capture);
+  const { saveStatus, isCopyShared, saveCopy, keepWaiting, discardCapture } = useRefusedCaptureActions(capture);
   const footer = (
     <>
       <Button
@@ -29,9 +29,15 @@ export function RefusedCaptureSheet({ capture }: RefusedCaptureSheetProps): Reac
   );
 
   return (
-    <BottomSheet visible title={t(`capture.refusedTitle.${capture.kind}`)} footer={footer} onClose={discardCapture}>
+    <BottomSheet
+      visible
+      title={t(`capture.refusedTitle.${capture.kind}`)}
+      footer={footer}
+      isCovered={saveStatus === 'pending'}
+      onClose={discardCapture}
+    >
       <RefusalNotice fileName={t(`kinds.${capture.kind}`)} refusal={capture.refusal} />
-      <AppText>{t(saveStatus === 'success' ? 'capture.copyShared' : 'capture.onlyCopy')}</AppText>
+      <AppText>{t(isCopyShared ? 'capture.copyShared' : 'capture.onlyCopy')}</AppText>
       {saveStatus === 'error' && <Notice tone="error" message={t('viewer.shareFailed')} />}
     </BottomSheet>
   );

@@ -13,6 +13,7 @@ export type ClipTarget = Pick<MediaFields, 'playerId' | 'gameId' | 'minute' | 'd
 
 interface RefusedCaptureActions {
   readonly saveStatus: MutationStatus;
+  readonly isCopyShared: boolean;
   readonly saveCopy: () => void;
   readonly keepWaiting: () => void;
   /** Asks first. */
@@ -57,16 +58,32 @@ export function useClipCapture(): (kind: MediaKind, target: ClipTarget) => Promi
 export function useRefusedCaptureActions(capture: RefusedCapture): RefusedCaptureActions {
   const { t } = useTranslation('media');
   const { captures, dependencies } = useMediaLibrary();
+  const confirm = useConfirm();
   const confirmDeletion = useCaptureQuestion();
   const createItem = useCaptureItem();
   const baseName = t('item.fileName', { date: capture.fields.date });
-  const { mutate, status } = useMutation({
-    mutationFn: () => shareRecording(dependencies, capture.kind, capture.picked.uri, baseName),
+
+  function confirmLocation(): Promise<boolean> {
+    return confirm({
+      title: t('capture.locationTitle'),
+      message: t('capture.locationMessage'),
+      confirmLabel: t('capture.saveAnyway'),
+    });
+  }
+
+  const {
+    mutate,
+    status,
+    data: isCopyShared = false,
+  } = useMutation({
+    mutationFn: () =>
+      shareRecording(dependencies, { kind: capture.kind, uri: capture.picked.uri, baseName, confirmLocation }),
     networkMode: 'always',
   });
 
   return {
     saveStatus: status,
+    isCopyShared,
     saveCopy: mutate,
     keepWaiting: () => void captures.keepRefusedCapture(capture).then(createItem),
     async discardCapture() {
