@@ -23,6 +23,8 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     associatedDomains: signInLinkHosts.map((host) => `applinks:${host}`),
+    // Without it, iOS terminates the app when the user picks Save Image or Save Video in the share sheet.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: permissionCopy.NSPhotoLibraryAddUsageDescription },
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -22,12 +22,14 @@ test('Android backups are off', () => {
   expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
-test.each(['NSCameraUsageDescription', 'NSMicrophoneUsageDescription', 'NSPhotoLibraryUsageDescription'])(
-  '%s is in the app’s own words',
-  (key) => {
-    expect(ios.infoPlist[key]).toMatch(/^Bootnotes /);
-  },
-);
+test.each([
+  'NSCameraUsageDescription',
+  'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+])('%s is in the app’s own words', (key) => {
+  expect(ios.infoPlist[key]).toMatch(/^Bootnotes /);
+});
 
 test('iOS opens the project’s sign-in links in the app', () => {
   expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
