@@ -4,7 +4,10 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+const POSITION_INTERVAL_SEC = 0.25;
+
 interface VideoPlaybackProps {
+  /** Changes from the local file to the stored one when an upload completes. Playback then resumes at its position. */
   uri: string;
   name: string;
   onError: () => void;
@@ -12,22 +15,38 @@ interface VideoPlaybackProps {
 
 export function VideoPlayback({ uri, name, onError }: VideoPlaybackProps): ReactElement {
   const isFocused = useIsFocused();
-  const player = useVideoPlayer(uri);
-  const hasLoadedRef = useRef(false);
+  const player = useVideoPlayer(uri, (createdPlayer) => {
+    createdPlayer.timeUpdateEventInterval = POSITION_INTERVAL_SEC;
+  });
+  const loadedUriRef = useRef<string | null>(null);
+  const positionSecRef = useRef(0);
+  const shouldPlayRef = useRef(true);
 
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
-    if (status !== 'readyToPlay' || hasLoadedRef.current) return;
-    hasLoadedRef.current = true;
+    if (status !== 'readyToPlay' || loadedUriRef.current === uri) return;
+    loadedUriRef.current = uri;
+    if (positionSecRef.current > 0) player.seekBy(positionSecRef.current);
     // A browser refuses to play before the user has touched the page, as after a reload.
-    if (isFocused && navigator.userActivation?.hasBeenActive !== false) player.play();
+    const canAutoplay = navigator.userActivation?.hasBeenActive !== false;
+    if (shouldPlayRef.current && isFocused && canAutoplay) player.play();
+  });
+
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    if (loadedUriRef.current === uri) positionSecRef.current = currentTime;
+  });
+
+  useEventListener(player, 'playingChange', ({ isPlaying }) => {
+    if (loadedUriRef.current === uri) shouldPlayRef.current = isPlaying;
   });
 
   useEffect(() => {
     if (!isFocused) player.pause();
   }, [isFocused, player]);
 
-  return <VideoView player={player} aria-label={name} contentFit="contain" playsInline style={styles.video} />;
+  return (
+    <VideoView key={uri} player={player} aria-label={name} contentFit="contain" playsInline style={styles.video} />
+  );
 }
 
 const styles = StyleSheet.create({ video: { width: '100%', height: '100%' } });

@@ -45,7 +45,7 @@ export function ViewerPage({ item, ...zoomProps }: ViewerPageProps): ReactElemen
     }
     const fileProps = { uri, name, onError: () => setFailedUri(uri) };
     if (item.kind === 'photo') return <ZoomablePhoto mediaId={item.id} {...fileProps} {...zoomProps} />;
-    return isActive ? <VideoPlayback key={uri} {...fileProps} /> : <VideoPoster mediaId={item.id} />;
+    return isActive ? <VideoPlayback {...fileProps} /> : <VideoPoster mediaId={item.id} />;
   }
 
   return (
