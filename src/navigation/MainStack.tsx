@@ -10,6 +10,7 @@ import type { MainStackParamList } from '../types/navigation';
 import { MainTabs } from './MainTabs';
 import { renderScreenLayout } from './renderScreenLayout';
 import { FEATURE_ROUTES } from './routes';
+import { STACK_SCREEN_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator<MainStackParamList>();
 
@@ -31,7 +32,7 @@ export function MainStack(): ReactElement | null {
     <ReplicaProvider key={uid} uid={uid}>
       <AccountGate>
         <MediaProvider>
-          <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+          <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
             <Stack.Screen name="Tabs" component={MainTabs} />
             {FEATURE_ROUTES.map(([name, { placement, getComponent, options }]) => (
               <Stack.Screen
