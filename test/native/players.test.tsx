@@ -47,7 +47,7 @@ test('form says how many more games it needs', async () => {
 
 test('a screen reader steps through the chart', async () => {
   await renderGoalkeeperDetail([{ date: '2025-09-06', opponent: 'Northgate' }, { date: '2025-09-13' }]);
-  const chart = await screen.findByRole('slider', { name: 'Points per game' });
+  const chart = await screen.findByRole('adjustable', { name: 'Points per game' });
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300, height: 120 } } });
 
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });

@@ -76,7 +76,6 @@ export function LineChart({
       <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
         <View
           accessible
-          role="slider"
           tabIndex={0}
           aria-valuemin={1}
           aria-valuemax={values.length}

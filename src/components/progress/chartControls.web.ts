@@ -15,6 +15,7 @@ const OFFSETS_BY_KEY: Record<string, number> = {
 /** Browsers have no accessibility actions: a slider is operated by key events. */
 export function getChartControlProps({ moveSelection, openSelection }: ChartControls): object {
   return {
+    role: 'slider',
     onKeyDown(event: KeyboardEvent): void {
       if (event.key === 'Enter') openSelection();
       const offset = OFFSETS_BY_KEY[event.key];

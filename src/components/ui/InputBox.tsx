@@ -27,6 +27,8 @@ export function InputBox({
     <TextInput
       aria-invalid={invalid}
       multiline={multiline}
+      // iOS scrolls a form to a multiline field only if the field does not scroll itself.
+      scrollEnabled={!multiline}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}

@@ -16,7 +16,7 @@ export function SliderTrack({
   const { colors, sizes } = useTheme();
   return (
     <Slider
-      role="slider"
+      accessibilityRole="adjustable"
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText }}
       value={value}
