@@ -61,24 +61,10 @@ export function findMilestones(games: readonly Game[]): Milestone[] {
   ].sort((left, right) => compareNewestFirst(left.game, right.game));
 }
 
-/**
- * Returns the entry that records the milestone named `title`. `dayTitles` and `dayEntries` hold all of the player's
- * milestone titles and entries on its date. Entries whose title was edited match only if they cover every remaining
- * milestone of that date, since nothing else identifies them.
- */
+/** Returns the entry among `dayEntries` that was made from `draft`: it still has the drafted title or the drafted note. */
 export function findMilestoneEntry(
-  title: string,
-  dayTitles: readonly string[],
+  draft: Pick<JournalEntry, 'title' | 'note'>,
   dayEntries: readonly JournalEntry[],
 ): JournalEntry | undefined {
-  const findByTitle = (entryTitle: string): JournalEntry | undefined =>
-    dayEntries.find((entry) => entry.title === entryTitle);
-  const matchingEntry = findByTitle(title);
-  if (matchingEntry) return matchingEntry;
-
-  const unmatchedTitles = dayTitles.filter((dayTitle) => !findByTitle(dayTitle));
-  const retitledEntries = dayEntries.filter(
-    (entry) => entry.category === 'milestone' && !dayTitles.includes(entry.title),
-  );
-  return retitledEntries.length >= unmatchedTitles.length ? retitledEntries[unmatchedTitles.indexOf(title)] : undefined;
+  return dayEntries.find((entry) => entry.title === draft.title || entry.note.includes(draft.note));
 }

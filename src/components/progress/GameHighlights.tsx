@@ -27,7 +27,7 @@ export function GameHighlights({ game }: GameHighlightsProps): ReactElement | nu
   return (
     <View style={styles.stack}>
       {gameMilestones.map((milestone) => (
-        <MilestoneCard key={milestone.kind} milestone={milestone} playerMilestones={playerMilestones} />
+        <MilestoneCard key={milestone.kind} milestone={milestone} />
       ))}
       {praiseItems.length > 0 && <PraiseCard praiseItems={praiseItems} />}
     </View>

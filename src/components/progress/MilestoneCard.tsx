@@ -17,16 +17,15 @@ const ICONS: Record<Milestone['kind'], IconName> = {
 
 interface MilestoneCardProps {
   milestone: Milestone;
-  playerMilestones: readonly Milestone[];
   /** Names the opponent and date, for a list that spans several games. */
   showsGame?: boolean;
 }
 
-export function MilestoneCard({ milestone, playerMilestones, showsGame = false }: MilestoneCardProps): ReactElement {
+export function MilestoneCard({ milestone, showsGame = false }: MilestoneCardProps): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
   const { formatMediumDate } = useFormatters();
   const styles = useStyles();
-  const { text, hasEntry, openEntry } = useMilestoneJournal(milestone, playerMilestones);
+  const { text, hasEntry, openEntry } = useMilestoneJournal(milestone);
   const { opponent, date } = milestone.game;
   const actionLabel = t(hasEntry ? 'milestones.inJournal' : 'milestones.addToJournal');
 

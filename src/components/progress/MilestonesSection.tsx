@@ -30,12 +30,7 @@ export function MilestonesSection({ playerGames, games }: MilestonesSectionProps
     <View style={styles.section}>
       <SectionLabel label={t('milestones.title')} />
       {milestones.slice(0, visibleCount).map((milestone) => (
-        <MilestoneCard
-          key={`${milestone.kind}:${milestone.game.id}`}
-          milestone={milestone}
-          playerMilestones={playerMilestones}
-          showsGame
-        />
+        <MilestoneCard key={`${milestone.kind}:${milestone.game.id}`} milestone={milestone} showsGame />
       ))}
       {milestones.length > visibleCount && (
         <Button

@@ -12,8 +12,7 @@ interface MilestoneJournal {
   openEntry: () => void;
 }
 
-/** `playerMilestones` holds all of the player's milestones, which distinguishes the entries of one date. */
-export function useMilestoneJournal(milestone: Milestone, playerMilestones: readonly Milestone[]): MilestoneJournal {
+export function useMilestoneJournal(milestone: Milestone): MilestoneJournal {
   const { t } = useTranslation('progress');
   const formatters = useFormatters();
   const navigation = useAppNavigation();
@@ -22,10 +21,7 @@ export function useMilestoneJournal(milestone: Milestone, playerMilestones: read
   const dayEntries = useEntries().filter((entry) => entry.date === date && entry.playerId === playerId);
 
   const text = describeMilestone(t, formatters, milestone, playerName);
-  const dayTitles = playerMilestones
-    .filter(({ game }) => game.date === date)
-    .map((dayMilestone) => describeMilestone(t, formatters, dayMilestone, playerName).title);
-  const entry = findMilestoneEntry(text.title, dayTitles, dayEntries);
+  const entry = findMilestoneEntry(text, dayEntries);
 
   function openEntry(): void {
     const draft = { playerId, date, title: text.title, note: text.note, category: 'milestone' } as const;
