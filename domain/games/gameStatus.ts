@@ -1,8 +1,10 @@
 import { MAX_MINUTES_PLAYED } from '../limits';
+import { hasClockStarted } from '../live/clock';
 import { compareText } from '../ordering';
 import { calculatePoints } from './points';
 import { isActiveRecord, type Game, type StoredRecord } from '../records';
 import { DAY_MS, MINUTE_MS } from '../utils/time';
+import { countActions } from './tally';
 import { getLastActionMinute } from './timeline';
 
 export const LIVE_GAME_TIMEOUT_MS = DAY_MS;
@@ -28,6 +30,14 @@ export function isLiveGame(record: StoredRecord | undefined): record is Game & {
 /** True until a person finishes the game: an auto-finished game still accepts taps. */
 export function isAwaitingFinish(game: Game): boolean {
   return game.status === 'live' || game.autoFinished;
+}
+
+/**
+ * True for the auto-finished game of a match player who never came on, and whose actions were all undone or moved.
+ * A person's finish deletes such a game. An auto-finish cannot, because a delete is final and later taps still count.
+ */
+export function isUnplayedMatchGame(game: Game): boolean {
+  return game.autoFinished && game.matchId !== null && !hasClockStarted(game.clock) && countActions(game.tally) === 0;
 }
 
 export function getAutoFinishTime(game: Game): number {

@@ -1,3 +1,4 @@
+import { isUnplayedMatchGame } from '../../../domain/games/gameStatus';
 import {
   isActiveRecord,
   SETTINGS_ID,
@@ -32,10 +33,10 @@ export function useLiveGames(): readonly Game[] {
   return useReplicaSelector((view) => view.liveGames.getAll());
 }
 
-/** Returns every player's finished games unless `playerId` is given. */
+/** Returns the finished games that count in figures: every player's unless `playerId` is given. */
 export function useFinishedGames(playerId?: string | null): readonly Game[] {
   const games = useReplicaSelector((view) => view.finishedGames.getAll());
-  return playerId ? games.filter((game) => game.playerId === playerId) : games;
+  return games.filter((game) => (!playerId || game.playerId === playerId) && !isUnplayedMatchGame(game));
 }
 
 export function useMatches(): readonly Match[] {

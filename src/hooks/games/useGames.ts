@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { compareNewestFirst } from '../../../domain/ordering';
 import type { Game } from '../../../domain/records';
-import { useFinishedGames, useLiveGames, useRecord } from '../data/useRecords';
+import { useLiveGames, useRecord } from '../data/useRecords';
+import { useReplicaSelector } from '../data/useReplicaSelector';
 
 /** Returns live and finished games together, newest first: every player's unless `playerId` is given. */
 export function useGames(playerId?: string | null): readonly Game[] {
-  const finishedGames = useFinishedGames(playerId);
-  const liveGames = useLiveGames().filter((game) => !playerId || game.playerId === playerId);
-  return liveGames.length === 0 ? finishedGames : [...liveGames, ...finishedGames].sort(compareNewestFirst);
+  const finishedGames = useReplicaSelector((view) => view.finishedGames.getAll());
+  const liveGames = useLiveGames();
+  const games = liveGames.length === 0 ? finishedGames : [...liveGames, ...finishedGames].sort(compareNewestFirst);
+  return playerId ? games.filter((game) => game.playerId === playerId) : games;
 }
 
 /** Returns the other players' games in the match of `game`. */
