@@ -29,6 +29,9 @@ export type EntryCategory = (typeof ENTRY_CATEGORIES)[number];
 export type EventType = (typeof EVENT_TYPES)[number];
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
+const MIN_BIRTH_YEAR = 1900;
+const MAX_BIRTH_YEAR = 2099;
+
 const clockSchema = z.object({ elapsedMs: z.int().min(0).max(MAX_CLOCK_MS), runningSince: timestampSchema.nullable() });
 const scoreSchema = createIntegerSchema(0, limits.MAX_SCORE).nullable();
 const minuteSchema = createIntegerSchema(0, limits.MAX_ACTION_MINUTE).nullable();
@@ -38,10 +41,15 @@ export const playerFieldsSchema = z.object({
   firstName: createRequiredTextSchema(limits.MAX_NAME_LENGTH),
   shirtNumber: createIntegerSchema(0, limits.MAX_SHIRT_NUMBER).nullable(),
   position: z.enum(POSITIONS),
-  birthYear: createIntegerSchema(1900, 2099).nullable(),
+  birthYear: createIntegerSchema(MIN_BIRTH_YEAR, MAX_BIRTH_YEAR).nullable(),
   teamName: createOptionalTextSchema(limits.MAX_NAME_LENGTH),
   photoMediaId: idSchema.nullable(),
 });
+
+/** Also refuses a future birth year. The server does not, so that no operation's validity depends on a clock. */
+export function createPlayerFormSchema(currentYear: number): typeof playerFieldsSchema {
+  return playerFieldsSchema.extend({ birthYear: createIntegerSchema(MIN_BIRTH_YEAR, currentYear).nullable() });
+}
 
 /** The fields that the games of one match have in common. */
 export const fixtureFieldsSchema = z.object({

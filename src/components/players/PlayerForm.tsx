@@ -4,7 +4,7 @@ import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import type { Player } from '../../../domain/records';
-import { playerFieldsSchema, POSITIONS, type PlayerFields } from '../../../domain/schemas';
+import { createPlayerFormSchema, POSITIONS, type PlayerFields } from '../../../domain/schemas';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeletePlayer } from '../../hooks/players/useDeletePlayer';
@@ -40,7 +40,7 @@ export function PlayerForm({ player }: PlayerFormProps): ReactElement {
   const deletePlayer = useDeletePlayer();
 
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(playerFieldsSchema),
+    resolver: zodResolver(createPlayerFormSchema(new Date().getFullYear())),
     defaultValues: player ?? NEW_PLAYER_FIELDS,
   });
   const { isDirty } = useFormState({ control });

@@ -1,16 +1,17 @@
 import { calendarDateSchema, ratingSchema } from '../../../domain/fieldSchemas';
 import { GIGABYTE } from '../../../domain/limits';
 import { canStoreBytes } from '../../../domain/account/plans';
-import { playerFieldsSchema } from '../../../domain/schemas';
+import { createPlayerFormSchema } from '../../../domain/schemas';
 import { formatSeasonYear, getSeasonYear } from '../../../domain/seasons';
 
-const { firstName, shirtNumber, teamName } = playerFieldsSchema.shape;
+const { birthYear, firstName, shirtNumber, teamName } = createPlayerFormSchema(2027).shape;
 
 test.each([
   ['a blank name', firstName, '   ', 'required'],
   ['a name of 61 characters', firstName, 'a'.repeat(61), 'tooLong:60'],
   ['shirt number 100', shirtNumber, 100, 'integerRange:0:99'],
   ['a fractional shirt number', shirtNumber, 1.5, 'integerRange:0:99'],
+  ['a future birth year', birthYear, 2028, 'integerRange:1900:2027'],
   ['a rating between steps', ratingSchema, 7.3, 'ratingStep'],
   ['29 February in a common year', calendarDateSchema, '2026-02-29', 'invalidDate'],
   ['a two-digit year', calendarDateSchema, '0026-02-01', 'invalidDate'],
