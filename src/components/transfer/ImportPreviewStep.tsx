@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +10,7 @@ import type { Importer } from '../../hooks/transfer/useImport';
 import { useRecord } from '../../hooks/data/useRecords';
 import { joinFacts } from '../../utils/format';
 import { describeIgnoredColumns } from '../../utils/importText';
-import { Button, Notice, Screen, SegmentedControl } from '../ui';
+import { Button, Notice, Screen, ScreenList, SegmentedControl } from '../ui';
 import { PreviewGameRow, PreviewSkippedRow } from './PreviewRows';
 import { StepHeader } from './StepHeader';
 
@@ -83,7 +82,7 @@ export function ImportPreviewStep({
         )
       }
     >
-      <FlashList<ImportedGame | SkippedRow>
+      <ScreenList<ImportedGame | SkippedRow>
         // The rows have no controls, so a keyboard scrolls the list itself.
         tabIndex={0}
         data={preview[listName]}
