@@ -1,9 +1,13 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 // The first render of a file also transforms React Native's lazily required modules.
 configure({ asyncUtilTimeout: 10_000 });
+
+// React Query notifies from a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
@@ -36,18 +40,28 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 jest.mock('expo-video', () => {
-  const createVideoPlayer = jest.fn(() => ({
-    status: 'readyToPlay',
-    play: jest.fn(),
-    pause: jest.fn(),
-    release: jest.fn(),
-    replaceAsync: jest.fn(async () => undefined),
-    generateThumbnailsAsync: jest.fn(async () => []),
-    addListener: jest.fn(() => ({ remove: jest.fn() })),
-  }));
+  const { EventEmitter } = jest.requireActual('node:events');
+  const { useMemo } = jest.requireActual('react');
+
+  /** A test plays the native side through `emit`. */
+  function createPlayer(source: string) {
+    const emitter = new EventEmitter();
+    return {
+      source,
+      play: jest.fn(),
+      pause: jest.fn(),
+      seekBy: jest.fn(),
+      emit: (eventName, payload) => void emitter.emit(eventName, payload),
+      addListener(eventName, listener) {
+        emitter.on(eventName, listener);
+        return { remove: () => emitter.off(eventName, listener) };
+      },
+    };
+  }
+
   return {
     VideoView: 'VideoView',
-    createVideoPlayer,
-    useVideoPlayer: () => jest.requireActual('react').useState(createVideoPlayer)[0],
+    createVideoPlayer: jest.fn(),
+    useVideoPlayer: (source: string) => useMemo(() => createPlayer(source), [source]),
   };
 });

@@ -7,7 +7,7 @@ import type { Plan } from '../../../domain/account/plans';
 import type { Change } from '../../../domain/sync/changes';
 import type { AppServices } from '../../../src/services/appServices';
 import type { AuthService } from '../../../src/services/auth/authService';
-import { createMemoryServer } from '../memory/memoryServer';
+import { createMemoryServer, type MemoryServer } from '../memory/memoryServer';
 
 interface RenderAppOptions {
   /** What the account already holds on the server. */
@@ -29,14 +29,23 @@ function createSignedInAuth(uid: string, email: string) {
   return auth as unknown as AuthService;
 }
 
-/** Renders the whole app under a native Jest preset, signed in to the real handlers on an in-memory store. */
-export async function renderApp({ changes = [], plan, path = '', services }: RenderAppOptions = {}) {
-  const server = createMemoryServer({ plan, uid: randomUUID() });
-  await sendChanges(server, changes);
+async function startApp(server: MemoryServer, { path = '', services }: RenderAppOptions) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`bootnotes://${path}`);
-
   const auth = createSignedInAuth(server.uid, server.caller.email);
   render(<App services={{ auth, callFunction: server.callFunction, ...services }} />);
   await screen.findAllByRole('heading');
+}
+
+/** Renders the whole app under a native Jest preset, signed in to the real handlers on an in-memory store. */
+export async function renderApp({ changes = [], plan, ...options }: RenderAppOptions = {}) {
+  const server = createMemoryServer({ plan, uid: randomUUID() });
+  await sendChanges(server, changes);
+  await startApp(server, options);
   return server;
+}
+
+/** Starts the app again on the same device storage. */
+export async function restartApp(server: MemoryServer, options: Pick<RenderAppOptions, 'path' | 'services'>) {
+  screen.unmount();
+  await startApp(server, options);
 }
