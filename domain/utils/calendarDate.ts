@@ -15,3 +15,7 @@ export function toCalendarDate(date: Date): CalendarDate {
 export function parseCalendarDate(date: CalendarDate): Date {
   return new Date(`${date}T12:00:00`);
 }
+
+export function isSameMonth(left: CalendarDate, right: CalendarDate): boolean {
+  return left.startsWith(right.slice(0, 'YYYY-MM'.length));
+}

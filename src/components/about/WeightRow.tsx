@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText, Row } from '../ui';
+import { AppText, Row, RowLabel } from '../ui';
 
 interface WeightRowProps {
   label: string;
@@ -26,12 +25,7 @@ export function WeightRow({ label, description, weight, color }: WeightRowProps)
       gap="md"
       style={styles.row}
     >
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{label}</AppText>
-        <AppText variant="caption" color="muted">
-          {description}
-        </AppText>
-      </View>
+      <RowLabel strong label={label} hint={description} />
       <AppText variant="figureMd" color={weight < 0 ? 'error' : color}>
         {value}
       </AppText>
@@ -41,5 +35,4 @@ export function WeightRow({ label, description, weight, color }: WeightRowProps)
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { paddingHorizontal: spacing.smd, paddingVertical: spacing.sm },
-  text: { flex: 1 },
 }));

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGames } from '../../hooks/games/useGames';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useEntries, useFinishedGames, useLiveGames, useMediaItems, usePlayers } from '../../hooks/data/useRecords';
+import { useEntries, useMediaItems, usePlayers } from '../../hooks/data/useRecords';
 import { Row, StatTile } from '../ui';
 
 /** Counts what deleting the account removes. */
@@ -10,7 +11,7 @@ export function DeletionSummary(): ReactElement {
   const { formatInteger } = useFormatters();
   const counts = [
     ['players', usePlayers().length],
-    ['games', useFinishedGames().length + useLiveGames().length],
+    ['games', useGames().length],
     ['journal', useEntries().length],
     ['media', useMediaItems().length],
   ] as const;

@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEntries } from '../../hooks/data/useRecords';
 import { useRefresh } from '../../hooks/data/useSyncStatus';
 import { PlayerFilter } from '../players/PlayerFilter';
-import { DiaryList, EmptyState, FilterButton, Row } from '../ui';
+import { DiaryList, EmptyState, FilterButton, NoMatchesState, Row } from '../ui';
 import { ENTRY_CATEGORY_ICONS } from './entryCategories';
 import { EntryRow } from './EntryRow';
 
@@ -17,7 +17,7 @@ interface EntryListProps {
 }
 
 export function EntryList({ playerId, onPlayerChange }: EntryListProps): ReactElement {
-  const { t } = useTranslation(['journal', 'common']);
+  const { t } = useTranslation('journal');
   const navigation = useAppNavigation();
   const refresh = useRefresh();
   const [category, setCategory] = useState<EntryCategory | null>(null);
@@ -46,12 +46,7 @@ export function EntryList({ playerId, onPlayerChange }: EntryListProps): ReactEl
     </Row>
   );
   const emptyState = hasUnfilteredEntries ? (
-    <EmptyState
-      icon="funnel-outline"
-      title={t('noMatches.title')}
-      message={t('noMatches.message')}
-      action={{ label: t('common:actions.clearFilters'), onPress: clearFilters }}
-    />
+    <NoMatchesState title={t('noMatches.title')} message={t('noMatches.message')} onClearFilters={clearFilters} />
   ) : (
     <EmptyState
       icon="book-outline"

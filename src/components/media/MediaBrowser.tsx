@@ -9,7 +9,7 @@ import { useMediaItems, useRecord } from '../../hooks/data/useRecords';
 import { useRefresh } from '../../hooks/data/useSyncStatus';
 import { useCanUpload } from '../../hooks/media/useUploads';
 import { PlayerFilter } from '../players/PlayerFilter';
-import { AppText, EmptyState, FilterButton, Row } from '../ui';
+import { AppText, EmptyState, FilterButton, NoMatchesState, Row } from '../ui';
 import { MediaGrid } from './MediaGrid';
 import { MediaTile } from './MediaTile';
 import { UploadsNotice } from './UploadsNotice';
@@ -20,7 +20,7 @@ interface MediaBrowserProps {
 }
 
 export function MediaBrowser({ playerId }: MediaBrowserProps): ReactElement {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation('media');
   const navigation = useAppNavigation();
   const styles = useStyles();
   const refresh = useRefresh();
@@ -62,12 +62,7 @@ export function MediaBrowser({ playerId }: MediaBrowserProps): ReactElement {
     onPress: () => navigation.navigate('MediaUpload', playerId ? { playerId } : undefined),
   };
   const empty = hasAnyItem ? (
-    <EmptyState
-      icon="funnel-outline"
-      title={t('noMatches.title')}
-      message={t('noMatches.message')}
-      action={{ label: t('common:actions.clearFilters'), onPress: clearFilters }}
-    />
+    <NoMatchesState title={t('noMatches.title')} message={t('noMatches.message')} onClearFilters={clearFilters} />
   ) : (
     <EmptyState
       icon="images-outline"
@@ -89,6 +84,6 @@ export function MediaBrowser({ playerId }: MediaBrowserProps): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  header: { gap: spacing.smd, paddingTop: spacing.md },
+  header: { gap: spacing.smd },
   count: { flexGrow: 1, flexShrink: 0 },
 }));

@@ -3,8 +3,9 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_CAPTION_LENGTH } from '../../../domain/limits';
 import { EVENT_TYPES, type MediaFields } from '../../../domain/schemas';
+import { useGames } from '../../hooks/games/useGames';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useFinishedGames, useLiveGames, usePlayers } from '../../hooks/data/useRecords';
+import { usePlayers } from '../../hooks/data/useRecords';
 import { SelectField } from '../ui';
 import { FormDateField, FormNumberField, FormSegmentedControl, FormTextField } from '../ui/FormFields';
 
@@ -20,7 +21,7 @@ export function MediaDetailsFields({ form, hasMinuteField = false }: MediaDetail
   const { control, setValue } = form;
   const [playerId, gameId, date] = useWatch({ control, name: ['playerId', 'gameId', 'date'] });
   const playerOptions = usePlayers().map((player) => ({ value: player.id, label: player.firstName }));
-  const gameOptions = [...useLiveGames(), ...useFinishedGames()]
+  const gameOptions = useGames()
     .filter((game) => game.id === gameId || (game.playerId === playerId && game.date === date))
     .map((game) => ({ value: game.id, label: game.opponent, description: formatMediumDate(game.date) }));
 

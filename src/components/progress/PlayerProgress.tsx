@@ -7,7 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useGameFilter } from '../../hooks/players/useGameFilter';
 import { useFinishedGames } from '../../hooks/data/useRecords';
 import { ScorecardSection } from '../scorecard/ScorecardSection';
-import { Button, EmptyState, Row, StatTile } from '../ui';
+import { Button, EmptyState, NoMatchesState, Row, StatTile } from '../ui';
 import { BestsSection } from './BestsSection';
 import { ChartSection } from './ChartSection';
 import { FormSection } from './FormSection';
@@ -63,7 +63,7 @@ interface PlayerProgressProps {
 
 /** The filters, and every figure that depends on them. */
 export function PlayerProgress({ player }: PlayerProgressProps): ReactElement {
-  const { t } = useTranslation(['players', 'common']);
+  const { t } = useTranslation('players');
   const playerGames = useFinishedGames(player.id);
   const { filter, setFilter, filteredGames } = useGameFilter(playerGames);
   // The sections below the scorecard start outside the viewport, so they mount after the first paint.
@@ -85,11 +85,10 @@ export function PlayerProgress({ player }: PlayerProgressProps): ReactElement {
     <>
       <GameFilterBar games={playerGames} filter={filter} onChange={setFilter} />
       {!latestGame && (
-        <EmptyState
-          icon="funnel-outline"
+        <NoMatchesState
           title={t('detail.noMatches.title')}
           message={t('detail.noMatches.message', { name: player.firstName })}
-          action={{ label: t('common:actions.clearFilters'), onPress: () => setFilter({}) }}
+          onClearFilters={() => setFilter({})}
         />
       )}
       {latestGame && filter.gameId ? <SingleGame game={latestGame} isGoalkeeper={isGoalkeeper} /> : null}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenPlayers } from '../../hooks/players/useOpenPlayers';
 import { BackHeader, EmptyState, Screen } from '../ui';
 import { RestoreGate } from './RestoreGate';
 
@@ -11,11 +12,18 @@ interface RecordNotFoundProps {
 
 /** The whole screen for a link or reload whose record is deleted, or is still being restored. */
 export function RecordNotFound({ entity }: RecordNotFoundProps): ReactElement {
-  const { t } = useTranslation('games');
+  const { t } = useTranslation(['games', 'players']);
+  const openPlayers = useOpenPlayers();
+
   return (
     <Screen header={<BackHeader />}>
       <RestoreGate>
-        <EmptyState icon={ENTITY_ICONS[entity]} title={t(`notFound.${entity}`)} message={t('notFound.message')} />
+        <EmptyState
+          icon={ENTITY_ICONS[entity]}
+          title={t(`notFound.${entity}`)}
+          message={t('notFound.message')}
+          action={entity === 'player' ? { label: t('players:notFound.action'), onPress: openPlayers } : undefined}
+        />
       </RestoreGate>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { isSameMonth } from '../../../domain/utils/calendarDate';
 import { createStyles } from '../../hooks/createStyles';
 import { Divider } from './Divider';
 import { MonthLabel } from './MonthLabel';
@@ -21,10 +22,7 @@ interface DiaryListProps<Item extends DatedItem> {
   header?: ReactElement;
   empty?: ReactElement;
   onRefresh?: RefreshHandler;
-}
-
-function getYearMonth(item: DatedItem | undefined): string | undefined {
-  return item?.date.slice(0, 'YYYY-MM'.length);
+  hasDividers?: boolean;
 }
 
 export function DiaryList<Item extends DatedItem>({
@@ -33,21 +31,23 @@ export function DiaryList<Item extends DatedItem>({
   header,
   empty,
   onRefresh,
+  hasDividers = true,
 }: DiaryListProps<Item>): ReactElement {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
 
   // Each row compares itself with its predecessor, so there is no grouping pass over a long history.
-  function isFirstOfMonth(index: number): boolean {
-    return getYearMonth(items[index]) !== getYearMonth(items[index - 1]);
+  function isFirstOfMonth(item: Item, index: number): boolean {
+    const previousItem = items[index - 1];
+    return !previousItem || !isSameMonth(previousItem.date, item.date);
   }
 
   function renderRow({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     return (
       <>
-        {isFirstOfMonth(index) && <MonthLabel date={item.date} />}
+        {isFirstOfMonth(item, index) && <MonthLabel date={item.date} />}
         {renderItem(item)}
-        <Divider />
+        {hasDividers && <Divider />}
       </>
     );
   }
@@ -66,7 +66,7 @@ export function DiaryList<Item extends DatedItem>({
     <ScreenList
       data={items}
       keyExtractor={(item) => item.id}
-      getItemType={(_item, index) => (isFirstOfMonth(index) ? 'firstOfMonth' : 'row')}
+      getItemType={(item, index) => (isFirstOfMonth(item, index) ? 'firstOfMonth' : 'row')}
       renderItem={renderRow}
       ListHeaderComponent={header}
       refreshControl={refreshControl}

@@ -20,7 +20,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { InlineAction } from './InlineAction';
 export { LoadingState } from './LoadingState';
-export { MonthLabel } from './MonthLabel';
+export { NoMatchesState } from './NoMatchesState';
 export { Notice } from './Notice';
 export { NumberField } from './NumberField';
 export { ProgressBar } from './ProgressBar';

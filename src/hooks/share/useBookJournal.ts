@@ -3,7 +3,8 @@ import type { JournalEntry, MediaItem } from '../../../domain/records';
 import { listEntryPhotos, MAX_BOOK_PHOTO_COUNT } from '../../../domain/share/bookJournal';
 import type { ReportSource } from '../../../domain/share/reports';
 import { createTextRedactor, type RedactText } from '../../../domain/share/textRedaction';
-import { useFinishedGames, useLiveGames, useMediaItems, usePlayers } from '../data/useRecords';
+import { useMediaItems, usePlayers } from '../data/useRecords';
+import { useGames } from '../games/useGames';
 import { useSeasonEntries } from './useSeasonRecords';
 
 export interface BookJournal {
@@ -24,7 +25,7 @@ export interface BookJournal {
 
 /** Covers the whole account, since an entry can mention a sibling's team or last season's opponent. */
 function useTeamNames(): string[] {
-  const games = [...useFinishedGames(), ...useLiveGames()];
+  const games = useGames();
   return [...usePlayers().flatMap(({ teamName }) => teamName ?? []), ...games.map(({ opponent }) => opponent)];
 }
 

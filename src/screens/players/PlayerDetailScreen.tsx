@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { ResumeCards } from '../../components/live/ResumeCards';
 import { PlayerBackdrop } from '../../components/players/PlayerBackdrop';
 import { PlayerLinks } from '../../components/players/PlayerLinks';
-import { PlayerNotFound } from '../../components/players/PlayerNotFound';
 import { PlayerPortrait } from '../../components/players/PlayerPortrait';
 import { PlayerProgress } from '../../components/progress/PlayerProgress';
+import { RecordNotFound } from '../../components/sync/RecordNotFound';
 import { RestoreGate } from '../../components/sync/RestoreGate';
 import { AppText, BackHeader, IconButton, Screen } from '../../components/ui';
 import { createStyles } from '../../hooks/createStyles';
@@ -22,7 +22,7 @@ export function PlayerDetailScreen({ navigation, route }: ScreenProps<'PlayerDet
   const refresh = useRefresh();
   const { playerId } = route.params;
   const player = useRecord('player', playerId);
-  if (!player) return <PlayerNotFound />;
+  if (!player) return <RecordNotFound entity="player" />;
 
   const headerActions = (
     <>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { PlayerForm } from '../../components/players/PlayerForm';
-import { PlayerNotFound } from '../../components/players/PlayerNotFound';
+import { RecordNotFound } from '../../components/sync/RecordNotFound';
 import { useRecord } from '../../hooks/data/useRecords';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -12,5 +12,9 @@ export function PlayerFormScreen({ route }: ScreenProps<'PlayerForm'>): ReactEle
   if (currentPlayer && currentPlayer.id !== initialPlayer?.id) setInitialPlayer(currentPlayer);
 
   if (!playerId) return <PlayerForm />;
-  return initialPlayer?.id === playerId ? <PlayerForm key={playerId} player={initialPlayer} /> : <PlayerNotFound />;
+  return initialPlayer?.id === playerId ? (
+    <PlayerForm key={playerId} player={initialPlayer} />
+  ) : (
+    <RecordNotFound entity="player" />
+  );
 }
