@@ -6,10 +6,10 @@ const START_TIMEOUT_MS = 300_000;
 
 /** Waits until `url` answers with a success status. */
 export async function waitForServer({ signal }: Supervisor, url: string, method = 'GET'): Promise<void> {
-  async function isAnswering(): Promise<boolean> {
+  async function isServerReady(): Promise<boolean> {
     const response = await fetch(url, { method, signal });
     await response.arrayBuffer();
     return response.ok;
   }
-  await waitUntil(() => isAnswering().catch(() => false), { description: url, timeoutMs: START_TIMEOUT_MS, signal });
+  await waitUntil(() => isServerReady().catch(() => false), { description: url, timeoutMs: START_TIMEOUT_MS, signal });
 }

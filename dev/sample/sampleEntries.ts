@@ -11,14 +11,14 @@ type EntryText = Pick<EntryFields, 'title' | 'note' | 'category'>;
 interface EntryTemplate {
   /** Chooses the game that the entry is about from a player's games, oldest first. */
   readonly findGame: (games: readonly Game[], player: Player) => Game | undefined;
-  readonly writeText: (player: Player, game: Game) => EntryText;
+  readonly createText: (player: Player, game: Game) => EntryText;
   readonly daysAfterGame: number;
 }
 
 const TEMPLATES: readonly EntryTemplate[] = [
   {
     findGame: (games, { position }) => games.at(position === 'DEF' ? -2 : -1),
-    writeText: ({ firstName, position }, { opponent }) =>
+    createText: ({ firstName, position }, { opponent }) =>
       position === 'DEF'
         ? {
             category: 'award',
@@ -34,7 +34,7 @@ const TEMPLATES: readonly EntryTemplate[] = [
   },
   {
     findGame: (games) => games.find((game) => game.tally.goal),
-    writeText: ({ position }, { opponent }) => ({
+    createText: ({ position }, { opponent }) => ({
       category: 'milestone',
       title: 'First goal for Riverside',
       note:
@@ -46,7 +46,7 @@ const TEMPLATES: readonly EntryTemplate[] = [
   },
   {
     findGame: (games) => games[12],
-    writeText: () => ({
+    createText: () => ({
       category: 'selection',
       title: 'Picked for the district trial',
       note: 'The letter came this morning. It’s on the fridge.',
@@ -55,7 +55,7 @@ const TEMPLATES: readonly EntryTemplate[] = [
   },
   {
     findGame: (games) => games[6],
-    writeText: ({ position }) =>
+    createText: ({ position }) =>
       position === 'DEF'
         ? {
             category: 'selection',
@@ -83,12 +83,12 @@ export function buildSampleEntries(
       .sort(compareNewestFirst)
       .reverse();
     const playerPictures = pictures.filter((picture) => picture.playerId === player.id);
-    return TEMPLATES.flatMap(({ findGame, writeText, daysAfterGame }) => {
+    return TEMPLATES.flatMap(({ findGame, createText, daysAfterGame }) => {
       const game = findGame(playerGames, player);
       if (!game) return [];
       const date = toCalendarDate(addDays(parseCalendarDate(game.date), daysAfterGame));
       return buildEntry(player.id, {
-        ...writeText(player, game),
+        ...createText(player, game),
         date,
         mediaIds: playerPictures.filter((picture) => picture.date === date).map((picture) => picture.id),
       });

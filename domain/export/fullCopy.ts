@@ -62,18 +62,18 @@ const INTERNAL_FIELDS = new Set([
   'thumbUrl',
 ]);
 
-function serialize(value: object): string {
+function serializePublicFields(value: object): string {
   return JSON.stringify(value, (key, fieldValue: unknown) => (INTERNAL_FIELDS.has(key) ? undefined : fieldValue));
 }
 
 function serializeRecord(record: ActiveRecord): string {
-  if (record.entity === 'media') return serialize({ ...record, file: getArchivePath(record) });
-  if (record.entity !== 'game') return serialize(record);
+  if (record.entity === 'media') return serializePublicFields({ ...record, file: getArchivePath(record) });
+  if (record.entity !== 'game') return serializePublicFields(record);
   const actions = getTimeline(record).map((action) => ({
     ...action,
     category: ACTION_DEFINITIONS[action.type].category,
   }));
-  return serialize({ ...record, actions });
+  return serializePublicFields({ ...record, actions });
 }
 
 /** Yields one JSON document in chunks, one record a line. docs/import-and-export.md describes it. */
@@ -81,7 +81,13 @@ export function* generateRecordsJson(
   { account, settings, ...collections }: AccountRecords,
   exportedAt: number,
 ): Generator<TextChunk> {
-  const metadata = serialize({ format: 'bootnotes', formatVersion: FORMAT_VERSION, exportedAt, account, settings });
+  const metadata = serializePublicFields({
+    format: 'bootnotes',
+    formatVersion: FORMAT_VERSION,
+    exportedAt,
+    account,
+    settings,
+  });
   const recordCount = Math.max(1, Object.values(collections).flat().length);
   let writtenCount = 0;
   const createChunk = (text: string): TextChunk => ({ text, progress: writtenCount / recordCount });

@@ -8,7 +8,7 @@ import { createSharedEditChanges, sharedFieldsSchema, type ScoreFields } from '.
 import { createDeleteChange, getChangedFields, type Change } from '../sync/changes';
 
 /** A score is optional, but half of one cannot be shown. */
-export function checkScoreIsComplete({ scoreFor, scoreAgainst }: ScoreFields, context: z.RefinementCtx): void {
+export function validateScoreCompleteness({ scoreFor, scoreAgainst }: ScoreFields, context: z.RefinementCtx): void {
   if ((scoreFor === null) === (scoreAgainst === null)) return;
   context.addIssue({ code: 'custom', message: 'required', path: [scoreFor === null ? 'scoreFor' : 'scoreAgainst'] });
 }
@@ -16,8 +16,10 @@ export function checkScoreIsComplete({ scoreFor, scoreAgainst }: ScoreFields, co
 const { minutesPlayed, rating } = gameFieldsSchema.shape;
 const gameFormFieldsSchema = sharedFieldsSchema.extend({ minutesPlayed, rating, totals: totalsSchema });
 
-export const editGameSchema = gameFormFieldsSchema.superRefine(checkScoreIsComplete);
-export const pastGameSchema = gameFormFieldsSchema.extend({ playerId: idSchema }).superRefine(checkScoreIsComplete);
+export const editGameSchema = gameFormFieldsSchema.superRefine(validateScoreCompleteness);
+export const pastGameSchema = gameFormFieldsSchema
+  .extend({ playerId: idSchema })
+  .superRefine(validateScoreCompleteness);
 
 export type EditGameValues = z.infer<typeof editGameSchema>;
 export type PastGameValues = z.infer<typeof pastGameSchema>;

@@ -23,13 +23,13 @@ type OnChunk = () => Promise<void>;
 
 async function mapInChunks<Item, Result>(
   items: readonly Item[],
-  transform: (item: Item) => Result,
+  transformItem: (item: Item) => Result,
   onChunk?: OnChunk,
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (const chunk of splitIntoChunks(items, ROWS_PER_CHUNK)) {
     if (results.length > 0) await onChunk?.();
-    results.push(...chunk.map(transform));
+    results.push(...chunk.map(transformItem));
   }
   return results;
 }

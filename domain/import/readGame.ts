@@ -94,7 +94,7 @@ function readVenue(reader: RowReader, impliedVenue: Venue | null): Venue {
   );
 }
 
-/** Decides whether a row with no minutes, actions or rating is a missed game rather than a quiet one. */
+/** Decides whether a row with no minutes, actions or rating is a missed game or a played one. */
 function isMissedGame(reader: RowReader, minutes: number | null, hasMinutes: boolean): boolean {
   if (minutes === 0 || reader.row.cells.some(isAbsenceMarker)) return true;
   const countTexts = COUNT_FIELDS.filter((field) => reader.hasColumn(field)).map((field) => reader.getText(field));

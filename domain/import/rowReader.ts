@@ -42,11 +42,11 @@ export class RowReader {
     return this.row.cells[this.settings.mapping.indexOf(field)] ?? '';
   }
 
-  /** Returns null for a blank cell, and throws with `reason` for one that `parse` cannot read. */
-  readValue<Value>(field: ImportField, parse: (text: string) => Value | null, reason: SkipReason): Value | null {
+  /** Returns null for a blank cell, and throws with `reason` for one that `parseText` cannot read. */
+  readValue<Value>(field: ImportField, parseText: (text: string) => Value | null, reason: SkipReason): Value | null {
     const text = this.getText(field);
     if (isBlank(text)) return null;
-    const value = parse(text);
+    const value = parseText(text);
     if (value === null) throw this.createError(reason, field);
     return value;
   }

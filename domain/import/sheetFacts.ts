@@ -2,7 +2,7 @@ import { findPossibleDateOrders, type DateOrder } from './parseDate';
 import type { RowReader } from './rowReader';
 import { toLookupKey } from './text';
 
-/** What one row cannot tell by itself. */
+/** The properties that depend on all rows of the sheet. */
 export interface SheetFacts {
   readonly dateOrders: readonly DateOrder[];
   readonly playerNames: readonly string[];

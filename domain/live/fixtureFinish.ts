@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { getElapsedMinutes, pauseClock } from './clock';
 import { idSchema } from '../fieldSchemas';
 import { createFinishChange } from '../games/gameChanges';
-import { checkScoreIsComplete } from '../games/gameForms';
+import { validateScoreCompleteness } from '../games/gameForms';
 import { isAwaitingFinish } from '../games/gameStatus';
 import { MAX_MINUTES_PLAYED } from '../limits';
 import { getFixtureGames, getMatchGames, type LiveFixture, type Participant } from './liveFixture';
@@ -17,7 +17,7 @@ const playerResultSchema = gameFieldsSchema.pick({ minutesPlayed: true, rating: 
 
 export const finishFormSchema = scoreFieldsSchema
   .extend({ results: z.array(playerResultSchema) })
-  .superRefine(checkScoreIsComplete);
+  .superRefine(validateScoreCompleteness);
 
 export type PlayerResult = z.infer<typeof playerResultSchema>;
 export type FinishFormValues = z.infer<typeof finishFormSchema>;

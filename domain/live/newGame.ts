@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { CalendarDate } from '../utils/calendarDate';
 import { idSchema } from '../fieldSchemas';
-import { checkScoreIsComplete } from '../games/gameForms';
+import { validateScoreCompleteness } from '../games/gameForms';
 import type { Game, Match, Player } from '../records';
 import { matchFieldsSchema } from '../schemas';
 import { sharedFieldsSchema } from './sharedFields';
@@ -13,7 +13,7 @@ export const newGameSchema = sharedFieldsSchema
     /** May name players who are no longer selected. */
     benchPlayerIds: z.array(idSchema),
   })
-  .superRefine(checkScoreIsComplete);
+  .superRefine(validateScoreCompleteness);
 
 export type NewGameValues = z.infer<typeof newGameSchema>;
 

@@ -26,7 +26,7 @@ export function assertFreeBytes(sizeBytes: number, freeBytes: number): void {
 }
 
 /** Returns whole seconds, at least 1. A camera that stops at the limit overshoots it by a few frames, so this rounds. */
-export function checkVideoDuration(exactDurationSec: number): number {
+export function validateVideoDuration(exactDurationSec: number): number {
   const durationSec = Math.max(1, Math.round(exactDurationSec));
   if (durationSec > MAX_VIDEO_SECONDS) throw new FileRefusedError({ reason: 'tooLong' });
   return durationSec;

@@ -13,7 +13,7 @@ export interface VerifiedPurchase {
 }
 
 /**
- * Both methods resolve to null only for a definite no: forged, unknown, expired or refunded.
+ * Both methods resolve to null only for a definite rejection: forged, unknown, expired or refunded.
  * They reject when the store gives no answer.
  */
 export interface ReceiptVerifier {

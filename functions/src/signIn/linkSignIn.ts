@@ -30,7 +30,7 @@ async function isFreshLinkSession(token: DecodedIdToken, email: string, now: num
   return user?.uid === token.uid && !user.passwordHash;
 }
 
-/** Exchanges the session from `signInWithEmailLink` for the same custom token that a mailed code earns. */
+/** Exchanges the session from `signInWithEmailLink` for the same custom token that a mailed code returns. */
 export async function exchangeSignInLink(token: DecodedIdToken | undefined, now: number): Promise<SignInReply> {
   if (!token?.email || !(await isFreshLinkSession(token, token.email, now))) {
     throw new CallError('unauthenticated', 'The call requires an ID token from a recent e-mail link sign-in');

@@ -32,13 +32,13 @@ export function GameSummary({ game }: GameSummaryProps): ReactElement {
   const title = useGameTitle(game);
   const timelineItems = buildTimelineItems(game, useGameMedia(game.id));
   const [selection, setSelection] = useState<ActionSelection | null>(null);
-  const [isScrolled, setScrolled] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollOffset = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollOffset.get() }] }));
 
   function trackScroll(offset: number): void {
     scrollOffset.set(Math.max(0, offset));
-    setScrolled(offset > 0);
+    setIsScrolled(offset > 0);
   }
 
   function openNewAction(): void {

@@ -9,7 +9,7 @@ import { useCanUpload } from '../../hooks/media/useUploads';
 import { AppText, Button, SectionLabel } from '../ui';
 import { AttachmentStrip } from './AttachmentStrip';
 
-/** The section is not a recycling list, so a well-photographed game shows its tiles a page at a time. */
+/** The section is not a recycling list, so a game with many items shows its tiles a page at a time. */
 const TILES_PER_PAGE = 12;
 
 interface GameMediaSectionProps {

@@ -13,7 +13,7 @@ import { useUploadState } from '../../hooks/media/useUploads';
 import { addAlpha } from '../../utils/color';
 import { Button, ProgressBar, Touchable } from '../ui';
 import { MediaThumbnail } from './MediaThumbnail';
-import { STATUS_APPEARANCES } from './statusAppearance';
+import { UPLOAD_STATUS_APPEARANCES } from './statusAppearance';
 import { BADGE_ALPHA, TileBadge } from './TileBadge';
 
 interface MediaTileProps {
@@ -56,7 +56,9 @@ export function MediaTile({ item, query }: MediaTileProps): ReactElement {
       >
         <MediaThumbnail
           item={item}
-          corner={status !== 'ready' && <TileBadge icon={STATUS_APPEARANCES[status].icon} label={progressLabel} />}
+          corner={
+            status !== 'ready' && <TileBadge icon={UPLOAD_STATUS_APPEARANCES[status].icon} label={progressLabel} />
+          }
         />
       </Touchable>
       {hasFailed && (

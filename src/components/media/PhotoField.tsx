@@ -23,7 +23,7 @@ export function PhotoField({ drafts, value, onChange }: PhotoFieldProps): ReactE
   const { t } = useTranslation('media');
   const styles = useStyles();
   const canUpload = useCanUpload();
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pickLabel = t(value ? 'photo.change' : 'photo.add');
 
   async function removePhoto(): Promise<void> {
@@ -43,7 +43,7 @@ export function PhotoField({ drafts, value, onChange }: PhotoFieldProps): ReactE
             variant="outline"
             icon="camera-outline"
             label={pickLabel}
-            onPress={() => setSheetOpen(true)}
+            onPress={() => setIsSheetOpen(true)}
             style={styles.button}
           />
           {value ? (
@@ -59,7 +59,7 @@ export function PhotoField({ drafts, value, onChange }: PhotoFieldProps): ReactE
         title={pickLabel}
         sources={['gallery', 'photoCamera']}
         onPick={(source) => drafts.pickFiles({ source, isPhotoOnly: true, maxCount: 1, onAdded: onChange })}
-        onClose={() => setSheetOpen(false)}
+        onClose={() => setIsSheetOpen(false)}
       />
     </FieldFrame>
   );

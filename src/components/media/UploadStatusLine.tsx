@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { UploadState } from '../../hooks/media/useUploads';
 import { AppText, Icon, ProgressBar, Row } from '../ui';
-import { STATUS_APPEARANCES } from './statusAppearance';
+import { UPLOAD_STATUS_APPEARANCES } from './statusAppearance';
 
 interface UploadStatusLineProps {
   name: string;
@@ -27,7 +27,7 @@ export function UploadStatusLine({ name, state: { status, progress } }: UploadSt
     );
   }
 
-  const { icon, color } = STATUS_APPEARANCES[status];
+  const { icon, color } = UPLOAD_STATUS_APPEARANCES[status];
   return (
     <Row gap="xs">
       <Icon name={icon} size="sm" color={color} />

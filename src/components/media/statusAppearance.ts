@@ -2,7 +2,7 @@ import type { ColorName } from '../../config/theme';
 import type { UploadStatus } from '../../hooks/media/useUploads';
 import type { IconName } from '../ui';
 
-export const STATUS_APPEARANCES: Readonly<Record<UploadStatus, { icon: IconName; color: ColorName }>> = {
+export const UPLOAD_STATUS_APPEARANCES: Readonly<Record<UploadStatus, { icon: IconName; color: ColorName }>> = {
   ready: { icon: 'checkmark-circle', color: 'primary' },
   waiting: { icon: 'time-outline', color: 'muted' },
   offline: { icon: 'cloud-offline-outline', color: 'muted' },

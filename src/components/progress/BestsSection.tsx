@@ -54,7 +54,7 @@ interface BestsSectionProps {
 export function BestsSection({ games, isFiltered }: BestsSectionProps): ReactElement | null {
   const { t } = useTranslation('progress');
   const styles = useStyles();
-  const [isExpanded, setExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const bests = findPersonalBests(games);
   // The bests of a single game would only repeat its scorecard.
   if (bests.length === 0 || games.length === 1) return null;
@@ -71,7 +71,7 @@ export function BestsSection({ games, isFiltered }: BestsSectionProps): ReactEle
         <Button
           variant="text"
           label={t(isExpanded ? 'showFewerBests' : 'showAllBests')}
-          onPress={() => setExpanded(!isExpanded)}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
     </View>

@@ -23,7 +23,7 @@ export function CategoryRows({ category, scorecard, multiplier }: CategoryRowsPr
   const { t: tGames } = useTranslation('games');
   const formatters = useFormatters();
   const styles = useStyles();
-  const [isExpanded, setExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const total = scorecard.categories[category];
   const rateName = RATE_NAMES[category];
 
@@ -36,7 +36,7 @@ export function CategoryRows({ category, scorecard, multiplier }: CategoryRowsPr
         points={total.points * multiplier}
         accent={category}
         isExpanded={isExpanded}
-        onToggle={() => setExpanded(!isExpanded)}
+        onToggle={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
         <View style={styles.details}>

@@ -21,7 +21,7 @@ export function ScorecardSection({ games, isGoalkeeper }: ScorecardSectionProps)
   const { t } = useTranslation('progress');
   const { formatInteger, formatNumber } = useFormatters();
   const styles = useStyles();
-  const [isRateSelected, setRateSelected] = useState(false);
+  const [isRateSelected, setIsRateSelected] = useState(false);
 
   const rateBasis = isRateSelected ? buildRateBasis(games) : null;
   const scorecard = rateBasis?.scorecard ?? buildScorecard(games);
@@ -29,7 +29,7 @@ export function ScorecardSection({ games, isGoalkeeper }: ScorecardSectionProps)
   const saveCount = scorecard.tally.save ?? 0;
   const toggleAction = {
     label: t(rateBasis ? 'scorecard.showTotals' : 'scorecard.showRates'),
-    onPress: () => setRateSelected(!isRateSelected),
+    onPress: () => setIsRateSelected(!isRateSelected),
   };
 
   function describeMinutes(): string {

@@ -35,7 +35,7 @@ interface ParkedGroupCardProps {
   group: ParkedGroup;
 }
 
-/** One refused change, with the ways to mend it. */
+/** One refused change, with the actions that resolve it. */
 export function ParkedGroupCard({ group }: ParkedGroupCardProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const styles = useStyles();

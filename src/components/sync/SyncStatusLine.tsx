@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { createStyles } from '../../hooks/createStyles';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { AppText, Icon, Row } from '../ui';
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { SYNC_STATUS_APPEARANCES } from './statusAppearance';
 
 /** One line of constant height in every state, so that nothing moves when the state changes. */
 export function SyncStatusLine(): ReactElement {
   const styles = useStyles();
   const { kind, label } = useSyncStatus();
-  const { icon, color } = STATUS_APPEARANCE[kind];
+  const { icon, color } = SYNC_STATUS_APPEARANCES[kind];
   return (
     <Row gap="xs" style={styles.shrink}>
       <Icon name={icon} size="sm" color={color} />

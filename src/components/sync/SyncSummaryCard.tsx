@@ -8,7 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { useRefresh, useSyncStatus } from '../../hooks/data/useSyncStatus';
 import { AppText, Button, Card, Icon, Row } from '../ui';
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { SYNC_STATUS_APPEARANCES } from './statusAppearance';
 
 interface SyncSummaryCardProps {
   waitingChangeCount: number;
@@ -23,7 +23,7 @@ export function SyncSummaryCard({ waitingChangeCount }: SyncSummaryCardProps): R
   const refresh = useRefresh();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { kind, label } = useSyncStatus();
-  const { icon, color } = STATUS_APPEARANCE[kind];
+  const { icon, color } = SYNC_STATUS_APPEARANCES[kind];
   const onlineLabel =
     waitingChangeCount === 0 ? t('screen.upToDate') : t('screen.sending', { count: waitingChangeCount });
 

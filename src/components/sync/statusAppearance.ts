@@ -2,7 +2,7 @@ import type { ColorName } from '../../config/theme';
 import type { SyncStatusKind } from '../../hooks/data/useSyncStatus';
 import type { IconName } from '../ui/Icon';
 
-export const STATUS_APPEARANCE: Record<SyncStatusKind, { icon: IconName; color: ColorName }> = {
+export const SYNC_STATUS_APPEARANCES: Record<SyncStatusKind, { icon: IconName; color: ColorName }> = {
   saveFailed: { icon: 'warning-outline', color: 'error' },
   updateRequired: { icon: 'arrow-up-circle-outline', color: 'warning' },
   offline: { icon: 'cloud-offline-outline', color: 'muted' },

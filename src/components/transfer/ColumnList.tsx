@@ -20,7 +20,7 @@ interface ColumnRowProps {
 function ColumnRow({ label, samples, field, onChange }: ColumnRowProps): ReactElement {
   const { t } = useTranslation('transfer');
   const getFieldLabel = useFieldLabel();
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <SettingsRow
@@ -28,7 +28,7 @@ function ColumnRow({ label, samples, field, onChange }: ColumnRowProps): ReactEl
         label={label}
         hint={joinFacts(samples.slice(0, VISIBLE_SAMPLE_COUNT))}
         value={getFieldLabel(field)}
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
       <SelectSheet
         visible={isOpen}
@@ -36,7 +36,7 @@ function ColumnRow({ label, samples, field, onChange }: ColumnRowProps): ReactEl
         options={[null, ...IMPORT_FIELDS].map((value) => ({ value, label: getFieldLabel(value) }))}
         value={field}
         onChange={onChange}
-        onClose={() => setOpen(false)}
+        onClose={() => setIsOpen(false)}
       />
     </>
   );

@@ -38,11 +38,11 @@ export function ImportReview({ pickedSheet, onClose, onImport }: ImportReviewPro
   const playerId = useInitialPlayerId(chosenPlayerId) ?? '';
   const [initialSettings] = useState(() => createInitialSettings(sheet));
   const [settings, setSettings] = useState(initialSettings);
-  const [isPreviewRequested, setPreviewRequested] = useState(false);
+  const [isPreviewRequested, setIsPreviewRequested] = useState(false);
   const { data: preview, isPlaceholderData } = useImportPreview(pickedSheet, settings);
 
   function updateSettings(changedSettings: Partial<ImportSettings>): void {
-    setPreviewRequested(false);
+    setIsPreviewRequested(false);
     setSettings({ ...settings, ...changedSettings });
   }
 
@@ -76,7 +76,7 @@ export function ImportReview({ pickedSheet, onClose, onImport }: ImportReviewPro
         columns={sheet.columns}
         mapping={settings.mapping}
         playerId={playerId}
-        onBack={() => setPreviewRequested(false)}
+        onBack={() => setIsPreviewRequested(false)}
         onImport={onImport}
       />
     );
@@ -93,7 +93,7 @@ export function ImportReview({ pickedSheet, onClose, onImport }: ImportReviewPro
         label={t('import.showPreview')}
         disabled={blocker !== null}
         loading={isPreviewRequested && !blocker}
-        onPress={() => setPreviewRequested(true)}
+        onPress={() => setIsPreviewRequested(true)}
       />
     </>
   );

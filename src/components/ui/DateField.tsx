@@ -12,11 +12,11 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
   const { t, i18n } = useTranslation();
   const { colors, isDark } = useTheme();
   const { formatLongDate } = useFormatters();
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
 
   function confirmDate(date: Date): void {
     // Android reopens the picker if the value changes while it is still visible, so it closes first.
-    setOpen(false);
+    setIsOpen(false);
     onChange(toCalendarDate(date));
   }
 
@@ -27,7 +27,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
         valueLabel={value ? formatLongDate(value) : undefined}
         icon="calendar-outline"
         expanded={isOpen}
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
       <DateTimePickerModal
         isVisible={isOpen}
@@ -43,7 +43,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
         confirmTextIOS={t('actions.done')}
         cancelTextIOS={t('actions.cancel')}
         onConfirm={confirmDate}
-        onCancel={() => setOpen(false)}
+        onCancel={() => setIsOpen(false)}
       />
     </>
   );

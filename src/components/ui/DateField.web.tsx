@@ -12,7 +12,7 @@ const LATEST_DATE = '9999-12-31';
 export function DateField({ label, hint, error, value, onChange }: DateFieldProps): ReactElement {
   const { colors, isDark, typography } = useTheme();
   const fieldStyles = useFieldStyles();
-  const [isFocused, setFocused] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View style={[fieldStyles.box, isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid]}>
@@ -23,8 +23,8 @@ export function DateField({ label, hint, error, value, onChange }: DateFieldProp
           value={value}
           max={LATEST_DATE}
           onChange={(event) => onChange(event.target.value)}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={{
             ...typography.input,
             flex: 1,

@@ -16,7 +16,7 @@ interface FilterButtonProps<Value> extends SelectionProps<Value> {
 export function FilterButton<Value>({ label, options, value, onChange }: FilterButtonProps<Value>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   const selectedIndex = options.findIndex((option) => option.value === value);
   const valueLabel = options[selectedIndex]?.label ?? t('fields.choose');
   return (
@@ -24,7 +24,7 @@ export function FilterButton<Value>({ label, options, value, onChange }: FilterB
       <Touchable
         aria-label={t('fields.labelWithValue', { label, value: valueLabel })}
         aria-expanded={isOpen}
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
         style={[styles.button, selectedIndex > 0 && styles.active]}
       >
         <AppText numberOfLines={1} style={styles.value}>
@@ -38,7 +38,7 @@ export function FilterButton<Value>({ label, options, value, onChange }: FilterB
         options={options}
         value={value}
         onChange={onChange}
-        onClose={() => setOpen(false)}
+        onClose={() => setIsOpen(false)}
       />
     </>
   );

@@ -6,7 +6,7 @@ import type { FieldProps, SelectionProps } from './types';
 export interface SelectFieldProps<Value> extends FieldProps, SelectionProps<Value> {}
 
 export function SelectField<Value>({ options, value, onChange, ...fieldProps }: SelectFieldProps<Value>): ReactElement {
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <PickerField
@@ -14,7 +14,7 @@ export function SelectField<Value>({ options, value, onChange, ...fieldProps }: 
         valueLabel={options.find((option) => option.value === value)?.label}
         icon="chevron-down"
         expanded={isOpen}
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
       <SelectSheet
         visible={isOpen}
@@ -22,7 +22,7 @@ export function SelectField<Value>({ options, value, onChange, ...fieldProps }: 
         options={options}
         value={value}
         onChange={onChange}
-        onClose={() => setOpen(false)}
+        onClose={() => setIsOpen(false)}
       />
     </>
   );

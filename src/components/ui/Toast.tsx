@@ -47,7 +47,7 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
   );
 }
 
-// Touches pass through all but the action, so a toast never swallows a tap meant for the screen.
+// Touches pass through all but the action, so a toast never intercepts a tap meant for the screen.
 const useStyles = createStyles(({ borders, colors, radii, spacing }) => ({
   toast: {
     flexDirection: 'row',

@@ -9,15 +9,15 @@ export function useRefreshControl(
   onRefresh: RefreshHandler | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
-  const [isRefreshing, setRefreshing] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
   return (
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={() => {
-        setRefreshing(true);
-        void onRefresh().finally(() => setRefreshing(false));
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
       }}
       tintColor={colors.muted}
       colors={[colors.primary]}

@@ -26,11 +26,11 @@ export function useEntryDraft(
   initialValues: EntryFields,
 ): EntryDraftState {
   const key = getEntryDraftKey(useReplicaSession().replica.uid, draftId);
-  const [isRestored, setRestored] = useState(false);
+  const [isRestored, setIsRestored] = useState(false);
 
   function showDraft(draft: EntryDraft | null): void {
     reset({ ...initialValues, ...draft, mediaIds: getValues('mediaIds') }, { keepDefaultValues: true });
-    setRestored(draft !== null);
+    setIsRestored(draft !== null);
   }
 
   const restoreDraft = useEffectEvent(showDraft);

@@ -26,7 +26,7 @@ export function useMediaUri(mediaId: string | null, variant: FileVariant): strin
     retry: 1,
     refetchOnWindowFocus: false,
     refetchOnReconnect: true,
-    // The picture stays up while its source changes from the local file to the store.
+    // The image stays visible while its source changes from the local file to the store.
     placeholderData: (previousUri, previousQuery) => (previousQuery?.queryKey[1] === mediaId ? previousUri : undefined),
   });
 

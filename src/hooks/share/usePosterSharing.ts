@@ -16,13 +16,13 @@ export function usePosterSharing(): PosterSharing {
   const { t } = useTranslation('share');
   const showToast = useToast();
   const posterRef = useRef<View>(null);
-  const [isSharing, setSharing] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
 
   async function shareImage(baseName: string): Promise<void> {
     if (posterRef.current === null) return;
-    setSharing(true);
+    setIsSharing(true);
     const isShared = await hasSucceeded(sharePoster(posterRef.current, baseName));
-    setSharing(false);
+    setIsSharing(false);
     if (!isShared) showToast(t('imageFailed'), { tone: 'error' });
   }
 

@@ -68,12 +68,12 @@ export function useExport(): Exporter {
   const records = useAccountRecords();
   const { openMediaFile } = useMediaReader();
   const { runTask, ...taskControls } = useLongTask();
-  const [hasFailed, setFailed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const archiveParts = planArchiveParts(records.media);
 
   function exportFile(name: SharedFileName, writeContent: WriteContent): void {
-    setFailed(false);
-    runTask((reportProgress) => writeAndShare(name, writeContent, reportProgress)).catch(() => setFailed(true));
+    setHasFailed(false);
+    runTask((reportProgress) => writeAndShare(name, writeContent, reportProgress)).catch(() => setHasFailed(true));
   }
 
   function exportCsv(table: CsvTable, finishedGames: readonly Game[], playerName = ''): void {

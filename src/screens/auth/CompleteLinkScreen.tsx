@@ -18,14 +18,14 @@ export function CompleteLinkScreen({ navigation, route }: AuthScreenProps<'Compl
   const session = useSession();
   const requests = useSignIn();
   const knownEmail = session.status === 'signedOut' ? session.linkEmail : undefined;
-  const [isAutomatic, setAutomatic] = useState(knownEmail !== undefined);
+  const [isAutomatic, setIsAutomatic] = useState(knownEmail !== undefined);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailRequestSchema),
     defaultValues: { email: knownEmail ?? '' },
   });
 
   const signInAutomatically = useEffectEvent(() => {
-    if (knownEmail) void requests.signInWithLink(knownEmail, link).then(setAutomatic);
+    if (knownEmail) void requests.signInWithLink(knownEmail, link).then(setIsAutomatic);
   });
   useEffect(() => signInAutomatically(), []);
 

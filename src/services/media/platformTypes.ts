@@ -23,7 +23,7 @@ export interface DeviceFiles {
   getUri(path: string): Promise<string | null>;
   /** Removes a file or directory, if there is one. */
   removePath(path: string): Promise<void>;
-  /** Frees a file that a picker or the codec made. Never throws, and leaves any other file alone. */
+  /** Frees a file that a picker or the codec made. Never throws, and ignores any other file. */
   releaseTemporaryFile(uri: string): void;
 }
 

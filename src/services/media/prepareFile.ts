@@ -2,7 +2,7 @@ import type { BytePatch } from '../../../domain/media/bytes';
 import {
   assertFileSize,
   assertFreeBytes,
-  checkVideoDuration,
+  validateVideoDuration,
   FileRefusedError,
   MAX_FILE_BYTES,
 } from '../../../domain/media/fileRefusals';
@@ -66,7 +66,7 @@ async function prepareVideo(
   freeBytes: number,
 ): Promise<PreparedFile> {
   const { durationSec, locationPatches } = await decodeOrRefuse(type, inspectVideo(picked));
-  if (durationSec !== null) checkVideoDuration(durationSec);
+  if (durationSec !== null) validateVideoDuration(durationSec);
   assertFreeBytes(picked.sizeBytes, freeBytes);
 
   const poster = await decodeOrRefuse(type, codec.createPoster(picked.uri, THUMBNAIL_OPTIONS));
@@ -77,7 +77,7 @@ async function prepareVideo(
       kind: 'video',
       mimeType: getStoredMimeType(type),
       sizeBytes: picked.sizeBytes,
-      durationSec: checkVideoDuration(durationSec ?? poster.durationSec),
+      durationSec: validateVideoDuration(durationSec ?? poster.durationSec),
       patches: locationPatches,
     };
   } catch (error) {

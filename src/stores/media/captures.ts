@@ -44,7 +44,7 @@ export class Captures {
     return this.localFiles.getFile(capture.id) ?? null;
   }
 
-  /** Keeps a capture for which the plan has no room. It waits on this device until there is some. */
+  /** Keeps a capture that exceeds the storage limit. It stays on this device until it fits. */
   keepRefusedCapture({ refusal, ...capture }: RefusedCapture): Promise<LocalFile | null> {
     this.clearRefusal(capture.id);
     return this.keepCapture(capture, true);

@@ -20,7 +20,7 @@ const DELETION_DELAY_MS = 500;
 
 export interface AddOptions {
   readonly capture?: Capture;
-  /** Skips the storage check. The server then refuses the upload until there is room. */
+  /** Skips the storage check. The server then refuses the upload until the file fits. */
   readonly canExceedPlan?: boolean;
 }
 
@@ -125,18 +125,18 @@ export class LocalFiles {
   async updateFile(id: string, fields: Partial<LocalFile>): Promise<void> {
     const file = this.getFile(id);
     if (!file || this.isClosed) return;
-    this.showFile({ ...file, ...fields });
+    this.putFileInStore({ ...file, ...fields });
     await this.storedFiles.save({ ...file, ...fields });
   }
 
   async removeFile(id: string): Promise<void> {
-    const file = this.hideFile(id);
+    const file = this.removeFileFromStore(id);
     if (file) await this.deleteFromDevice(file);
   }
 
   /** Lets images that are still loading the file finish first. A deletion that fails is repeated at the next start. */
   removeUploadedFile(id: string): void {
-    const file = this.hideFile(id);
+    const file = this.removeFileFromStore(id);
     if (file) setTimeout(() => this.deleteFromDevice(file).catch(() => undefined), DELETION_DELAY_MS);
   }
 
@@ -152,7 +152,7 @@ export class LocalFiles {
       await this.deleteFromDevice(file);
       throw new FileRefusedError({ reason: 'saveFailed' });
     }
-    this.showFile(file);
+    this.putFileInStore(file);
   }
 
   private async deleteFromDevice(file: LocalFile): Promise<void> {
@@ -161,11 +161,11 @@ export class LocalFiles {
     await this.storedFiles.remove(file.id);
   }
 
-  private showFile(file: LocalFile): void {
+  private putFileInStore(file: LocalFile): void {
     this.store.setState(({ localFiles }) => ({ localFiles: new Map(localFiles).set(file.id, file) }));
   }
 
-  private hideFile(id: string): LocalFile | undefined {
+  private removeFileFromStore(id: string): LocalFile | undefined {
     const file = this.getFile(id);
     const localFiles = new Map(this.store.getState().localFiles);
     if (localFiles.delete(id)) this.store.setState({ localFiles });

@@ -11,7 +11,7 @@ function isSettled(record: StoredRecord | undefined): boolean {
   return isTombstone(record) || (isActiveRecord(record, 'media') && record.status === 'ready');
 }
 
-/** Brings local and stored files in line with the records. */
+/** Reconciles local and stored files with the records. */
 export class Reconciler {
   /** Files whose item the view has shown. If such an item disappears, the user discarded its refused create. */
   private readonly shownIds = new Set<string>();
@@ -31,14 +31,14 @@ export class Reconciler {
       if (file && !this.isStopped) await this.reconcileFile(file);
     }
     await this.retryFilesThatFit();
-    await this.listDeletedFiles();
+    await this.enqueueDeletedFiles();
   }
 
   stop(): void {
     this.isStopped = true;
   }
 
-  /** Only the server's word removes a file: a queued delete of its player can still turn out not to reach it. */
+  /** Only a confirmed record removes a file: a queued delete of its player may not cascade to it on the server. */
   private async reconcileFile({ id, stored, recoveryFields }: LocalFile): Promise<void> {
     const { replica, removalList } = this.dependencies;
     const shown = replica.view.getRecord(id);
@@ -67,7 +67,7 @@ export class Reconciler {
     }
   }
 
-  private async listDeletedFiles(): Promise<void> {
+  private async enqueueDeletedFiles(): Promise<void> {
     const { replica, removalList, storage } = this.dependencies;
     const cursorKey = `${getAccountPrefix(replica.uid)}media/removalCursor`;
     const lastCursor = (this.removalCursor ??= Number((await storage.multiGet([cursorKey]))[0]?.[1]) || 0);

@@ -7,7 +7,7 @@ import type { MediaStore } from '../../services/media/mediaStore';
 import type { LocalFiles } from './localFiles';
 import type { MediaDependencies, MediaStateStore } from './mediaState';
 
-/** A transfer that reports no progress for this long has failed, and must not hold up the files behind it. */
+/** A transfer that reports no progress for this long has failed, and must not block the queued files. */
 export const STALL_TIMEOUT_MS = 120_000;
 
 function waitForAbort(signal: AbortSignal): Promise<null> {
@@ -16,7 +16,7 @@ function waitForAbort(signal: AbortSignal): Promise<null> {
 
 /** Uploads local files one at a time: `startUpload`, the transfer, then `finishUpload`. Each step can be repeated. */
 export class Uploader {
-  /** Items that are ready or gone on the server, until a pull says so. */
+  /** Items that are ready or gone on the server, until a pull confirms it. */
   private readonly settledIds = new Set<string>();
   private activeController: AbortController | null = null;
   private isStopped = false;
@@ -78,10 +78,10 @@ export class Uploader {
     const unsubscribeFromFocus = focusManager.subscribe(() => (hasLeftForeground = true));
     const stored = await this.transferFile(file).finally(unsubscribeFromFocus);
     if (!this.isUploadAllowed(mediaId)) return;
-    // The system cuts off a suspended app's transfers. That is retried like a lost signal, with no tap on Retry.
+    // The system aborts a suspended app's transfers. They are retried automatically, as after a network error.
     if (!stored && hasLeftForeground) throw new Error(`The transfer of mediaId=${mediaId} was suspended`);
 
-    // If this call fails too, the cause was the connection: the file goes on waiting instead of failing.
+    // If this call fails too, the cause was the connection: the file stays queued instead of failing.
     await callFunction('finishUpload', { mediaId, stored });
     if (stored) this.settledIds.add(mediaId);
     else await this.localFiles.updateFile(mediaId, { failure: 'transferFailed' });

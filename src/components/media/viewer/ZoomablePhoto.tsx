@@ -37,7 +37,7 @@ export function ZoomablePhoto({ mediaId, uri, name, onError, ...zoomProps }: Zoo
             placeholder={thumbnailUri ? getImageSource(mediaId, 'thumbnail', thumbnailUri) : null}
             placeholderContentFit="contain"
             contentFit="contain"
-            // Zooming needs the full resolution, which only the visible page can afford.
+            // Zooming needs the full resolution, which is decoded only for the visible page.
             allowDownscaling={!isZoomed}
             accessibilityLabel=""
             draggable={false}
