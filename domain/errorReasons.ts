@@ -17,7 +17,7 @@ export const SERVER_ERROR_REASONS = [
   'verifierUnavailable',
 ] as const;
 
-export type ServerErrorReason = (typeof SERVER_ERROR_REASONS)[number];
+type ServerErrorReason = (typeof SERVER_ERROR_REASONS)[number];
 
 /** `unreachable` and `timeout` are raised by the client when no reply with a reason arrives. */
 export type CallErrorReason = ServerErrorReason | 'unreachable' | 'timeout';

@@ -58,7 +58,7 @@ export interface GameAction extends Stamped, Readonly<ActionFields> {
 
 export interface JournalEntry extends RecordBase<'entry'>, Readonly<EntryFields> {}
 
-export type MediaStatus = 'pending' | 'uploading' | 'ready' | 'failed';
+type MediaStatus = 'pending' | 'uploading' | 'ready' | 'failed';
 
 export interface MediaItem extends RecordBase<'media'>, Readonly<MediaFields> {
   readonly kind: MediaKind;

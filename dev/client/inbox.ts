@@ -12,7 +12,7 @@ const summarySchema = z.object({
 });
 const messageSchema = summarySchema.extend({ text: z.string(), html: z.string().optional() });
 
-export type MessageSummary = z.infer<typeof summarySchema>;
+type MessageSummary = z.infer<typeof summarySchema>;
 export type Message = z.infer<typeof messageSchema>;
 
 async function requestInbox(ports: Ports, resource: string, method = 'GET'): Promise<unknown> {
@@ -22,7 +22,7 @@ async function requestInbox(ports: Ports, resource: string, method = 'GET'): Pro
 }
 
 /** The latest page of messages sent to `email`, newest first. */
-export async function listMessages(ports: Ports, email: string): Promise<MessageSummary[]> {
+async function listMessages(ports: Ports, email: string): Promise<MessageSummary[]> {
   const recipient = email.trim().toLowerCase();
   const page = await requestInbox(ports, `summary?search=${encodeURIComponent(recipient)}`);
   const { items } = z.object({ items: z.array(summarySchema) }).parse(page);

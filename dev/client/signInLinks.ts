@@ -4,7 +4,7 @@ import { getLocalUrl } from '../runner/settings';
 
 const oobCodeSchema = z.object({ email: z.string(), requestType: z.string(), oobLink: z.string() });
 
-export type SignInLink = z.infer<typeof oobCodeSchema>;
+type SignInLink = z.infer<typeof oobCodeSchema>;
 
 /** The unused sign-in links, oldest first. The Auth emulator lists them instead of mailing them. */
 export async function listSignInLinks(ports: Ports): Promise<SignInLink[]> {

@@ -6,7 +6,7 @@ import { buildSampleEntries } from './sampleEntries';
 import { buildSampleSeason } from './sampleSeason';
 import { seedSampleMedia } from './seedSampleMedia';
 
-export const SAMPLE_EMAIL = 'parent@example.com';
+const SAMPLE_EMAIL = 'parent@example.com';
 
 /** Fills the sample account unless it has been used before. Resolves to its address. */
 export async function seedSampleAccount(ports: Ports, email: string = SAMPLE_EMAIL): Promise<string> {

@@ -3,7 +3,7 @@ import { GIGABYTE } from '../limits';
 export const PLANS = ['bronze', 'silver', 'gold'] as const;
 export type Plan = (typeof PLANS)[number];
 
-export interface PlanLimits {
+interface PlanLimits {
   /** `Infinity` means no limit. */
   readonly playerCount: number;
   readonly storageBytes: number;

@@ -17,7 +17,7 @@ const GAMES_PER_CHUNK = 25;
 type CellValue = string | number | null;
 export type CsvTable = 'games' | 'actions';
 
-export interface CsvSource {
+interface CsvSource {
   readonly players: readonly Player[];
   readonly finishedGames: readonly Game[];
   /** Spreadsheets in such regions also expect semicolons between cells. */

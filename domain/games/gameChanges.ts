@@ -3,7 +3,7 @@ import type { Game, GameAction } from '../records';
 import type { GameFields } from '../schemas';
 import type { Change, UpdateFields } from '../sync/changes';
 
-export type FinishFields = Pick<GameFields, 'minutesPlayed' | 'rating'> & UpdateFields<'game'>;
+type FinishFields = Pick<GameFields, 'minutesPlayed' | 'rating'> & UpdateFields<'game'>;
 
 /** A person's finish always carries status, minutes, rating and `autoFinished`, so it replaces an auto-finish. */
 export function createFinishChange(game: Pick<Game, 'id' | 'clock'>, fields: FinishFields, now: number): Change {

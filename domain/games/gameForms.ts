@@ -25,7 +25,7 @@ export type EditGameValues = z.infer<typeof editGameSchema>;
 export type PastGameValues = z.infer<typeof pastGameSchema>;
 
 /** A game with the records that an edit or a deletion of it can also change. */
-export interface GameRecords {
+interface GameRecords {
   readonly game: Game;
   readonly match: Match | undefined;
   readonly teammateGames: readonly Game[];

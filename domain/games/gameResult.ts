@@ -2,7 +2,7 @@ import type { GameFields } from '../schemas';
 
 export type GameOutcome = 'win' | 'draw' | 'loss';
 
-export interface GameResult {
+interface GameResult {
   readonly outcome: GameOutcome;
   readonly scoreFor: number;
   readonly scoreAgainst: number;

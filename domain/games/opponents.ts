@@ -2,7 +2,7 @@ import type { Game } from '../records';
 import { toSearchKey } from '../utils/text';
 
 /** Opponent names, keyed by their search form, most recently played first. */
-export type OpponentIndex = ReadonlyMap<string, string>;
+type OpponentIndex = ReadonlyMap<string, string>;
 
 /** `games` is newest first, so the latest spelling of a name is kept. */
 export function createOpponentIndex(games: readonly Pick<Game, 'opponent'>[]): OpponentIndex {

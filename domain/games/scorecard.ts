@@ -4,12 +4,12 @@ import { calculateActionPoints, calculateMinutePoints } from './points';
 import type { Game } from '../records';
 import { countActions, sumTallies, type Tally } from './tally';
 
-export interface CategoryTotal {
+interface CategoryTotal {
   readonly actionCount: number;
   readonly points: number;
 }
 
-export interface SuccessRate {
+interface SuccessRate {
   readonly successCount: number;
   readonly attemptCount: number;
   /** 0 to 1, or null when `attemptCount` is 0. */

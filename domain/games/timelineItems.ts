@@ -25,7 +25,7 @@ export interface ActionGroupItem {
   readonly actionCount: number;
 }
 
-export interface GroupHeadingItem {
+interface GroupHeadingItem {
   readonly kind: 'groupHeading';
   readonly key: string;
 }

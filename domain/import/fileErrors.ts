@@ -4,7 +4,7 @@ export const MAX_IMPORT_BYTES = 5 * MEGABYTE;
 export const MAX_IMPORT_ROWS = 5000;
 export const MAX_IMPORT_COLUMNS = 200;
 
-export type FileErrorReason =
+type FileErrorReason =
   'actionsExport' | 'brokenQuotes' | 'noGames' | 'notUtf8' | 'tooLarge' | 'tooManyColumns' | 'tooManyRows';
 
 /** The file as a whole cannot be imported. */

@@ -8,7 +8,7 @@ import type { SheetColumn, SheetRow } from './types';
 export const SEARCH_ROW_COUNT = 50;
 const MAX_SAMPLE_COUNT = 10;
 
-export interface Header {
+interface Header {
   readonly columns: readonly SheetColumn[];
   readonly headerCells: readonly string[];
   readonly firstDataIndex: number;

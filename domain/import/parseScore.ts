@@ -14,7 +14,7 @@ const OUTCOMES_BY_WORD = createTermIndex({
   loss: 'l, loss, lost, lose, defeat, d, derrota, perdido, n, niederlage, verloren, défaite, perdu, sconfitta, persa',
 });
 
-export interface WrittenScore {
+interface WrittenScore {
   readonly goals: readonly [first: number, second: number];
   readonly outcome: 'win' | 'loss' | null;
 }

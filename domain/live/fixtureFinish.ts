@@ -19,7 +19,7 @@ export const finishFormSchema = scoreFieldsSchema
   .extend({ results: z.array(playerResultSchema) })
   .superRefine(validateScoreCompleteness);
 
-export type PlayerResult = z.infer<typeof playerResultSchema>;
+type PlayerResult = z.infer<typeof playerResultSchema>;
 export type FinishFormValues = z.infer<typeof finishFormSchema>;
 
 export interface FixtureResult {

@@ -18,7 +18,7 @@ export const newGameSchema = sharedFieldsSchema
 export type NewGameValues = z.infer<typeof newGameSchema>;
 
 /** `games` and `matches` are newest first. */
-export interface GameHistory {
+interface GameHistory {
   readonly players: readonly Player[];
   readonly games: readonly Game[];
   readonly matches: readonly Match[];

@@ -1,8 +1,8 @@
 import type { MediaItem } from '../records';
 import { createDataView, readFourCharacterCode } from './bytes';
 
-export type PhotoFormat = 'JPEG' | 'PNG' | 'WebP' | 'HEIC';
-export type VideoFormat = 'MP4' | 'MOV';
+type PhotoFormat = 'JPEG' | 'PNG' | 'WebP' | 'HEIC';
+type VideoFormat = 'MP4' | 'MOV';
 export type FileType =
   { readonly kind: 'photo'; readonly format: PhotoFormat } | { readonly kind: 'video'; readonly format: VideoFormat };
 

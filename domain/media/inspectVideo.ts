@@ -2,7 +2,7 @@ import { createZeroPatches, readUint64, type BytePatch, type ByteSource } from '
 import { findTelemetryRanges } from './telemetryTracks';
 import { BoxReader, getRequiredBox, MalformedVideoError, type Box } from './videoBoxes';
 
-export interface VideoInspection {
+interface VideoInspection {
   /** Null when the header states none, as in a fragmented file. */
   readonly durationSec: number | null;
   /** Applied in place, these remove the location. They change neither the file's size nor any offset in it. */

@@ -2,7 +2,7 @@ import { calculateSum } from '../utils/numbers';
 import { readFourCharacterCode, readUint64 } from './bytes';
 import { getRequiredBox, MalformedVideoError, type Box, type BoxReader } from './videoBoxes';
 
-export interface ByteRange {
+interface ByteRange {
   readonly start: number;
   readonly end: number;
 }

@@ -1,7 +1,7 @@
 import type { Game } from '../records';
 import { ACTION_METRICS, getMetricValue, type GameMetric } from './metrics';
 
-export type BestMetric = Exclude<GameMetric, 'minutesPlayed'>;
+type BestMetric = Exclude<GameMetric, 'minutesPlayed'>;
 
 const BEST_METRICS: readonly BestMetric[] = ['points', 'rating', ...ACTION_METRICS];
 

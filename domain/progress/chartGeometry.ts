@@ -6,7 +6,7 @@ const TICK_STEP_FACTORS = [1, 2, 5];
 export const MAX_SPARSE_VALUE_COUNT = 60;
 export const MOVING_AVERAGE_WINDOW = 10;
 
-export interface ChartFrame {
+interface ChartFrame {
   readonly width: number;
   readonly height: number;
   /** The margin on every side that keeps markers inside the frame. */
@@ -15,12 +15,12 @@ export interface ChartFrame {
   readonly includesZero?: boolean;
 }
 
-export interface ChartPoint {
+interface ChartPoint {
   readonly x: number;
   readonly y: number;
 }
 
-export interface ChartTick {
+interface ChartTick {
   readonly value: number;
   readonly y: number;
 }

@@ -5,10 +5,10 @@ import { buildRateBasis } from './rates';
 
 export const FORM_GAME_COUNT = 5;
 /** A metric is compared only when this many games on each side have a value for it. */
-export const MIN_SAMPLE_GAME_COUNT = 3;
+const MIN_SAMPLE_GAME_COUNT = 3;
 
 const FORM_METRICS = ['averagePoints', 'pointsRate', 'averageRating', 'averageMinutes'] as const;
-export type FormMetric = (typeof FORM_METRICS)[number];
+type FormMetric = (typeof FORM_METRICS)[number];
 
 /** All three values have one decimal, so that `change` is the difference between the displayed figures. */
 export interface MetricChange {

@@ -7,7 +7,7 @@ import { MIN_COMPARISON_GAME_COUNT } from './bests';
 import { filterGames } from './filters';
 import { ACTION_METRICS, ACTION_TYPES_BY_METRIC, countMetricActions, type ActionMetric } from './metrics';
 
-export const MAX_PRAISE_COUNT = 3;
+const MAX_PRAISE_COUNT = 3;
 /** A single action is praised without a comparison or an attempt count. */
 const MIN_COMPARABLE_COUNT = 2;
 /** Below this success ratio, the attempt count would point to the failures. */
@@ -16,7 +16,7 @@ const PRIORITY_METRICS: readonly ActionMetric[] = ['goals', 'assists', 'saves'];
 
 /** In ascending order of priority. */
 const COMPARISONS = [null, 'aboveAverage', 'seasonBest', 'personalBest'] as const;
-export type PraiseComparison = (typeof COMPARISONS)[number];
+type PraiseComparison = (typeof COMPARISONS)[number];
 
 export interface Praise {
   readonly metric: ActionMetric | 'minutesPlayed';

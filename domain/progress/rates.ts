@@ -1,9 +1,9 @@
 import type { Game } from '../records';
 import { buildScorecard, type Scorecard } from '../games/scorecard';
 
-export const RATE_MINUTES = 60;
+const RATE_MINUTES = 60;
 
-export interface RateBasis {
+interface RateBasis {
   /** Aggregates only the games with minutes played. */
   readonly scorecard: Scorecard;
   /** Converts a total of `scorecard` to a rate per `RATE_MINUTES`. */

@@ -8,7 +8,7 @@ import { createSignInFunctions, type SignInDependencies, type SignInFunctions } 
 import { createSyncFunctions, type SyncFunctions } from './sync';
 import { createUploadFunctions, type UploadFunctions } from './uploads';
 
-export type FunctionDependencies = SignInDependencies & Pick<AccountDependencies, 'receiptVerifier'>;
+type FunctionDependencies = SignInDependencies & Pick<AccountDependencies, 'receiptVerifier'>;
 export type Functions = SignInFunctions & SyncFunctions & UploadFunctions & AccountFunctions;
 
 /** Builds every Cloud Function from the services that an entry point hands in. */

@@ -6,7 +6,7 @@ export interface AppSettings {
   readonly signInLinkUrl: string;
 }
 
-export interface SettingsResult {
+interface SettingsResult {
   readonly settings: AppSettings;
   /** Environment variables that were unset or blank at build time. `settings` is usable only when this is empty. */
   readonly missingNames: readonly string[];

@@ -8,7 +8,7 @@ import { hasSucceeded } from '../utils/hasSucceeded';
 import type { Replica } from './replica';
 
 /** Holds the uid whose data is being wiped. It lies outside the account's prefix, so it outlives that data. */
-export const WIPE_MARKER_KEY = 'bootnotes:wipe:v1';
+const WIPE_MARKER_KEY = 'bootnotes:wipe:v1';
 
 /** After `unconfirmed` the account may or may not exist: the request was sent, and no reply arrived. */
 export type DeletionOutcome = 'deleted' | 'offline' | 'phoneFull' | 'unconfirmed';

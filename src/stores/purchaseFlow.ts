@@ -41,7 +41,7 @@ export type PurchaseOutcome =
   | { readonly status: 'open' }
   | { readonly status: 'failed'; readonly reason: PurchaseFailure };
 
-export interface PurchaseFlowOptions {
+interface PurchaseFlowOptions {
   readonly billing: BillingService;
   readonly replica: Replica;
   readonly requestSync: () => void;

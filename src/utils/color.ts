@@ -13,7 +13,7 @@ const MIN_HUE = 135;
 const MAX_HUE = 335;
 
 /** Hashes `seed` to a hue from `MIN_HUE` to `MAX_HUE`, which is the same on every device. */
-export function getStableHue(seed: string): number {
+function getStableHue(seed: string): number {
   let hash = 0;
   for (let index = 0; index < seed.length; index += 1) {
     hash = (Math.imul(hash, 31) + seed.charCodeAt(index)) >>> 0;

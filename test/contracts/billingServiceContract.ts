@@ -2,7 +2,7 @@ import { PAID_PLANS, redeemRequestSchema } from '../../domain/account/billing';
 import type { BillingService } from '../../src/services/billing/billingService';
 
 /** Drives one store account that has no purchase yet. */
-export interface BillingTestDriver {
+interface BillingTestDriver {
   /** Each call is a new app start on the same device. */
   createService(): BillingService | Promise<BillingService>;
   /** Decides how the following purchases end. */

@@ -1,7 +1,7 @@
 import { PAID_PLANS, type PaidPlan } from '../../domain/account/billing';
 import type { ReceiptVerifier } from '../../functions/src/billing/receiptVerifier';
 
-export interface VerifierTestDriver {
+interface VerifierTestDriver {
   readonly verifier: ReceiptVerifier;
   getTime(): number;
   /** Buys `plan` with a new store account, and returns the receipt. `atExpiry` is what the store does afterwards. */

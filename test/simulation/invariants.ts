@@ -7,7 +7,7 @@ import type { AccountDocument } from '../../functions/src/account/accountDocumen
 import type { HistoryEntry } from './operationHistory';
 import type { SimulatedPhone } from './simulatedPhone';
 
-export interface ServerState {
+interface ServerState {
   account: AccountDocument;
   records: readonly StoredRecord[];
 }

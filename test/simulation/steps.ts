@@ -3,7 +3,7 @@ import { ACTION_TYPES } from '../../domain/games/actionTypes';
 import { PLANS } from '../../domain/account/plans';
 import { HOUR_MS } from '../../domain/utils/time';
 
-export const PHONE_COUNT = 3;
+const PHONE_COUNT = 3;
 const MAX_CLOCK_OFFSET_MS = 2.5 * HOUR_MS;
 
 /** The relative frequency of each kind of step. */
@@ -35,7 +35,7 @@ const STEP_WEIGHTS = {
   advanceTime: 3,
 };
 
-export type StepKind = keyof typeof STEP_WEIGHTS;
+type StepKind = keyof typeof STEP_WEIGHTS;
 
 const NETWORK_FAULTS = [
   'none',

@@ -6,7 +6,7 @@ import type { ReceiptVerifier, VerifiedPurchase } from './receiptVerifier';
 /** Well inside the app's 15 s call timeout, so that a sync completes while the store does not respond. */
 export const VERIFIER_TIMEOUT_MS = 6 * SECOND_MS;
 
-export type Verification =
+type Verification =
   { readonly status: 'active'; readonly purchase: VerifiedPurchase } | { readonly status: 'inactive' | 'unavailable' };
 
 /** Never rejects. Call it outside a transaction, which may run several times. */

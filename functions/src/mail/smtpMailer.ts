@@ -3,7 +3,7 @@ import type { Mailer } from './mailer';
 /** Shorter than the app's 15 s call timeout, so that a stalled server is reported as `mailFailed`. */
 const SMTP_TIMEOUT_MS = 8_000;
 
-export interface SmtpSettings {
+interface SmtpSettings {
   readonly host: string;
   readonly port: number;
   readonly from: string;

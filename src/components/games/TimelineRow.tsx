@@ -13,7 +13,7 @@ import { TimelineClip } from './TimelineClip';
 
 const BADGE_WIDTH = 40;
 
-export type EditableTimelineItem = TimedActionItem | ActionGroupItem;
+type EditableTimelineItem = TimedActionItem | ActionGroupItem;
 
 interface BadgeProps {
   text: string;

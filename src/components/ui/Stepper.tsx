@@ -8,7 +8,7 @@ import { RowLabel } from './RowLabel';
 
 const MAX_VALUE_SCALE = 1.3;
 
-export interface StepperProps {
+interface StepperProps {
   label: string;
   hint?: string;
   /** A non-negative integer. */

@@ -5,7 +5,7 @@ import { getSignInErrorReason, isRetryableReason, type SignInErrorReason } from 
 
 export type SignInAction = 'requestCode' | 'requestLink' | 'signIn';
 
-export interface SignInFailure {
+interface SignInFailure {
   readonly action: SignInAction;
   readonly reason: SignInErrorReason;
   readonly message: string;

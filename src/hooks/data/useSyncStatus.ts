@@ -11,7 +11,7 @@ export interface SyncStatus {
   readonly label: string;
 }
 
-export function countAttentionItems({ parkedGroups, damagedOperationCount }: QueueState): number {
+function countAttentionItems({ parkedGroups, damagedOperationCount }: QueueState): number {
   return parkedGroups.length + damagedOperationCount;
 }
 

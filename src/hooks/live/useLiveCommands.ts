@@ -27,7 +27,7 @@ import { createId } from '../../utils/createId';
 import { useCommit } from '../data/useCommit';
 
 /** A boolean result says whether the command changed anything. */
-export interface LiveCommands {
+interface LiveCommands {
   /** The current state, for event handlers. It does not subscribe. */
   readFixture: () => LiveFixture | undefined;
   logAction: (playerId: string, type: ActionType) => boolean;

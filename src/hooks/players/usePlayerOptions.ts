@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { describePlayer } from '../../utils/playerText';
 import { usePlayers } from '../data/useRecords';
 
-export interface PlayerOption {
+interface PlayerOption {
   readonly value: string;
   readonly label: string;
   readonly description: string;

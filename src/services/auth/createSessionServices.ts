@@ -10,7 +10,7 @@ import type { AuthService } from './authService';
 import { createSignInMethods } from './createSignInMethods';
 import { createSessionStore, SIGNED_OUT, type SessionStorage, type StoredSession } from './sessionStore';
 
-export interface SessionServices {
+interface SessionServices {
   readonly auth: AuthService;
   readonly callFunction: CallFunction;
 }

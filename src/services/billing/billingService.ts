@@ -13,7 +13,7 @@ export interface Entitlement {
   readonly receipt: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   | { readonly status: 'purchased'; readonly entitlement: Entitlement }
   /** A pending purchase awaits approval or payment. If it completes, `currentEntitlement` reports it. */
   | { readonly status: 'pending' | 'cancelled' };

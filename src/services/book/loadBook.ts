@@ -24,7 +24,7 @@ interface LoadOptions {
   readonly onProgress: (progress: number) => void;
 }
 
-export interface LoadedBook extends Book {
+interface LoadedBook extends Book {
   readonly missingPhotoCount: number;
 }
 

@@ -1,7 +1,7 @@
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-export interface RetryingTask {
+interface RetryingTask {
   /** Runs the task, or runs it once more if it is running. Does nothing during a backoff. */
   requestRun(): void;
   /** Like `requestRun`, but ends a backoff. */

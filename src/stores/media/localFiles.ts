@@ -18,7 +18,7 @@ import type { MediaDependencies, MediaStateStore } from './mediaState';
 
 const DELETION_DELAY_MS = 500;
 
-export interface AddOptions {
+interface AddOptions {
   readonly capture?: Capture;
   /** Skips the storage check. The server then refuses the upload until the file fits. */
   readonly canExceedPlan?: boolean;

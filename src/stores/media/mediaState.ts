@@ -26,7 +26,7 @@ export interface RefusedCapture extends Capture {
   readonly refusal: FileRefusal;
 }
 
-export interface MediaState {
+interface MediaState {
   /** By media id, oldest first. */
   readonly localFiles: ReadonlyMap<string, LocalFile>;
   readonly isLoaded: boolean;

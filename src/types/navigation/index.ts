@@ -32,6 +32,6 @@ export type MainStackParamList = FeatureParamList & { Tabs: NavigatorScreenParam
 export type RootStackParamList = { Main: NavigatorScreenParams<MainStackParamList> | undefined; Auth: undefined };
 
 /** What a screen can navigate to: its own stack handles the action, or passes it up to the main stack. */
-export type AppParamList = MainStackParamList & TabStackParamList;
+type AppParamList = MainStackParamList & TabStackParamList;
 export type AppNavigation = NativeStackNavigationProp<AppParamList>;
 export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProps<AppParamList, Name>;

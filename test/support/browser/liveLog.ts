@@ -52,7 +52,7 @@ export async function advanceMinutes(page: Page, minutes: number) {
 }
 
 /** Returns the server's games, keyed by "<player> v <opponent>". */
-export async function readGamesByTitle(uid: string) {
+async function readGamesByTitle(uid: string) {
   const [players, games] = await Promise.all([readServerRecords(uid, 'player'), readServerRecords(uid, 'game')]);
   const namesById = new Map(players.map((player) => [player.id, player.firstName]));
   return Object.fromEntries(games.map((game) => [`${namesById.get(game.playerId)} v ${game.opponent}`, game]));
