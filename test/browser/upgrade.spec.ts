@@ -58,7 +58,7 @@ test('the plan changes only once the store completes a purchase', async ({ page,
       ['Fail', 'The store couldn’t complete the purchase. Your plan hasn’t changed.'],
       ['Cancel', 'Purchase cancelled. Your plan hasn’t changed.'],
       ['Pending', 'Gold is waiting for approval'],
-    ]) {
+    ] as const) {
       await pressInDevPanel(page, 'radio', mode);
       await getButton(page, 'Buy Gold').click();
       await expect(page.getByRole('alert')).toContainText(message);

@@ -61,7 +61,12 @@ test(
 test('the marker keeps nothing of the account', async () => {
   await client.callFunction('deleteAccount', {});
   const marker = await readServerAccount(client.uid);
-  expect(marker).toEqual({ ...createDeletionMarker(marker.deletedAt), email: '', isPurged: true, dueAt: marker.dueAt });
+  expect(marker).toEqual({
+    ...createDeletionMarker(marker.deletedAt!),
+    email: '',
+    isPurged: true,
+    dueAt: marker.dueAt,
+  });
 });
 
 test('another account is untouched', async () => {
@@ -78,7 +83,7 @@ test('another account is untouched', async () => {
 test('a second phone with a valid token recreates no data', async () => {
   const secondReplica = await restoreReplica(client);
   await commitOrThrow(secondReplica, [buildPlayer(), buildFinishedGame(playerId)]);
-  const [{ id: mediaId }] = secondReplica.view.mediaItems.getAll();
+  const mediaId = secondReplica.view.mediaItems.getAll()[0]!.id;
   await client.callFunction('deleteAccount', {});
 
   const refusal = { reason: 'accountDeleted' };
@@ -104,7 +109,7 @@ describe('a new account at the same address', () => {
 
   test('starts empty on Bronze', async () => {
     const { account, records } = (await restoreReplica(newClient)).getConfirmed();
-    expect([account.plan, records.size]).toEqual(['bronze', 0]);
+    expect([account!.plan, records.size]).toEqual(['bronze', 0]);
   });
 
   test('can restore the purchase', async () => {

@@ -126,7 +126,7 @@ describe('after a downgrade', () => {
 
   test('a new phone still restores everything', async () => {
     const replica = await restoreReplica(client);
-    expect(replica.getConfirmed().account.plan).toBe('bronze');
+    expect(replica.getConfirmed().account!.plan).toBe('bronze');
     expect([replica.view.players.getAll().length, replica.view.finishedGames.getAll().length]).toEqual([3, 1]);
   });
 

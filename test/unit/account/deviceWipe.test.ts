@@ -35,7 +35,7 @@ beforeEach(async () => {
 test('the removal list covers records that only another phone has seen', async () => {
   await sendChanges(server, [buildPlayer()]);
   await deleteAccount(replica, server.callFunction);
-  expect([...jest.mocked(saveRemovalList).mock.calls[0][1]]).toHaveLength(2);
+  expect([...jest.mocked(saveRemovalList).mock.calls[0]![1]]).toHaveLength(2);
 });
 
 test('the account is not deleted if the removal list cannot be saved', async () => {

@@ -86,7 +86,7 @@ describe('expiry', () => {
 
   test('the schedule keeps the plan for a week of outage, and no longer', async () => {
     await redeemPlan('silver', { atExpiry: 'unreachable' });
-    const plans = [];
+    const plans: string[] = [];
     for (now = EXPIRY_TIME; now <= EXPIRY_TIME + PLAN_GRACE_PERIOD_MS; now += HOUR_MS) {
       await settleDueAccounts(server.dependencies, MINUTE_MS);
       plans.push(server.getAccount().plan);
@@ -144,9 +144,12 @@ test.each([
   ['bronze', 1, 6, 'gold'],
   ['silver', 1, 0, 'gold'],
   ['gold', 1, 0, 'gold'],
-])('on %s with %i players and %i GB, the suggested plan is %s', (plan, playerCount, gigabytes, expectedPlan) => {
-  expect(suggestPlan(plan, { playerCount, storageUsedBytes: gigabytes * GIGABYTE })).toBe(expectedPlan);
-});
+] as const)(
+  'on %s with %i players and %i GB, the suggested plan is %s',
+  (plan, playerCount, gigabytes, expectedPlan) => {
+    expect(suggestPlan(plan, { playerCount, storageUsedBytes: gigabytes * GIGABYTE })).toBe(expectedPlan);
+  },
+);
 
 test.each([
   [1, 2 * GIGABYTE, null],

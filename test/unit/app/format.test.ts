@@ -64,9 +64,12 @@ describe('numbers', () => {
     ['formatPoints', -1, '−1 Point'],
     ['formatSignedPoints', 10, '+10 Points'],
     ['formatPercent', 0.756, '76%'],
-    ['formatPercent', null, '–'],
   ] as const)('%s formats %s as "%s"', (formatterName, value, expected) => {
     expect(formatters[formatterName](value)).toBe(expected);
+  });
+
+  test('a missing value is a dash', () => {
+    expect(formatters.formatPercent(null)).toBe('–');
   });
 
   test.each([

@@ -14,7 +14,7 @@ async function pickFile(bytes: Buffer, sizeBytes?: number) {
 }
 
 async function fillStorage() {
-  const ids = [];
+  const ids: string[] = [];
   for (let index = 0; index < 10; index += 1) ids.push(await phone.addVideo(200e6));
   return ids;
 }
