@@ -47,7 +47,7 @@ function ResumeCard({ fixture: { record, participants }, playerId }: ResumeCardP
           <AppText variant="bodyStrong" color="primary">
             {t('minute', { minute })}
           </AppText>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
         </Row>

@@ -61,7 +61,7 @@ export function GameFilterBar({ games, filter, onChange }: GameFilterBarProps): 
   }
 
   return (
-    <Row justify="center">
+    <Row wrap justify="center">
       <FilterButton
         label={t('filters.games')}
         options={periodOptions}

@@ -83,6 +83,6 @@ const useStyles = createStyles(({ borders, iconSizes, radii, sizes, spacing }) =
   detailRow: { paddingVertical: spacing.xs },
   accent: { alignSelf: 'stretch', width: borders.accent, marginRight: spacing.xs, borderRadius: radii.full },
   text: { flex: 1 },
-  points: { minWidth: POINTS_COLUMN_WIDTH },
+  points: { minWidth: POINTS_COLUMN_WIDTH, paddingLeft: spacing.xs },
   chevron: { width: iconSizes.xs },
 }));
