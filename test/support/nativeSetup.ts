@@ -1,4 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
@@ -8,6 +8,14 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // React Query notifies from a timer, which can fire between two steps of a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// Its five-minute cache timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => (setTimeout(callback, delayMs) as unknown as NodeJS.Timeout).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs) as unknown as NodeJS.Timeout,
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(

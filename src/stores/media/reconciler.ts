@@ -43,7 +43,9 @@ export class Reconciler {
     const { replica, removalList } = this.dependencies;
     const shown = replica.view.getRecord(id);
     const confirmed = replica.getConfirmed().records.get(id);
-    if (isSettled(confirmed) || (!shown && this.shownIds.has(id))) {
+    // The view follows the confirmed records a moment later, and until then shows the item from its local file.
+    const isSettledEverywhere = isSettled(confirmed) && isSettled(shown);
+    if (isSettledEverywhere || (!shown && this.shownIds.has(id))) {
       const isStoredFileUsed = isActiveRecord(confirmed, 'media') && confirmed.remoteId === stored?.remoteId;
       if (stored && !isStoredFileUsed) await removalList.addIds([stored.remoteId]);
       if (isStoredFileUsed) this.localFiles.removeUploadedFile(id);

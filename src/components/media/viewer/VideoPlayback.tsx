@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 const POSITION_INTERVAL_SEC = 0.25;
 
@@ -28,7 +28,7 @@ export function VideoPlayback({ uri, name, onError }: VideoPlaybackProps): React
     loadedUriRef.current = uri;
     if (positionSecRef.current > 0) player.seekBy(positionSecRef.current);
     // A browser refuses to play before the user has touched the page, as after a reload.
-    const canAutoplay = navigator.userActivation?.hasBeenActive !== false;
+    const canAutoplay = Platform.OS !== 'web' || navigator.userActivation?.hasBeenActive !== false;
     if (shouldPlayRef.current && isFocused && canAutoplay) player.play();
   });
 
