@@ -55,6 +55,7 @@ export class Replica {
     this.queryKey = ['confirmed', options.uid];
     options.queryClient.setQueryDefaults(this.queryKey, { gcTime: Infinity, structuralSharing: false });
     this.setConfirmed(confirmed);
+    this.view.invalidateRecords(confirmed.records.keys());
     this.refreshView();
   }
 
@@ -195,6 +196,7 @@ export class Replica {
     const isFirstPullComplete = this.confirmed.syncedAt === null && !reply.hasMore;
     this.isViewStale ||= reply.records.length > 0 || reply.results.length > 0;
     this.setConfirmed(mergeSyncReply(this.confirmed, reply, this.options.getTime()));
+    this.view.invalidateRecords(reply.records.map((record) => record.id));
     // Screens leave their loading state when `syncedAt` is set, and must find the records there.
     if (isFirstPullComplete) this.refreshView();
     this.queue.addRefusals(new Map(refusedResults.map((result) => [result.id, result.reason])));

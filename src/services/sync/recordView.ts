@@ -26,44 +26,64 @@ export class RecordView {
   readonly entries = new SortedCollection<JournalEntry>(compareNewestFirst);
   readonly mediaItems = new SortedCollection<MediaItem>(compareNewestFirst);
   private readonly recordsById = new Map<string, StoredRecord>();
+  /** The records that may differ from the confirmed ones. A rebuild visits only these, whatever the history. */
+  private readonly staleIds = new Set<string>();
 
   readonly getRecord: RecordLookup = (id) => this.recordsById.get(id);
 
   /** Shows the records that new operations produced, without replaying the queue. */
   putRecords(records: readonly StoredRecord[], now: number): void {
-    for (const record of records) this.setRecord(record);
-    if (records.some(isTombstone)) this.applyDeletions();
+    for (const record of records) this.overlayRecord(record);
+    if (records.some(isTombstone)) this.applyDeletions(this.recordsById.keys());
     this.applyAutoFinish(now);
+  }
+
+  /** Makes the next rebuild read the confirmed records with `ids` again. */
+  invalidateRecords(ids: Iterable<string>): void {
+    for (const id of ids) this.staleIds.add(id);
   }
 
   /** Records that are unchanged keep their identity, so only the affected screens render. */
   rebuild(confirmedRecords: ReadonlyMap<string, StoredRecord>, operations: readonly PendingOp[], now: number): void {
-    for (const id of this.recordsById.keys()) {
-      if (!confirmedRecords.has(id)) this.deleteRecord(id);
+    const resetIds = [...this.staleIds];
+    this.staleIds.clear();
+    for (const id of resetIds) {
+      const record = confirmedRecords.get(id);
+      if (record) this.setRecord(record);
+      else this.deleteRecord(id);
     }
-    for (const record of confirmedRecords.values()) this.setRecord(record);
     for (const operation of operations) {
       const result = applyOperation(operation, this.getRecord);
-      if (result.outcome === 'changed') this.setRecord(result.record);
+      if (result.outcome === 'changed') this.overlayRecord(result.record);
     }
-    this.applyDeletions();
+    const changedIds = [...resetIds, ...this.staleIds];
+    const hasTombstone = changedIds.some((id) => isTombstone(this.getRecord(id)));
+    // Any record can refer to a changed tombstone, but only a changed record can newly refer to an older one.
+    this.applyDeletions(hasTombstone ? this.recordsById.keys() : changedIds);
     this.applyAutoFinish(now);
   }
 
   applyAutoFinish(now: number): void {
-    for (const game of autoFinishGames(this.liveGames.getAll(), now)) this.setRecord(game);
+    for (const game of autoFinishGames(this.liveGames.getAll(), now)) this.overlayRecord(game);
   }
 
   /** Repeats until nothing changes: deleting a player deletes their media, which unlinks other players' entries. */
-  private applyDeletions(): void {
+  private applyDeletions(ids: Iterable<string>): void {
     let hasDeleted = false;
-    for (const record of this.recordsById.values()) {
-      const cascaded = isTombstone(record) ? record : cascadeDeletions(record, this.getRecord);
+    for (const id of ids) {
+      const record = this.getRecord(id);
+      if (!record || isTombstone(record)) continue;
+      const cascaded = cascadeDeletions(record, this.getRecord);
       if (cascaded === record) continue;
-      this.setRecord(cascaded);
+      this.overlayRecord(cascaded);
       hasDeleted ||= isTombstone(cascaded);
     }
-    if (hasDeleted) this.applyDeletions();
+    if (hasDeleted) this.applyDeletions(this.recordsById.keys());
+  }
+
+  private overlayRecord(record: StoredRecord): void {
+    this.setRecord(record);
+    this.staleIds.add(record.id);
   }
 
   private setRecord(record: StoredRecord): void {
