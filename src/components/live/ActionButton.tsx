@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { useActionCount } from '../../hooks/live/useGameFigures';
 import { playHaptic } from '../../services/haptics';
 import { addAlpha } from '../../utils/color';
 import { AppText, Touchable } from '../ui';
+import type { TouchableProps } from '../ui/Touchable';
 import { getActionColor } from './actionColors';
 import { ActionWeight } from './ActionWeight';
 
@@ -26,6 +27,38 @@ const TEXT_SIZES: Record<ButtonDensity, { countVariant: TextVariant; maxFontScal
   spacious: { countVariant: 'figureXl', maxFontScale: 1.25, lineCount: 3 },
 };
 
+interface CountButtonProps extends TouchableProps {
+  gameId: string;
+  type: ActionType;
+  countVariant: TextVariant;
+  background: ReactNode;
+  children: ReactNode;
+}
+
+/** Subscribes to the count, so that a tap renders neither the button's label nor its animation hooks. */
+function CountButton({
+  gameId,
+  type,
+  countVariant,
+  background,
+  children,
+  ...touchableProps
+}: CountButtonProps): ReactElement {
+  const { formatInteger } = useFormatters();
+  const count = useActionCount(gameId, type);
+  const countId = useId();
+  return (
+    // Phones read `accessibilityValue`, and browsers `aria-describedby`.
+    <Touchable accessibilityValue={{ text: String(count) }} aria-describedby={countId} {...touchableProps}>
+      {background}
+      <AppText id={countId} variant={countVariant} color={count === 0 ? 'muted' : 'text'} maxFontSizeMultiplier={1}>
+        {formatInteger(count)}
+      </AppText>
+      {children}
+    </Touchable>
+  );
+}
+
 interface ActionButtonProps {
   gameId: string;
   type: ActionType;
@@ -37,9 +70,7 @@ interface ActionButtonProps {
 export function ActionButton({ gameId, type, density, onLog }: ActionButtonProps): ReactElement {
   const { t } = useTranslation('games');
   const { colors, durations } = useTheme();
-  const { formatInteger } = useFormatters();
   const styles = useStyles();
-  const count = useActionCount(gameId, type);
   const flashOpacity = useSharedValue(0);
   const flashStyle = useAnimatedStyle(() => ({ opacity: flashOpacity.get() }));
 
@@ -56,17 +87,16 @@ export function ActionButton({ gameId, type, density, onLog }: ActionButtonProps
   }
 
   return (
-    <Touchable
+    <CountButton
+      gameId={gameId}
+      type={type}
+      countVariant={countVariant}
       aria-label={label}
-      accessibilityValue={{ text: String(count) }}
       onPress={logAction}
       style={[styles.button, isMistake ? styles.mistake : { borderColor: addAlpha(color, BORDER_ALPHA) }]}
       pressedStyle={styles.pressed}
+      background={<Animated.View style={[styles.flash, { backgroundColor: color }, flashStyle]} />}
     >
-      <Animated.View style={[styles.flash, { backgroundColor: color }, flashStyle]} />
-      <AppText variant={countVariant} color={count === 0 ? 'muted' : 'text'} maxFontSizeMultiplier={1}>
-        {formatInteger(count)}
-      </AppText>
       <View style={styles.weight}>
         <ActionWeight type={type} variant="figureXs" />
       </View>
@@ -81,7 +111,7 @@ export function ActionButton({ gameId, type, density, onLog }: ActionButtonProps
       >
         {label}
       </AppText>
-    </Touchable>
+    </CountButton>
   );
 }
 
@@ -103,5 +133,11 @@ const useStyles = createStyles(({ borders, colors, radii, spacing, typography })
   pressed: { backgroundColor: colors.fill },
   flash: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   weight: { position: 'absolute', top: spacing.sm, right: spacing.xs + spacing.xxs },
-  compactLabel: { fontSize: typography.caption.fontSize, lineHeight: typography.small.lineHeight },
+  compactLabel: {
+    fontSize: typography.caption.fontSize,
+    lineHeight: typography.small.lineHeight,
+    // Room for descenders, which this line height would clip, with no change to the layout.
+    paddingBottom: spacing.xxs,
+    marginBottom: -spacing.xxs,
+  },
 }));
