@@ -17,6 +17,9 @@ function OrderedCell({ ref, index, ...viewProps }: OrderedCellProps): ReactEleme
   return <View ref={ref} {...viewProps} />;
 }
 
+/** FlashList's default on phones. Its default in browsers is twice that. */
+const DRAW_DISTANCE = 250;
+
 /**
  * In browsers a covered screen has `display: none`, so FlashList would measure every row as 0 high and render all of
  * them to fill its viewport. A hidden `Activity` stops the effects that measure.
@@ -34,7 +37,7 @@ export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
 
   return (
     <Activity mode={isFocused ? 'visible' : 'hidden'}>
-      <FlashList CellRendererComponent={OrderedCell} {...renderedProps} />
+      <FlashList drawDistance={DRAW_DISTANCE} CellRendererComponent={OrderedCell} {...renderedProps} />
     </Activity>
   );
 }
