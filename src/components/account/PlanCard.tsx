@@ -33,7 +33,7 @@ export function PlanCard({ membership }: PlanCardProps): ReactElement {
 
   return (
     <Card>
-      <Row style={styles.header}>
+      <Row wrap style={styles.header}>
         <PlanMedal plan={plan} />
         <View style={styles.title}>
           <AppText role="heading" aria-level={2} variant="title">
@@ -47,7 +47,6 @@ export function PlanCard({ membership }: PlanCardProps): ReactElement {
           variant={isHighestPlan ? 'secondary' : 'primary'}
           label={isHighestPlan ? t('upgrade.plans') : t('common:actions.upgrade')}
           onPress={() => navigation.navigate('Upgrade')}
-          style={styles.button}
         />
       </Row>
       <UsageMeter
@@ -70,6 +69,5 @@ export function PlanCard({ membership }: PlanCardProps): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   header: { marginBottom: spacing.sm },
-  title: { flex: 1 },
-  button: { maxWidth: '45%' },
+  title: { flex: 1, minWidth: '50%' },
 }));

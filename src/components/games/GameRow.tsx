@@ -9,7 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/data/useRecords';
 import { joinFacts } from '../../utils/format';
 import { getPointsColor } from '../../utils/scoreColors';
-import { AppText, DiaryRow, Icon, PulsingDot, Row } from '../ui';
+import { AppText, DiaryRow, Icon, PulsingDot, Row, MAX_COLUMN_FONT_SCALE } from '../ui';
 
 interface GameRowProps {
   game: Game;
@@ -53,7 +53,12 @@ export function GameRow({ game }: GameRowProps): ReactElement {
             </Row>
           )}
           {!isLive && result && (
-            <AppText variant="figureSm" color={result.outcome === 'win' ? 'text' : 'muted'} style={styles.fixed}>
+            <AppText
+              variant="figureSm"
+              color={result.outcome === 'win' ? 'text' : 'muted'}
+              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+              style={styles.fixed}
+            >
               {t(`result.short.${result.outcome}`, { ...result })}
             </AppText>
           )}
@@ -73,10 +78,10 @@ export function GameRow({ game }: GameRowProps): ReactElement {
         </Row>
       </View>
       <View style={styles.points}>
-        <AppText variant="figureMd" color={getPointsColor(game.points)}>
+        <AppText variant="figureMd" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} color={getPointsColor(game.points)}>
           {formatInteger(game.points)}
         </AppText>
-        <AppText variant="small" color="muted">
+        <AppText variant="small" color="muted" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
           {t('points')}
         </AppText>
       </View>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation, useOpenInTabs } from '../../hooks/useAppNavigation';
+import { useOpenInTabs } from '../../hooks/useAppNavigation';
 import { useFinishedGames } from '../../hooks/data/useRecords';
-import { RestoreGate } from '../sync/RestoreGate';
+import { RecordNotFound } from '../sync/RecordNotFound';
 import { BackHeader, EmptyState, Screen } from '../ui';
 
 interface FixtureEndedProps {
@@ -12,29 +12,19 @@ interface FixtureEndedProps {
 
 /** Shown in place of Live log or Finish when the fixture was finished or deleted elsewhere. */
 export function FixtureEnded({ fixtureId }: FixtureEndedProps): ReactElement {
-  const { t } = useTranslation(['live', 'common']);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation('live');
   const openInTabs = useOpenInTabs();
   const game = useFinishedGames().find(({ id, matchId }) => id === fixtureId || matchId === fixtureId);
+  if (!game) return <RecordNotFound entity="game" />;
+
   return (
-    <Screen header={<BackHeader borderless />}>
-      <RestoreGate>
-        {game ? (
-          <EmptyState
-            icon="flag-outline"
-            title={t('ended.finishedTitle')}
-            message={t('ended.finishedMessage')}
-            action={{ label: t('ended.summary'), onPress: () => openInTabs('GameSummary', { gameId: game.id }) }}
-          />
-        ) : (
-          <EmptyState
-            icon="football-outline"
-            title={t('ended.missingTitle')}
-            message={t('ended.missingMessage')}
-            action={{ label: t('common:actions.close'), onPress: () => navigation.popToTop() }}
-          />
-        )}
-      </RestoreGate>
+    <Screen header={<BackHeader />}>
+      <EmptyState
+        icon="flag-outline"
+        title={t('ended.finishedTitle')}
+        message={t('ended.finishedMessage')}
+        action={{ label: t('ended.summary'), onPress: () => openInTabs('GameSummary', { gameId: game.id }) }}
+      />
     </Screen>
   );
 }

@@ -64,7 +64,7 @@ export function LineupInputs(): ReactElement {
   const isEveryoneSelected = selectedPlayers.length === players.length;
   const errorKey = lineup.value.length === 0 ? 'newGame.playersRequired' : 'newGame.tooManyPlayers';
   const shortcuts = players.length > 1 && (
-    <Row gap="md" style={styles.shortcuts}>
+    <Row wrap gap="md" justify="flex-end" style={styles.shortcuts}>
       {lastMatch && (
         <InlineAction label={t('newGame.lastLineup')} onPress={() => lineup.onChange(lastMatch.playerIds)} />
       )}
@@ -102,5 +102,5 @@ export function LineupInputs(): ReactElement {
 const useStyles = createStyles(({ spacing }) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   // Offsets the height of the touch targets.
-  shortcuts: { marginVertical: -spacing.sm },
+  shortcuts: { flexShrink: 1, rowGap: 0, marginVertical: -spacing.sm },
 }));

@@ -10,7 +10,7 @@ import { useClockReading } from '../../hooks/live/useClockReading';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useFixtureTitle, useResumableFixtures } from '../../hooks/live/useLiveFixture';
 import { joinFacts } from '../../utils/format';
-import { AppText, Card, Icon, PulsingDot, Row } from '../ui';
+import { AppText, Card, Icon, PulsingDot, Row, MAX_COLUMN_FONT_SCALE } from '../ui';
 import { getLiveRoute } from './getLiveRoute';
 
 interface ResumeCardProps {
@@ -55,7 +55,7 @@ function ResumeCard({ fixture: { record, participants }, playerId }: ResumeCardP
           {facts}
         </AppText>
       </View>
-      <AppText variant="bodyStrong" color="primary">
+      <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
         {t('resume.action')}
       </AppText>
       <Icon name="chevron-forward" size="sm" color="primary" />

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { MetricChange } from '../../../domain/progress/form';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText, Card, Row } from '../ui';
+import { AppText, Card, Row, MAX_COLUMN_FONT_SCALE } from '../ui';
 
 const COLUMN_WIDTH = '19%';
-/** The largest scale at which a season's label fits its column on a 360-point screen. */
-const MAX_CELL_FONT_SCALE = 1.3;
 
 interface ComparisonCardProps {
   title: string;
@@ -38,16 +36,16 @@ export function ComparisonCard({ title, previousLabel, currentLabel, changes }: 
         gap="xxs"
       >
         <AppText style={styles.label}>{text.label}</AppText>
-        <AppText variant="figureSm" color="muted" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.cell}>
+        <AppText variant="figureSm" color="muted" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} style={styles.cell}>
           {text.previous}
         </AppText>
-        <AppText variant="figureSm" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.cell}>
+        <AppText variant="figureSm" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} style={styles.cell}>
           {text.current}
         </AppText>
         <AppText
           variant="figureSm"
           color={change > 0 ? 'primary' : 'muted'}
-          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
           style={styles.cell}
         >
           {text.change}
@@ -68,7 +66,7 @@ export function ComparisonCard({ title, previousLabel, currentLabel, changes }: 
             aria-hidden
             variant="small"
             color="muted"
-            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
             style={styles.cell}
           >
             {columnLabel}

@@ -5,7 +5,7 @@ import type { ColorName } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText, Icon, Touchable } from '../ui';
+import { AppText, Icon, Touchable, MAX_COLUMN_FONT_SCALE } from '../ui';
 
 const POINTS_COLUMN_WIDTH = 66;
 
@@ -56,8 +56,16 @@ export function ScorecardRow({
           </AppText>
         ) : null}
       </View>
-      <AppText variant={accent ? 'figureMd' : 'figureSm'}>{value}</AppText>
-      <AppText variant="caption" color="muted" align="right" style={styles.points}>
+      <AppText variant={accent ? 'figureMd' : 'figureSm'} maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
+        {value}
+      </AppText>
+      <AppText
+        variant="caption"
+        color="muted"
+        align="right"
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+        style={styles.points}
+      >
         {hasPoints && t('scorecard.shortPoints', { count: Math.abs(points), points: formatSigned(points) })}
       </AppText>
       <View style={styles.chevron}>

@@ -57,7 +57,7 @@ export function BookOverview({ request }: BookOverviewProps): ReactElement {
   const coverLabel = text.t('share:book.coverLabel', { name: player.firstName, season: seasonLabel });
 
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       <View accessible role="img" aria-label={coverLabel} style={styles.cover}>
         <Artwork player={player} photoUri={photoUri ?? null} size={ARTWORK_SIZE} />
         <ThemeProvider scheme="light">

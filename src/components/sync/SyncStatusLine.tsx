@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { createStyles } from '../../hooks/createStyles';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus';
-import { AppText, Icon, Row } from '../ui';
+import { AppText, Icon, Row, MAX_COLUMN_FONT_SCALE } from '../ui';
 import { SYNC_STATUS_APPEARANCES } from './statusAppearance';
 
 /** One line of constant height in every state, so that nothing moves when the state changes. */
@@ -12,7 +12,13 @@ export function SyncStatusLine(): ReactElement {
   return (
     <Row gap="xs" style={styles.shrink}>
       <Icon name={icon} size="sm" color={color} />
-      <AppText variant="caption" color={color} numberOfLines={1} style={styles.shrink}>
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+        style={styles.shrink}
+      >
         {label}
       </AppText>
     </Row>

@@ -4,6 +4,8 @@ import type { ColorName, TextVariant } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
 
 export const MAX_FONT_SCALE = 2;
+/** For text in a narrow column, which at a larger scale would break inside a word or push its row's label out. */
+export const MAX_COLUMN_FONT_SCALE = 1.3;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { AppText } from './AppText';
+import { AppText, MAX_COLUMN_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { MenuRow } from './MenuRow';
 import { RowLabel } from './RowLabel';
@@ -43,7 +43,13 @@ export function SettingsRow({
       {icon && <Icon name={icon} color={color} />}
       <RowLabel label={label} hint={hint} color={color} />
       {value ? (
-        <AppText variant="caption" color="muted" numberOfLines={1} style={styles.value}>
+        <AppText
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+          style={styles.value}
+        >
           {value}
         </AppText>
       ) : null}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
-import { AppText } from './AppText';
+import { AppText, MAX_COLUMN_FONT_SCALE } from './AppText';
 import { Card } from './Card';
 
 interface StatTileProps {
@@ -24,10 +24,16 @@ export function StatTile({ label, value, color }: StatTileProps): ReactElement {
       padded={false}
       style={styles.tile}
     >
-      <AppText variant="figureLg" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="figureLg"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+      >
         {value}
       </AppText>
-      <AppText variant="caption" color="muted" align="center">
+      <AppText variant="caption" color="muted" align="center" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
         {label}
       </AppText>
     </Card>

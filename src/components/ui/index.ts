@@ -1,5 +1,5 @@
 // FormFields is imported by its own path, which keeps react-hook-form off the start-up path.
-export { AppText } from './AppText';
+export { AppText, MAX_COLUMN_FONT_SCALE } from './AppText';
 export { BackHeader } from './BackHeader';
 export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';

@@ -75,7 +75,7 @@ function FinishForm({ fixture, onDone }: FinishFormProps): ReactElement {
       footer={<Button label={t('finish.submit')} onPress={form.handleSubmit(saveResults)} />}
     >
       <FormProvider {...form}>
-        <AppText variant="title" align="center" numberOfLines={2}>
+        <AppText variant="title" align="center">
           {title}
         </AppText>
         <ScoreInputs />
