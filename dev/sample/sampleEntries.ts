@@ -17,7 +17,7 @@ interface EntryTemplate {
 
 const TEMPLATES: readonly EntryTemplate[] = [
   {
-    findGame: (games, { position }) => games.at(position === 'DEF' ? -2 : -1),
+    findGame: (games, { position }) => (position === 'GK' ? undefined : games.at(position === 'DEF' ? -2 : -1)),
     createText: ({ firstName, position }, { opponent }) =>
       position === 'DEF'
         ? {
@@ -54,7 +54,7 @@ const TEMPLATES: readonly EntryTemplate[] = [
     daysAfterGame: 3,
   },
   {
-    findGame: (games) => games[6],
+    findGame: (games) => games.at(-5),
     createText: ({ position }) =>
       position === 'DEF'
         ? {

@@ -6,9 +6,9 @@ import { generateGame, type PlayingProfile } from './generateGame';
 import { createRandom } from './random';
 
 interface SamplePlayer extends PlayingProfile {
-  readonly fields: CreateFields<'player'>;
+  readonly fields: CreateFields<'player'> & { readonly id: string };
   readonly age: number;
-  /** Chosen so that the player's Points rise over the season. */
+  /** Each player has a seed, so that editing one leaves the games of the others unchanged. */
   readonly seed: number;
   readonly matchDay: Day;
   /** One a week, newest first. */
@@ -86,9 +86,24 @@ const SAMPLE_PLAYERS: readonly SamplePlayer[] = [
       errorLeadingToGoal: 0.2,
     },
   },
+  {
+    fields: {
+      id: 'a2e20693-6481-446a-acf6-f677dc2134e1',
+      firstName: 'Isla',
+      shirtNumber: 1,
+      position: 'GK',
+      teamName: 'Riverside U14',
+    },
+    age: 14,
+    seed: 41,
+    matchDay: 3,
+    opponents: OPPONENTS.slice(5),
+    minutesPlayedChoices: [35, 70, 70],
+    actionsPerHour: { save: 5, passCompleted: 8, passLost: 2, interception: 1, clearance: 3 },
+  },
 ];
 
-/** Two invented players, each with a game a week up to `today`. */
+/** Three invented players, each with a game a week up to `today`. */
 export function buildSampleSeason(today: Date): Change[] {
   return SAMPLE_PLAYERS.flatMap((sample) => {
     const random = createRandom(sample.seed);

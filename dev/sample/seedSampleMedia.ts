@@ -7,39 +7,46 @@ import { SAMPLE_ID_PREFIX, type SceneName } from './pictures/scenes';
 
 interface SamplePicture extends Partial<MediaFields> {
   readonly scene: SceneName;
-  readonly playerIndex: number;
+  readonly playerName: string;
   /** Into the player's games, newest first. */
   readonly gameIndex: number;
 }
 
 // Three pictures a date fill whole rows of the grid, however the dates fall into months.
 const SAMPLE_PICTURES: readonly SamplePicture[] = [
-  { scene: 'scorer', playerIndex: 0, gameIndex: 0, caption: 'The winner' },
+  { scene: 'scorer', playerName: 'Maya', gameIndex: 0, caption: 'The winner' },
   {
     scene: 'trophy',
-    playerIndex: 0,
+    playerName: 'Maya',
     gameIndex: 0,
     eventType: 'other',
     gameId: null,
     caption: 'Ours to keep for a week',
   },
-  { scene: 'celebration', playerIndex: 0, gameIndex: 0, eventType: 'other', gameId: null, caption: 'The team photo' },
-  { scene: 'goal', playerIndex: 0, gameIndex: 1 },
-  { scene: 'shot', playerIndex: 0, gameIndex: 1, minute: 18, caption: 'First time, from the edge of the box' },
-  { scene: 'floodlights', playerIndex: 0, gameIndex: 1, caption: 'Under the lights' },
-  { scene: 'medal', playerIndex: 1, gameIndex: 1, caption: 'Star of the week' },
-  { scene: 'lineup', playerIndex: 1, gameIndex: 1 },
-  { scene: 'corner', playerIndex: 1, gameIndex: 1, minute: 12 },
-  { scene: 'captain', playerIndex: 1, gameIndex: 4, caption: 'Captain for the day' },
-  { scene: 'clearance', playerIndex: 1, gameIndex: 4 },
-  { scene: 'cones', playerIndex: 1, gameIndex: 4, eventType: 'training', gameId: null },
+  {
+    scene: 'celebration',
+    playerName: 'Maya',
+    gameIndex: 0,
+    eventType: 'other',
+    gameId: null,
+    caption: 'The team photo',
+  },
+  { scene: 'goal', playerName: 'Maya', gameIndex: 1 },
+  { scene: 'shot', playerName: 'Maya', gameIndex: 1, minute: 18, caption: 'First time, from the edge of the box' },
+  { scene: 'floodlights', playerName: 'Maya', gameIndex: 1, caption: 'Under the lights' },
+  { scene: 'medal', playerName: 'Theo', gameIndex: 1, caption: 'Star of the week' },
+  { scene: 'lineup', playerName: 'Theo', gameIndex: 1 },
+  { scene: 'corner', playerName: 'Theo', gameIndex: 1, minute: 12 },
+  { scene: 'captain', playerName: 'Theo', gameIndex: 4, caption: 'Captain for the day' },
+  { scene: 'clearance', playerName: 'Theo', gameIndex: 4 },
+  { scene: 'cones', playerName: 'Theo', gameIndex: 4, eventType: 'training', gameId: null },
 ];
 
 /** Adds the drawn pictures to the account's games, through the same calls as an upload. */
 export async function seedSampleMedia(client: NodeReplicaOptions): Promise<void> {
   const { view } = await restoreReplica(client);
-  const uploads = SAMPLE_PICTURES.flatMap(({ scene, playerIndex, gameIndex, ...fields }) => {
-    const playerId = view.players.getAll()[playerIndex]?.id;
+  const uploads = SAMPLE_PICTURES.flatMap(({ scene, playerName, gameIndex, ...fields }) => {
+    const playerId = view.players.getAll().find((player) => player.firstName === playerName)?.id;
     const game = view.finishedGames.getAll().filter((candidate) => candidate.playerId === playerId)[gameIndex];
     if (!game) return [];
     const sizeBytes = statSync(path.join(__dirname, 'pictures', `${scene}.jpg`)).size;

@@ -7,9 +7,11 @@ import { getChromiumLaunchOptions } from '../runner/chromium';
 import { getLocalUrl } from '../runner/settings';
 import { PHONE_VIEWPORT, writeStrip, type Screenshot } from './writeStrip';
 
-const DEVICE_SCALE_FACTOR = 1.5;
+/** Keeps each strip under 600 kB. */
+const DEVICE_SCALE_FACTOR = 4 / 3;
 const GAME_ELAPSED_MS = 27 * MINUTE_MS + 12 * SECOND_MS;
 const ACTION_COUNTS = {
+  Goal: 1,
   'Pass completed': 7,
   'Pass lost': 2,
   'Key pass': 1,
@@ -95,7 +97,9 @@ async function captureMore(page: Page): Promise<Screenshot[]> {
 
 /** Writes overview.png and more.png from the sample account, which must be freshly seeded. */
 export async function writeScreenshots(ports: Ports, email: string, outputDirectory: string): Promise<void> {
-  const browser = await chromium.launch(getChromiumLaunchOptions());
+  const { args = [], ...launchOptions } = getChromiumLaunchOptions();
+  // Hinting snaps glyphs to whole pixels, which phones do not.
+  const browser = await chromium.launch({ ...launchOptions, args: [...args, '--font-render-hinting=none'] });
   try {
     const page = await browser.newPage({
       viewport: PHONE_VIEWPORT,

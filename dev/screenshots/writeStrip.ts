@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { darkTheme } from '../../src/config/theme';
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+/** About the area that a 390×844 phone leaves between its status bar and its home bar. */
+export const PHONE_VIEWPORT = { width: 390, height: 792 };
 
 export interface Screenshot {
   readonly caption: string;
@@ -11,7 +12,7 @@ export interface Screenshot {
 const { colors, fonts } = darkTheme;
 
 const STRIP_CSS = `
-  main { display: flex; gap: 28px; width: max-content; padding: 32px 36px 36px; background: ${colors.media}; }
+  main { display: flex; gap: 27px; width: max-content; padding: 30px 36px 36px; background: ${colors.media}; }
   figure { margin: 0; }
   figcaption { margin-bottom: 20px; font: 32px/40px ${fonts.condensed}; color: ${colors.text}; text-align: center; }
   img { display: block; width: ${PHONE_VIEWPORT.width}px; border: 6px solid ${colors.fill}; border-radius: 26px; }`;
