@@ -55,7 +55,11 @@ export function DiaryList<Item extends DatedItem>({
   // FlashList cannot stretch its empty component, which has to be centred in the remaining space.
   if (items.length === 0) {
     return (
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={[styles.content, styles.emptyContent]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, styles.emptyContent]}
+      >
         {header}
         {empty}
       </ScrollView>
@@ -64,6 +68,8 @@ export function DiaryList<Item extends DatedItem>({
 
   return (
     <ScreenList
+      // A filter's sheet is a React child of the list, which would spend a tap in it on closing the keyboard.
+      keyboardShouldPersistTaps="handled"
       data={items}
       keyExtractor={(item) => item.id}
       getItemType={(item, index) => (isFirstOfMonth(item, index) ? 'firstOfMonth' : 'row')}
