@@ -41,6 +41,16 @@ describe('a completed upload', () => {
   });
 });
 
+test('a local file is dropped only once the view has the stored one', async () => {
+  const id = await phone.addVideo();
+  let itemAtDrop;
+  phone.library.store.subscribe(({ localFiles }) => {
+    if (!localFiles.has(id)) itemAtDrop ??= phone.device.replica.view.getRecord(id);
+  });
+  await phone.sync();
+  expect(itemAtDrop).toMatchObject({ remoteId: expect.any(String) });
+});
+
 describe('a file added offline, after a restart and a purged cache,', () => {
   let id: string;
 

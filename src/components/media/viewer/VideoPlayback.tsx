@@ -1,10 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 const POSITION_INTERVAL_SEC = 0.25;
+
+/** Returns the function that stops the `timeUpdate` events, whose timer outlives the player in a browser. */
+function startTimeUpdates(player: VideoPlayer): () => void {
+  player.timeUpdateEventInterval = POSITION_INTERVAL_SEC;
+  return () => {
+    player.timeUpdateEventInterval = 0;
+  };
+}
 
 interface VideoPlaybackProps {
   /** Changes from the local file to the stored one when an upload completes. Playback then resumes at its position. */
@@ -15,12 +23,13 @@ interface VideoPlaybackProps {
 
 export function VideoPlayback({ uri, name, onError }: VideoPlaybackProps): ReactElement {
   const isFocused = useIsFocused();
-  const player = useVideoPlayer(uri, (createdPlayer) => {
-    createdPlayer.timeUpdateEventInterval = POSITION_INTERVAL_SEC;
-  });
+  const player = useVideoPlayer(uri);
   const loadedUriRef = useRef<string | null>(null);
   const positionSecRef = useRef(0);
   const shouldPlayRef = useRef(true);
+
+  // A layout effect is cleaned up before `useVideoPlayer` releases the player.
+  useLayoutEffect(() => startTimeUpdates(player), [player]);
 
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
