@@ -3,7 +3,7 @@ import { sendChanges } from '../../dev/client/nodeReplica';
 import { createUniqueEmail } from '../support/emulator/accounts';
 import { openAccountTab } from '../support/browser/accountScreen';
 import { dumpBrowserStorage, listBrowserFiles } from '../support/browser/browserStorage';
-import { chooseOption, getButton, getField } from '../support/browser/controls';
+import { chooseOption, getButton, getField, openTab, startDownload } from '../support/browser/controls';
 import { expect, REFUSED_CALL_ERROR, test } from '../support/browser/fixtures';
 import { createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
 import { readServerRecords, setServerPlan } from '../support/emulator/serverData';
@@ -12,7 +12,7 @@ import { getEmailField, signIn } from '../support/browser/signIn';
 const DELETED_MESSAGE = 'Your account has been deleted.';
 
 async function addPlayerWithPhoto(page, firstName) {
-  await page.getByRole('tab', { name: 'Players' }).click();
+  await openTab(page, 'Players');
   await getButton(page, 'Add player').first().click();
   await getField(page, 'First name').fill(firstName);
   await pickFiles(page, 'Add photo', [await createPhotoFile(page, 'portrait.jpg')]);
@@ -46,19 +46,25 @@ test('unsent work survives signing out, is hidden from the next account, and is 
   await context.setOffline(true);
   await addPlayerWithPhoto(page, 'Theo');
 
-  await signOut(page, '2 changes haven’t reached your account yet. 1 photo or video is waiting to upload.');
-  expect(await dumpBrowserStorage(page)).not.toContain('Confirmed Maya');
+  await test.step('signing out warns, and removes the cache', async () => {
+    await signOut(page, '2 changes haven’t reached your account yet. 1 photo or video is waiting to upload.');
+    expect(await dumpBrowserStorage(page)).not.toContain('Confirmed Maya');
+  });
 
-  await context.setOffline(false);
-  await signIn(page, createUniqueEmail());
-  await expect(page.getByRole('heading', { name: 'Add your first player' })).toBeVisible();
-  await signOut(page, 'Everything is saved to your account.');
-  expect(await readServerRecords(client.uid, 'player')).toHaveLength(1);
+  await test.step('the next account sees and sends none of the work', async () => {
+    await context.setOffline(false);
+    await signIn(page, createUniqueEmail());
+    await expect(page.getByRole('heading', { name: 'Add your first player' })).toBeVisible();
+    await signOut(page, 'Everything is saved to your account.');
+    expect(await readServerRecords(client.uid, 'player')).toHaveLength(1);
+  });
 
-  await signIn(page, email);
-  await expect(getButton(page, /^Theo/)).toBeVisible();
-  await expect.poll(() => readServerRecords(client.uid, 'media')).toMatchObject([{ status: 'ready' }]);
-  expect(await readServerRecords(client.uid, 'player')).toHaveLength(2);
+  await test.step('the next sign-in sends it', async () => {
+    await signIn(page, email);
+    await expect(getButton(page, /^Theo/)).toBeVisible();
+    await expect.poll(() => readServerRecords(client.uid, 'media')).toMatchObject([{ status: 'ready' }]);
+    expect(await readServerRecords(client.uid, 'player')).toHaveLength(2);
+  });
 });
 
 test('deleting the account wipes both phones, and the address can start afresh with its purchase', async ({
@@ -68,52 +74,59 @@ test('deleting the account wipes both phones, and the address can start afresh w
   client,
   consoleGuard,
 }) => {
-  consoleGuard.allow(REFUSED_CALL_ERROR);
-  const player = buildPlayer({ firstName: 'Confirmed Maya' });
-  await sendChanges(client, [player, buildFinishedGame(player.payload.id)]);
-  await signIn(page, email);
-  await openAccountTab(page);
-  await getButton(page, 'Upgrade').click();
-  await getButton(page, 'Buy Silver').click();
-  await expect(page.getByRole('heading', { name: 'Silver' })).toBeVisible();
-  await addPlayerWithPhoto(page, 'Theo');
-  await expect.poll(() => readServerRecords(client.uid, 'media')).toMatchObject([{ status: 'ready' }]);
-  await signIn(secondPage, email);
-  await expect(getButton(secondPage, /^Theo/)).toBeVisible();
-  await secondPage.context().setOffline(true);
-  await addPlayerWithPhoto(secondPage, 'Unsent Ines');
-  for (const phone of [page, secondPage]) {
-    expect(await dumpBrowserStorage(phone)).toContain('Confirmed Maya');
-    expect(await listBrowserFiles(phone)).not.toEqual([]);
-  }
+  await test.step('both phones store records and files', async () => {
+    consoleGuard.allow(REFUSED_CALL_ERROR);
+    const player = buildPlayer({ firstName: 'Confirmed Maya' });
+    await sendChanges(client, [player, buildFinishedGame(player.payload.id)]);
+    await signIn(page, email);
+    await openAccountTab(page);
+    await getButton(page, 'Upgrade').click();
+    await getButton(page, 'Buy Silver').click();
+    await expect(page.getByRole('heading', { name: 'Silver' })).toBeVisible();
+    await addPlayerWithPhoto(page, 'Theo');
+    await expect.poll(() => readServerRecords(client.uid, 'media')).toMatchObject([{ status: 'ready' }]);
+    await signIn(secondPage, email);
+    await expect(getButton(secondPage, /^Theo/)).toBeVisible();
+    await secondPage.context().setOffline(true);
+    await addPlayerWithPhoto(secondPage, 'Unsent Ines');
+    for (const phone of [page, secondPage]) {
+      expect(await dumpBrowserStorage(phone)).toContain('Confirmed Maya');
+      expect(await listBrowserFiles(phone)).not.toEqual([]);
+    }
+  });
 
-  await openAccountTab(page);
-  await getButton(page, 'Delete account').click();
-  await expect(page.getByText('Store billing doesn’t stop')).toBeVisible();
-  await getButton(page, 'Export').click();
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Export full copy').click();
-  expect(await (await download).failure()).toBeNull();
-  await getButton(page, 'Back').click();
-  await submitDeletion(page, ` ${email.toUpperCase()} `);
-  await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
-  await secondPage.context().setOffline(false);
-  await expect(secondPage.getByText(DELETED_MESSAGE)).toBeVisible();
+  await test.step('export a copy and delete the account', async () => {
+    await openAccountTab(page);
+    await getButton(page, 'Delete account').click();
+    await expect(page.getByText('Store billing doesn’t stop')).toBeVisible();
+    await getButton(page, 'Export').click();
+    const download = await startDownload(page, 'Export full copy');
+    expect(await download.failure()).toBeNull();
+    await getButton(page, 'Back').click();
+    await submitDeletion(page, ` ${email.toUpperCase()} `);
+    await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
+    await secondPage.context().setOffline(false);
+    await expect(secondPage.getByText(DELETED_MESSAGE)).toBeVisible();
+  });
 
-  const accountData = new RegExp([client.uid, email, 'Confirmed Maya', 'Unsent Ines'].join('|'));
-  for (const phone of [page, secondPage]) {
-    await expect.poll(() => dumpBrowserStorage(phone)).not.toMatch(accountData);
-    await expect.poll(() => listBrowserFiles(phone)).toEqual([]);
-  }
-  expect(await readServerRecords(client.uid, 'player')).toEqual([]);
+  await test.step('no data remains on either phone or the server', async () => {
+    const accountData = new RegExp([client.uid, email, 'Confirmed Maya', 'Unsent Ines'].join('|'));
+    for (const phone of [page, secondPage]) {
+      await expect.poll(() => dumpBrowserStorage(phone)).not.toMatch(accountData);
+      await expect.poll(() => listBrowserFiles(phone)).toEqual([]);
+    }
+    expect(await readServerRecords(client.uid, 'player')).toEqual([]);
+  });
 
-  await signIn(page, email);
-  await expect(page.getByRole('heading', { name: 'Add your first player' })).toBeVisible();
-  await openAccountTab(page);
-  await expect(page.getByRole('heading', { name: 'Bronze' })).toBeVisible();
-  await page.reload();
-  await getButton(page, 'Restore purchases').click();
-  await expect(page.getByRole('heading', { name: 'Silver' })).toBeVisible();
+  await test.step('a new account at the address restores the purchase', async () => {
+    await signIn(page, email);
+    await expect(page.getByRole('heading', { name: 'Add your first player' })).toBeVisible();
+    await openAccountTab(page);
+    await expect(page.getByRole('heading', { name: 'Bronze' })).toBeVisible();
+    await page.reload();
+    await getButton(page, 'Restore purchases').click();
+    await expect(page.getByRole('heading', { name: 'Silver' })).toBeVisible();
+  });
 });
 
 test('the phone is wiped only once the server has deleted the account, even if its reply is lost', async ({
@@ -130,20 +143,24 @@ test('the phone is wiped only once the server has deleted the account, even if i
   await openAccountTab(page);
   await getButton(page, 'Delete account').click();
 
-  await submitDeletion(page, 'delete');
-  await expect(page.getByText(`To delete this account, type ${email}`)).toBeVisible();
-  await context.setOffline(true);
-  await submitDeletion(page, email);
-  await expect(page.getByText(/needs a connection to Bootnotes. Nothing was deleted./)).toBeVisible();
-  await context.setOffline(false);
-  await page.route('**/deleteAccount', (route) => route.abort());
-  await submitDeletion(page, email);
-  await expect(page.getByText(/^No answer came back/)).toBeVisible();
-  expect(await readServerRecords(client.uid, 'player')).toHaveLength(1);
+  await test.step('a wrong address, no connection or a lost request deletes nothing', async () => {
+    await submitDeletion(page, 'delete');
+    await expect(page.getByText(`To delete this account, type ${email}`)).toBeVisible();
+    await context.setOffline(true);
+    await submitDeletion(page, email);
+    await expect(page.getByText(/needs a connection to Bootnotes. Nothing was deleted./)).toBeVisible();
+    await context.setOffline(false);
+    await page.route('**/deleteAccount', (route) => route.abort());
+    await submitDeletion(page, email);
+    await expect(page.getByText(/^No answer came back/)).toBeVisible();
+    expect(await readServerRecords(client.uid, 'player')).toHaveLength(1);
+  });
 
-  await page.route('**/deleteAccount', (route) => route.fetch().then(() => route.abort()));
-  await submitDeletion(page, email);
-  await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
+  await test.step('a lost reply still leads to the wipe', async () => {
+    await page.route('**/deleteAccount', (route) => route.fetch().then(() => route.abort()));
+    await submitDeletion(page, email);
+    await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
+  });
 });
 
 test('an interrupted wipe resumes at the next start, with no server', async ({ page, email, client, consoleGuard }) => {

@@ -3,7 +3,7 @@ import { subDays } from 'date-fns';
 import { buildMediaItem, buildPlayer } from '../../dev/client/changeBuilders';
 import { sendChanges } from '../../dev/client/nodeReplica';
 import { toCalendarDate } from '../../domain/utils/calendarDate';
-import { chooseOption, getButton, getField } from '../support/browser/controls';
+import { chooseOption, getButton, getField, openTab, startDownload } from '../support/browser/controls';
 import { expect, test } from '../support/browser/fixtures';
 import { createPhotoFile, pickFiles } from '../support/browser/mediaFiles';
 import { createMemoryServer } from '../support/memory/memoryServer';
@@ -39,7 +39,7 @@ test('the viewer swipes, zooms, edits, shares and deletes within the filtered li
 }) => {
   await sendChanges(client, [buildPlayer(), buildMediaItem({ eventType: 'training' })]);
   await signIn(page, email);
-  await page.getByRole('tab', { name: 'Media' }).click();
+  await openTab(page, 'Media');
   await expect(getTiles(page)).toHaveAccessibleName(/Waiting on another phone/);
   await pickFiles(
     page,
@@ -79,9 +79,8 @@ test('the viewer swipes, zooms, edits, shares and deletes within the filtered li
     await getField(page, 'Caption').fill('<b>Top corner</b>');
     await getButton(page, 'Save').click();
     await expect(page.getByRole('img', { name: '<b>Top corner</b>' })).toBeInViewport({ ratio: 0.9 });
-    const download = page.waitForEvent('download');
-    await getButton(page, 'Share').click();
-    expect((await download).suggestedFilename()).toMatch(/^Bootnotes.\d{4}-\d\d-\d\d\.jpg$/);
+    const download = await startDownload(page, 'Share');
+    expect(download.suggestedFilename()).toMatch(/^Bootnotes.\d{4}-\d\d-\d\d\.jpg$/);
     await getButton(page, 'Delete').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
     await expectPosition(page, '2 of 2');
@@ -90,7 +89,7 @@ test('the viewer swipes, zooms, edits, shares and deletes within the filtered li
   });
 
   await test.step('an upload can be attached to an entry', async () => {
-    await page.getByRole('tab', { name: 'Journal' }).click();
+    await openTab(page, 'Journal');
     await getButton(page, 'New entry').click();
     await getButton(page, 'Add photo or video').click();
     await getButton(page, 'Choose from uploads').click();
@@ -112,7 +111,7 @@ test('a grid of 5,000 items mounts only what is on screen', async ({ page, email
     await route.fulfill({ json: { result }, headers: { 'access-control-allow-origin': '*' } });
   });
   await signIn(page, email);
-  await page.getByRole('tab', { name: 'Media' }).click();
+  await openTab(page, 'Media');
   await expect(page.getByText('5,000 items')).toBeVisible();
   await expect(getTiles(page).nth(11)).toBeVisible();
   expect(await getTiles(page).count()).toBeLessThan(60);

@@ -1,14 +1,11 @@
 import { readSignInCode } from '../../dev/client/inbox';
 import { readSignInLink } from '../../dev/client/signInLinks';
 import { CALL_TIMEOUT_MS } from '../../src/services/callTimeout';
+import { getButton } from '../support/browser/controls';
 import { createUniqueEmail } from '../support/emulator/accounts';
 import { ports } from '../support/environment';
 import { expect, REFUSED_CALL_ERROR, test } from '../support/browser/fixtures';
 import { expectSignedIn, getCodeField, getEmailField, requestCode, signIn } from '../support/browser/signIn';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function requestLink(page, email) {
   await page.goto('/');

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { AppShell } from '../../App';
 import { AppText, Button, FormHeader, HeroBackdrop, PulsingDot, Screen } from '../../src/components/ui';
 import { useTheme } from '../../src/context/ThemeContext';
@@ -9,10 +9,7 @@ import { useAppNavigation } from '../../src/hooks/useAppNavigation';
 import { useDiscardGuard } from '../../src/hooks/useDiscardGuard';
 import { useToast } from '../../src/hooks/useToast';
 import { usePreferencesStore } from '../../src/stores/preferencesStore';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '../support/native/controls';
 
 beforeEach(() => {
   usePreferencesStore.setState(usePreferencesStore.getInitialState());

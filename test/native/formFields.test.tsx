@@ -12,6 +12,7 @@ import {
   FormStepSlider,
   FormTextField,
 } from '../../src/components/ui/FormFields';
+import { pressButton } from '../support/native/controls';
 
 const schema = z.object({
   name: createTextSchema(5),
@@ -48,10 +49,6 @@ async function renderForm() {
   render(<Form />, { wrapper: AppShell });
   await screen.findByLabelText('Name');
   return onSave;
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test.each([

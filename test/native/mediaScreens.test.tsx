@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { createVideoPlayer } from 'expo-video';
 import { Linking } from 'react-native';
 import { buildMediaItem, buildPlayer } from '../../dev/client/changeBuilders';
-import { isActiveRecord } from '../../domain/records';
 import { wipeAccountMedia } from '../../src/services/media/accountMedia';
 import { deviceFiles } from '../../src/services/media/deviceFiles';
 import { mediaCodec } from '../../src/services/media/mediaCodec';
@@ -15,7 +14,7 @@ import { mediaPicker } from '../../src/services/media/mediaPicker';
 import type { UploadFile } from '../../src/services/media/mediaStore';
 import { JPEG_BYTES } from '../support/memory/memoryMediaPlatform';
 import { createMemoryMediaStore } from '../support/memory/memoryMediaStore';
-import type { MemoryServer } from '../support/memory/memoryServer';
+import { pressButton, typeText } from '../support/native/controls';
 import { createLoadingPlayer, createManipulatorContext, writeCacheFile } from '../support/native/phoneMediaFakes';
 import { renderApp } from '../support/native/renderApp';
 import { buildFileTypeBox, buildVideo, LOCATION_TEXT } from '../support/data/videoFiles';
@@ -30,15 +29,6 @@ const picker = jest.mocked(ImagePicker);
 
 function createPickerResult(bytes: Buffer, reported: Partial<ImagePicker.ImagePickerAsset> = {}) {
   return { canceled: false as const, assets: [{ uri: writeCacheFile(bytes), width: 0, height: 0, ...reported }] };
-}
-
-function listServerItems(server: MemoryServer) {
-  return [...server.records.values()].filter((record) => isActiveRecord(record, 'media'));
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
 }
 
 /** The store never answers, so an uploaded file stays on the phone. */
@@ -77,7 +67,7 @@ describe('the upload form', () => {
 
     const uploadedBytes = Buffer.from((await uploadPickedFile()).bytesSync());
     expect([uploadedBytes.length, uploadedBytes.includes(LOCATION_TEXT)]).toEqual([video.length, false]);
-    expect(listServerItems(server)).toMatchObject([{ kind: 'video', sizeBytes: video.length, durationSec: 42 }]);
+    expect(server.listRecords('media')).toMatchObject([{ kind: 'video', sizeBytes: video.length, durationSec: 42 }]);
   });
 
   test('shows Preparing while a HEIC photo downloads from iCloud, then stores it as a JPEG', async () => {
@@ -141,7 +131,7 @@ describe('the other screens', () => {
     await renderApp({ changes, path: `players/player-media/${player.payload.id}` });
     await pressButton(/^Photo, /);
     await pressButton('Edit');
-    fireEvent.changeText(await screen.findByLabelText('Caption'), 'Top corner');
+    await typeText('Caption', 'Top corner');
     await pressButton('Save');
     expect(await screen.findByText('Top corner')).toBeOnTheScreen();
   });

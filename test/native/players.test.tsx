@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
 import type { GameFields } from '../support/data/gameHistory';
+import { pressButton, typeText } from '../support/native/controls';
 import { renderApp } from '../support/native/renderApp';
 
 async function renderGoalkeeperDetail(games: GameFields[]) {
@@ -13,13 +14,9 @@ test('a double tap on Save adds one player', async () => {
   await renderApp({ plan: 'silver' });
   await screen.findByText('Add your first player');
   fireEvent.press(screen.getAllByRole('button', { name: 'Add player' })[0]!);
-  fireEvent.changeText(await screen.findByLabelText('First name'), 'Maya');
+  await typeText('First name', 'Maya');
 
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await pressButton('Save', 2);
 
   expect(await screen.findByText('Add player · 1 of 5 on Silver')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { captureRef } from 'react-native-view-shot';
 import { buildEntry, buildFinishedGame, buildMediaItem, buildPlayer } from '../../dev/client/changeBuilders';
 import type { Change } from '../../domain/sync/changes';
 import { fileSharing } from '../../src/services/share/fileSharing';
+import { pressButton } from '../support/native/controls';
 import { renderApp } from '../support/native/renderApp';
 
 // iOS resolves to a path with no scheme.
@@ -28,12 +29,6 @@ const BOOK_PATH = `season-book/${playerId}/2025`;
 
 async function openPath(path: string, otherChanges: Change[] = []) {
   await renderApp({ changes: [player, game, ...otherChanges], path });
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  // The handler's promise is not awaited, since it can wait for a dialog.
-  await act(async () => void fireEvent.press(button));
 }
 
 async function expectSharedFile(uri: string, baseName: string, extension: string) {

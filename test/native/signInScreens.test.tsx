@@ -9,6 +9,7 @@ import { SessionProvider } from '../../src/context/SessionContext';
 import { AuthStack } from '../../src/navigation/AuthStack';
 import { MissingSettingsScreen } from '../../src/screens/auth/MissingSettingsScreen';
 import { SIGNED_OUT } from '../../src/services/auth/sessionStore';
+import { pressButton } from '../support/native/controls';
 
 jest.mock('expo-linking', () => ({ useLinkingURL: jest.fn() }));
 
@@ -44,10 +45,6 @@ function AuthScreens({ services }) {
   );
 }
 
-async function pressButton(name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 async function submitEmail(email = EMAIL) {
   render(<AuthScreens services={{ auth }} />);
   await user.paste(await screen.findByLabelText('E-mail address'), email);
@@ -69,7 +66,7 @@ test('the code field asks for the number pad and one-time-code autofill', async 
   });
 });
 
-test('an incomplete code is refused without spending a try', async () => {
+test('an incomplete code is refused without using an attempt', async () => {
   await submitEmail();
   await user.paste(await screen.findByLabelText('Code'), '123');
   await pressButton('Sign in');

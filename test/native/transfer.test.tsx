@@ -3,16 +3,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { buildFinishedGame, buildPlayer } from '../../dev/client/changeBuilders';
+import { pressButton } from '../support/native/controls';
 import { renderApp } from '../support/native/renderApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 beforeEach(() => jest.mocked(shareAsync).mockReset());
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderWithImportedGame(path: string) {
   const player = buildPlayer({ firstName: 'Zoë' });
