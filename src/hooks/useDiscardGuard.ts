@@ -6,6 +6,8 @@ import { useConfirm } from './useConfirm';
 interface DiscardGuard {
   /** Turns the guard off. Call it after a save or delete, before navigating away. */
   allowLeave: () => void;
+  /** Calls `saveChanges`, and closes the screen if it returns true. Returns whether it closed the screen. */
+  saveAndCloseForm: (saveChanges: () => boolean) => boolean;
 }
 
 /** Asks for confirmation before the screen is removed, by any button or gesture, while `isDirty` is true. */
@@ -32,7 +34,15 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     isLeaveAllowedRef.current = true;
   }
 
+  function saveAndCloseForm(saveChanges: () => boolean): boolean {
+    // The second tap of a double tap arrives while the screen is closing, and must not save again.
+    if (!navigation.isFocused() || !saveChanges()) return false;
+    allowLeave();
+    navigation.goBack();
+    return true;
+  }
+
   usePreventRemove(isDirty, ({ data }) => void confirmRemoval(data.action));
 
-  return { allowLeave };
+  return { allowLeave, saveAndCloseForm };
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildEntry, buildLoggedGame, buildPlayer } from '../../dev/client/changeBuilders';
+import { buildEntry, buildFinishedGame, buildLoggedGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { pressButton, typeText } from '../support/native/controls';
 import { renderApp } from '../support/native/renderApp';
 
@@ -25,6 +25,17 @@ test('edited minutes change the Points', async () => {
   await typeText('Minutes played', '30');
   await pressButton('Save');
   await waitFor(() => expect(server.records.get(gameId)).toMatchObject({ minutesPlayed: 30, points: 12 }));
+});
+
+test('a double tap on Save raises a total once', async () => {
+  await renderApp({ changes: [player, buildFinishedGame(playerId)], path: 'games' });
+  await pressButton(/^Maya v Oakfield/);
+  await pressButton('Edit game');
+  await pressButton('Increase Goals');
+
+  await pressButton('Save', 2);
+
+  expect(await screen.findByLabelText(/^Points: /)).toHaveAccessibleName('Points: 14');
 });
 
 test('a past game is saved from its totals', async () => {

@@ -6,7 +6,6 @@ import { editGameSchema, getEditGameValues, type EditGameValues } from '../../..
 import { getTimedTally, isEnteredAsTotals } from '../../../domain/games/gameTotals';
 import type { Game } from '../../../domain/records';
 import { countActions } from '../../../domain/games/tally';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useGameEdits } from '../../hooks/games/useGameEdits';
 import { FixtureInputs, MinutesInput, RatingInput, ScoreInputs } from '../live/GameFormParts';
@@ -21,14 +20,13 @@ interface EditGameFormProps {
 
 export function EditGameForm({ game }: EditGameFormProps): ReactElement {
   const { t } = useTranslation('games');
-  const navigation = useAppNavigation();
   const { saveGame, confirmDeleteGame } = useGameEdits(game);
   const { resolveMinutes, lateActionsSheet } = useLateActionsQuestion();
   const [openedGame] = useState(game);
   const defaultValues = getEditGameValues(openedGame);
   const form = useForm<EditGameValues>({ resolver: zodResolver(editGameSchema), defaultValues });
   const { isDirty } = useFormState({ control: form.control });
-  const { allowLeave } = useDiscardGuard(isDirty);
+  const { saveAndCloseForm } = useDiscardGuard(isDirty);
   const hasTotals = isEnteredAsTotals(openedGame) || countActions(defaultValues.totals) > 0;
 
   async function confirmMinutes(minutesPlayed: number): Promise<number | undefined> {
@@ -38,9 +36,7 @@ export function EditGameForm({ game }: EditGameFormProps): ReactElement {
 
   const submitForm = form.handleSubmit(async (values) => {
     const minutesPlayed = await confirmMinutes(values.minutesPlayed);
-    if (minutesPlayed === undefined || !saveGame(openedGame, { ...values, minutesPlayed })) return;
-    allowLeave();
-    navigation.goBack();
+    if (minutesPlayed !== undefined) saveAndCloseForm(() => saveGame(openedGame, { ...values, minutesPlayed }));
   });
 
   return (

@@ -4,7 +4,6 @@ import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../../../domain/limits';
 import { ENTRY_CATEGORIES, entryFieldsSchema, type EntryFields } from '../../../domain/schemas';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEntryDraft } from '../../hooks/journal/useEntryDraft';
 import { useEntryEdits } from '../../hooks/journal/useEntryEdits';
@@ -25,7 +24,6 @@ interface EntryFormProps {
 
 export function EntryForm({ entryId, defaultValues }: EntryFormProps): ReactElement {
   const { t } = useTranslation('journal');
-  const navigation = useAppNavigation();
   const showToast = useToast();
   const playerOptions = usePlayerOptions();
   const entry = useRecord('entry', entryId);
@@ -36,7 +34,7 @@ export function EntryForm({ entryId, defaultValues }: EntryFormProps): ReactElem
   const form = useForm<EntryFields>({ resolver: zodResolver(entryFieldsSchema), defaultValues: initialValues });
   const { control, handleSubmit } = form;
   const { isDirty } = useFormState({ control });
-  const { allowLeave } = useDiscardGuard(isDirty);
+  const { saveAndCloseForm } = useDiscardGuard(isDirty);
   const { isRestored, discardDraft } = useEntryDraft(entryId ?? `new/${initialValues.title}`, form, initialValues);
 
   const submitForm = handleSubmit((values) => {
@@ -44,10 +42,7 @@ export function EntryForm({ entryId, defaultValues }: EntryFormProps): ReactElem
       playerId: values.playerId,
       date: values.date,
     });
-    if (!saveEntry({ entry, initialValues, values, mediaChanges })) return;
-    showToast(t('saved'));
-    allowLeave();
-    navigation.goBack();
+    if (saveAndCloseForm(() => saveEntry({ entry, initialValues, values, mediaChanges }))) showToast(t('saved'));
   });
 
   const header = (

@@ -6,7 +6,6 @@ import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import type { Player } from '../../../domain/records';
 import { createPlayerFormSchema, POSITIONS, type PlayerFields } from '../../../domain/schemas';
 import { createStyles } from '../../hooks/createStyles';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDeletePlayer } from '../../hooks/players/useDeletePlayer';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMediaDrafts } from '../../hooks/media/useMediaDrafts';
@@ -33,7 +32,6 @@ interface PlayerFormProps {
 export function PlayerForm({ player }: PlayerFormProps): ReactElement {
   const { t } = useTranslation('players');
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const openPlayers = useOpenPlayers();
   const photoDrafts = useMediaDrafts();
   const savePlayer = useSavePlayer(photoDrafts);
@@ -44,14 +42,9 @@ export function PlayerForm({ player }: PlayerFormProps): ReactElement {
     defaultValues: player ?? NEW_PLAYER_FIELDS,
   });
   const { isDirty } = useFormState({ control });
-  const { allowLeave } = useDiscardGuard(isDirty);
+  const { allowLeave, saveAndCloseForm } = useDiscardGuard(isDirty);
 
-  const submitForm = handleSubmit((fields) => {
-    // A second tap on Save can arrive while the form is closing.
-    if (!navigation.isFocused() || !savePlayer(fields, player)) return;
-    allowLeave();
-    navigation.goBack();
-  });
+  const submitForm = handleSubmit((fields) => saveAndCloseForm(() => savePlayer(fields, player)));
 
   async function deleteAndClose(deletedPlayer: Player): Promise<void> {
     if (!(await deletePlayer(deletedPlayer))) return;

@@ -8,7 +8,6 @@ import { getChangedFields } from '../../../domain/sync/changes';
 import { MediaDetailsFields } from '../../components/media/MediaDetailsFields';
 import { MissingItemScreen } from '../../components/media/MissingItemScreen';
 import { FormHeader, Screen } from '../../components/ui';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMediaActions } from '../../hooks/media/useMediaActions';
 import { useRecord } from '../../hooks/data/useRecords';
@@ -21,21 +20,17 @@ interface MediaEditFormProps {
 function MediaEditForm({ item }: MediaEditFormProps): ReactElement {
   const { t } = useTranslation('media');
   const { updateItem } = useMediaActions();
-  const navigation = useAppNavigation();
   const [originalFields] = useState(() => mediaFieldsSchema.parse(item));
   const form = useForm({
     resolver: zodResolver(mediaFieldsSchema),
     defaultValues: { ...originalFields, caption: originalFields.caption ?? '' },
   });
   const { isDirty } = useFormState({ control: form.control });
-  const { allowLeave } = useDiscardGuard(isDirty);
+  const { saveAndCloseForm } = useDiscardGuard(isDirty);
 
-  const submitForm = form.handleSubmit((fields) => {
-    // The second tap of a double tap arrives after the screen has left.
-    if (!navigation.isFocused() || !updateItem(item.id, getChangedFields(originalFields, fields))) return;
-    allowLeave();
-    navigation.goBack();
-  });
+  const submitForm = form.handleSubmit((fields) =>
+    saveAndCloseForm(() => updateItem(item.id, getChangedFields(originalFields, fields))),
+  );
 
   return (
     <Screen header={<FormHeader title={t('form.editTitle')} onSave={submitForm} />}>
