@@ -22,7 +22,6 @@ export const ENTRY_CATEGORIES = ['award', 'milestone', 'selection', 'other'] as 
 export const EVENT_TYPES = ['game', 'training', 'tournament', 'other'] as const;
 export const MEDIA_KINDS = ['photo', 'video'] as const;
 
-export type Position = (typeof POSITIONS)[number];
 export type Competition = (typeof COMPETITIONS)[number];
 export type Venue = (typeof VENUES)[number];
 export type EntryCategory = (typeof ENTRY_CATEGORIES)[number];

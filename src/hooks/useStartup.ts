@@ -12,7 +12,7 @@ import { usePreferencesStore } from '../stores/preferencesStore';
  */
 export function useStartup(): boolean {
   const [areFontsLoaded, fontError] = useFonts(BUNDLED_FONTS);
-  const [arePreferencesLoaded, setPreferencesLoaded] = useState(false);
+  const [arePreferencesLoaded, setArePreferencesLoaded] = useState(false);
   const [isLanguageLoaded, setLanguageLoaded] = useState(false);
   const preference = usePreferencesStore((state) => state.language);
   const deviceLanguageCodes = useLocales().map((locale) => locale.languageCode);
@@ -22,7 +22,7 @@ export function useStartup(): boolean {
     async function loadPreferences(): Promise<void> {
       // Resolves with the defaults in place when the stored value is unreadable.
       await usePreferencesStore.persist.rehydrate();
-      setPreferencesLoaded(true);
+      setArePreferencesLoaded(true);
     }
     void loadPreferences();
   }, []);

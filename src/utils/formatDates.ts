@@ -1,10 +1,9 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseCalendarDate } from '../../domain/utils/calendarDate';
+import { MINUTE_MS } from '../../domain/utils/time';
 import { i18n, loadLocale } from '../i18n';
 import type { Language } from '../i18n/languages';
-
-const MINUTE_MS = 60_000;
 
 /** Every `date` parameter is a `YYYY-MM-DD` calendar date. */
 export interface DateFormatters {

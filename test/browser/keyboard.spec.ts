@@ -8,7 +8,7 @@ import { signIn } from '../support/browser/signIn';
 
 const MAX_TAB_COUNT = 40;
 
-async function tabTo(page: Page, control: Locator) {
+async function focusByTabKey(page: Page, control: Locator) {
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
     if (await control.evaluate((element) => element === document.activeElement)) break;
     await page.keyboard.press('Tab');
@@ -17,12 +17,12 @@ async function tabTo(page: Page, control: Locator) {
 }
 
 async function activateControl(page: Page, control: Locator) {
-  await tabTo(page, control);
+  await focusByTabKey(page, control);
   await page.keyboard.press('Enter');
 }
 
 async function typeText(page: Page, fieldName: string, text: string) {
-  await tabTo(page, getField(page, fieldName));
+  await focusByTabKey(page, getField(page, fieldName));
   await page.keyboard.type(text);
 }
 
@@ -56,7 +56,7 @@ test('match day works by keyboard alone, and exposes its figures to a screen rea
 
   await activateControl(page, getButton(page, 'Stop'));
   await typeText(page, 'Minutes played', '60');
-  await tabTo(page, page.getByRole('slider', { name: 'Rating' }));
+  await focusByTabKey(page, page.getByRole('slider', { name: 'Rating' }));
   await page.keyboard.press('End');
   await page.keyboard.press('ArrowLeft');
   await activateControl(page, getButton(page, 'Finish game'));
@@ -81,7 +81,7 @@ test('the chart, a recycled list and the viewer work by keyboard', async ({ page
   await test.step('the chart states each game as text, and has the focus again after Back', async () => {
     const chart = page.getByRole('slider', { name: 'Points per game' });
     await activateControl(page, getButton(page, /^Maya, /));
-    await tabTo(page, chart);
+    await focusByTabKey(page, chart);
     await expect(chart).toHaveAttribute('aria-valuetext', 'Castle, 18 Oct 2025: 14');
     await page.keyboard.press('ArrowLeft');
     await expect(chart).toHaveAttribute('aria-valuetext', 'Brookside, 11 Oct 2025: 4');
@@ -103,7 +103,7 @@ test('the chart, a recycled list and the viewer work by keyboard', async ({ page
     await page.getByLabel('Date').fill('2025-10-25');
     await activateControl(page, getButton(page, 'Save'));
     await activateControl(page, getButton(page, 'Back'));
-    await tabTo(page, getButton(page, /Ashby/));
+    await focusByTabKey(page, getButton(page, /Ashby/));
     for (const opponent of [/Castle/, /Brookside/]) {
       await page.keyboard.press('Tab');
       await expect(getButton(page, opponent)).toBeFocused();

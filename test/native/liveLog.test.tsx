@@ -108,7 +108,7 @@ test('a game started by mistake is discarded after a confirmation', async () => 
   expect(screen.getByRole('heading', { name: 'Players' })).toBeOnTheScreen();
 });
 
-test('a tap answers with a haptic', async () => {
+test('a tap plays a haptic', async () => {
   await renderLiveLog();
   pressButton('Goal');
   expect(impactAsync).toHaveBeenCalledTimes(1);

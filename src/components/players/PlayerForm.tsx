@@ -46,7 +46,7 @@ export function PlayerForm({ player }: PlayerFormProps): ReactElement {
 
   const submitForm = handleSubmit((fields) => saveAndCloseForm(() => savePlayer(fields, player)));
 
-  async function deleteAndClose(deletedPlayer: Player): Promise<void> {
+  async function deletePlayerAndClose(deletedPlayer: Player): Promise<void> {
     if (!(await deletePlayer(deletedPlayer))) return;
     allowLeave();
     openPlayers();
@@ -114,7 +114,7 @@ export function PlayerForm({ player }: PlayerFormProps): ReactElement {
           icon="trash-outline"
           color="error"
           label={t('delete.action')}
-          onPress={() => deleteAndClose(player)}
+          onPress={() => deletePlayerAndClose(player)}
           style={styles.delete}
         />
       )}

@@ -12,7 +12,7 @@ interface RecordNotFoundProps {
 
 /** The whole screen for a link or reload whose record is deleted, or is still being restored. */
 export function RecordNotFound({ entity }: RecordNotFoundProps): ReactElement {
-  const { t } = useTranslation(['games', 'players']);
+  const { t } = useTranslation('sync');
   const openPlayers = useOpenPlayers();
 
   return (
@@ -22,7 +22,7 @@ export function RecordNotFound({ entity }: RecordNotFoundProps): ReactElement {
           icon={ENTITY_ICONS[entity]}
           title={t(`notFound.${entity}`)}
           message={t('notFound.message')}
-          action={entity === 'player' ? { label: t('players:notFound.action'), onPress: openPlayers } : undefined}
+          action={entity === 'player' ? { label: t('notFound.openPlayers'), onPress: openPlayers } : undefined}
         />
       </RestoreGate>
     </Screen>

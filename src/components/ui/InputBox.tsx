@@ -22,7 +22,7 @@ export function InputBox({
   const { colors, isDark } = useTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
-  const [isFocused, setFocused] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
       aria-invalid={invalid}
@@ -34,11 +34,11 @@ export function InputBox({
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       onFocus={(event) => {
-        setFocused(true);
+        setIsFocused(true);
         onFocus?.(event);
       }}
       onBlur={(event) => {
-        setFocused(false);
+        setIsFocused(false);
         onBlur?.(event);
       }}
       style={[

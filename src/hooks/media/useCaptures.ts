@@ -34,7 +34,7 @@ export function useCaptureQuestion(): (question: { count: number; canKeepInMedia
     });
 }
 
-/** Returns a function that turns a kept capture into a media item, and says so. */
+/** Returns a function that turns a kept capture into a media item, and shows a toast. */
 function useCaptureItem(): (file: LocalFile | null) => void {
   const { t } = useTranslation('media');
   const library = useMediaLibrary();

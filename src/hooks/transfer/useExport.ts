@@ -31,7 +31,7 @@ interface Exporter extends TaskControls {
 }
 
 /** A file that fails or is cancelled part of the way is deleted, and never shared. */
-async function writeAndShare(
+async function writeAndShareFile(
   { baseName, extension }: SharedFileName,
   writeContent: WriteContent,
   reportProgress: ReportProgress,
@@ -73,7 +73,7 @@ export function useExport(): Exporter {
 
   function exportFile(name: SharedFileName, writeContent: WriteContent): void {
     setHasFailed(false);
-    runTask((reportProgress) => writeAndShare(name, writeContent, reportProgress)).catch(() => setHasFailed(true));
+    runTask((reportProgress) => writeAndShareFile(name, writeContent, reportProgress)).catch(() => setHasFailed(true));
   }
 
   function exportCsv(table: CsvTable, finishedGames: readonly Game[], playerName = ''): void {

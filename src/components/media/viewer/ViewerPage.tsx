@@ -15,7 +15,7 @@ interface VideoPosterProps {
   mediaId: string;
 }
 
-/** Stands in for a neighbouring page's video, so that only one player exists at a time. */
+/** Replaces a neighbouring page's video, so that only one player exists at a time. */
 function VideoPoster({ mediaId }: VideoPosterProps): ReactElement | null {
   const uri = useMediaUri(mediaId, 'thumbnail');
   if (!uri) return null;
