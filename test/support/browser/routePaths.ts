@@ -13,8 +13,13 @@ import { ports } from '../environment';
 export async function seedRoutePaths(client: SignedInClient) {
   await seedSampleAccount(ports, client.email);
   const { view } = await restoreReplica(client);
-  const { id: gameId, playerId, date } = view.finishedGames.getAll()[0]!;
-  const mediaId = view.mediaItems.getAll()[0]!.id;
+  const mediaItems = view.mediaItems.getAll();
+  const {
+    id: gameId,
+    playerId,
+    date,
+  } = view.finishedGames.getAll().find((game) => mediaItems.some((item) => item.gameId === game.id))!;
+  const mediaId = mediaItems[0]!.id;
   const goalkeeper = buildPlayer({ firstName: 'Ava', position: 'GK', shirtNumber: 1 });
   const liveGame = buildLiveGame(goalkeeper.payload.id);
   const liveGameId = liveGame.payload.id;
