@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { PAID_PLANS, type PaidPlan } from '../../domain/account/billing';
 import type { BillingService, Entitlement, PlanOffer } from '../../src/services/billing/billingService';
-import { parseStoredJson, type KeyValueStorage } from '../../src/services/sync/keyValueStorage';
+import { parseStoredJson, readValue, type KeyValueStorage } from '../../src/services/sync/keyValueStorage';
 import {
   decodeLocalReceipt,
   DEFAULT_PERIOD_MS,
@@ -52,8 +52,8 @@ interface LocalBillingOptions {
 /** A store that charges nothing and responds at once. Its purchase and its settings survive a reload. */
 export function createLocalBilling({ storage, createId, getTime = Date.now }: LocalBillingOptions): LocalBilling {
   const store = createStore(() => INITIAL_STATE);
-  const loaded = storage.multiGet([STORAGE_KEY]).then(([entry]) => {
-    store.setState(stateSchema.safeParse(parseStoredJson(entry?.[1])).data ?? INITIAL_STATE);
+  const loaded = readValue(storage, STORAGE_KEY).then((text) => {
+    store.setState(stateSchema.safeParse(parseStoredJson(text)).data ?? INITIAL_STATE);
   });
 
   async function readState(): Promise<LocalBillingState> {

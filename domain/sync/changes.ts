@@ -19,13 +19,13 @@ export type ChangeOf<Entity extends OperationEntity> =
 /** A typed edit, before the queue gives it an id, a sequence number and a stamp. */
 export type Change = { [Entity in OperationEntity]: ChangeOf<Entity> }[OperationEntity];
 
-export interface ChangeContext {
+interface ChangeContext {
   readonly now: number;
   readonly firstClientSeq: number;
   readonly createId: () => string;
 }
 
-export type PreparedChanges =
+type PreparedChanges =
   | { readonly outcome: 'prepared'; readonly operations: PendingOp[]; readonly records: StoredRecord[] }
   | { readonly outcome: 'refused'; readonly reason: RefusalReason };
 

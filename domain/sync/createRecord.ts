@@ -1,7 +1,8 @@
 import { encodeActionLog } from '../games/actionLog';
 import { ACTION_TYPES, type ActionType } from '../games/actionTypes';
 import { deriveGameTotals } from '../games/gameStatus';
-import { MAX_ACTIONS_PER_GAME, MAX_PHOTO_BYTES, MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS } from '../limits';
+import { MAX_ACTIONS_PER_GAME, MAX_VIDEO_SECONDS } from '../limits';
+import { MAX_FILE_BYTES } from '../media/fileRefusals';
 import type { GameAction, Stamped } from '../records';
 import { countActions, createTally, type Tally } from '../games/tally';
 import { acceptRecord, refuseOperation, type ApplyResult } from './applyResult';
@@ -56,7 +57,7 @@ function createGame(operation: PendingOp): ApplyResult {
 function createMediaItem(operation: PendingOp): ApplyResult {
   const fields = CREATE_SCHEMAS.media.safeParse(operation.payload).data;
   if (!fields) return refuseOperation('invalid');
-  const maxBytes = fields.kind === 'photo' ? MAX_PHOTO_BYTES : MAX_VIDEO_BYTES;
+  const maxBytes = MAX_FILE_BYTES[fields.kind];
   if (fields.sizeBytes > maxBytes || (fields.durationSec ?? 0) > MAX_VIDEO_SECONDS) return refuseOperation('tooLarge');
 
   const uploadFields = { status: 'pending', reservedAt: null, remoteId: null, url: null, thumbUrl: null } as const;

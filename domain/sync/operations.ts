@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idSchema, timestampSchema } from '../fieldSchemas';
 import { RECORD_ENTITIES } from '../records';
 
-export const OPERATION_ENTITIES = [...RECORD_ENTITIES, 'action'] as const;
+const OPERATION_ENTITIES = [...RECORD_ENTITIES, 'action'] as const;
 export type OperationEntity = (typeof OPERATION_ENTITIES)[number];
 
 /** The envelope of one edit. `payloadSchemas.ts` validates the entity's fields when the operation is applied. */

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { ACTION_TYPES } from '../games/actionTypes';
 import { UNSTARTED_CLOCK } from '../live/clock';
 import { idSchema, timestampSchema } from '../fieldSchemas';
+import { STORED_MIME_TYPES } from '../media/fileTypes';
 import {
   actionFieldsSchema,
   entryFieldsSchema,
@@ -62,7 +63,7 @@ export const CREATE_SCHEMAS = {
     kind: z.enum(MEDIA_KINDS),
     sizeBytes: z.int().min(1),
     durationSec: z.int().min(0).nullable().default(null),
-    mimeType: z.enum(['image/jpeg', 'video/mp4', 'video/quicktime']).nullable().default(null),
+    mimeType: z.enum(STORED_MIME_TYPES).nullable().default(null),
   }),
   settings: settingsFieldsSchema,
 };

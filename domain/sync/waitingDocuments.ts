@@ -1,4 +1,5 @@
 import type { RecordEntity } from '../records';
+import { groupItems } from '../utils/groupItems';
 import { getDocumentId, type PendingOp } from './operations';
 import { countChangedRecords } from './queuePartition';
 
@@ -14,14 +15,7 @@ export function getDocumentEntity({ entity }: PendingOp): RecordEntity {
 
 /** Groups `operations` by the document that they write, the most recently started first. */
 export function listWaitingDocuments(operations: readonly PendingOp[]): WaitingDocument[] {
-  const groupsById = new Map<string, { entity: RecordEntity; operations: PendingOp[] }>();
-  for (const operation of operations) {
-    const id = getDocumentId(operation);
-    const group = groupsById.get(id) ?? { entity: getDocumentEntity(operation), operations: [] };
-    group.operations.push(operation);
-    groupsById.set(id, group);
-  }
-  return [...groupsById]
-    .map(([id, group]) => ({ id, entity: group.entity, changeCount: countChangedRecords(group.operations) }))
+  return [...groupItems(operations, getDocumentId)]
+    .map(([id, group]) => ({ id, entity: getDocumentEntity(group[0]), changeCount: countChangedRecords(group) }))
     .reverse();
 }

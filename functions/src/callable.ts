@@ -11,7 +11,7 @@ import {
 import { CallError, type CallErrorReason } from '../../domain/errorReasons';
 import { refuseUndecodableBodies } from './refuseUndecodableBodies';
 
-export const MAX_PUBLIC_REQUEST_BYTES = 4_000;
+const MAX_PUBLIC_REQUEST_BYTES = 4_000;
 export const MAX_AUTHENTICATED_REQUEST_BYTES = 5_000_000;
 
 export interface Caller {

@@ -4,7 +4,7 @@ import type { SessionState } from '../services/auth/sessionStore';
 import { useServices } from './ServicesContext';
 
 /** Checking `status === 'signedIn'` narrows `uid` and `email` to strings. */
-export type Session = SessionState & { readonly signOut: () => Promise<void> };
+type Session = SessionState & { readonly signOut: () => Promise<void> };
 
 const SessionContext = createContext<Session | null>(null);
 

@@ -2,8 +2,9 @@ import { userStatusReplySchema } from '../../domain/account/signIn';
 import type { CallFunction } from '../services/callFunction';
 import { saveRemovalList, wipeAccountMedia } from '../services/media/accountMedia';
 import { removeCachedFiles } from '../services/removeCachedFiles';
+import { readValue } from '../services/sync/keyValueStorage';
 import { ReplicaStorage, type DeviceStorage } from '../services/sync/replicaStorage';
-import { getQueuePrefix } from '../services/sync/storageKeys';
+import { parseQueueUid } from '../services/sync/storageKeys';
 import { hasSucceeded } from '../utils/hasSucceeded';
 import type { Replica } from './replica';
 
@@ -28,8 +29,7 @@ export async function deleteAccount(replica: Replica, callFunction: CallFunction
 }
 
 export async function isWipeInterrupted(storage: DeviceStorage, uid: string): Promise<boolean> {
-  const [entry] = await storage.queue.multiGet([WIPE_MARKER_KEY]).catch(() => []);
-  return entry?.[1] === uid;
+  return (await readValue(storage.queue, WIPE_MARKER_KEY).catch(() => null)) === uid;
 }
 
 /** Removes this device's copy of a deleted account, then signs out. Safe to repeat. */
@@ -52,7 +52,7 @@ export async function wipeAccount(
 
 async function listQueueUids(storage: DeviceStorage): Promise<string[]> {
   const keys = await storage.queue.getAllKeys();
-  const uids = keys.flatMap((key) => key.split('/').filter((segment) => key.startsWith(getQueuePrefix(segment))));
+  const uids = keys.flatMap((key) => parseQueueUid(key) ?? []);
   return [...new Set(uids)];
 }
 

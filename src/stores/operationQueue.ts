@@ -5,7 +5,7 @@ import { createQueueStore, deriveQueueContents, type QueueStore } from './queueS
 
 const DEVICE_ID_LENGTH = 8;
 
-/** Keeps the queue's zustand store and its staged storage pages in step. */
+/** Keeps the queue's zustand store and its staged storage pages consistent. */
 export class OperationQueue {
   readonly store: QueueStore;
   /** Marks the actions that this device logs, so that Undo removes its own. */

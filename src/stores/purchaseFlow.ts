@@ -7,7 +7,7 @@ import { accountReplySchema } from '../../domain/sync/protocol';
 import { DAY_MS } from '../../domain/utils/time';
 import type { BillingService, Entitlement } from '../services/billing/billingService';
 import type { CallFunction } from '../services/callFunction';
-import { parseStoredJson, type KeyValueStorage } from '../services/sync/keyValueStorage';
+import { parseStoredJson, readValue, type KeyValueStorage } from '../services/sync/keyValueStorage';
 import { createMutex } from '../services/sync/mutex';
 import { getAccountPrefix } from '../services/sync/storageKeys';
 import { hasSucceeded } from '../utils/hasSucceeded';
@@ -141,8 +141,8 @@ export class PurchaseFlow {
   }
 
   private async loadOpenPurchase(): Promise<void> {
-    const [entry] = await this.options.storage.multiGet([this.storageKey]).catch(() => []);
-    this.store.setState({ openPurchase: openPurchaseSchema.safeParse(parseStoredJson(entry?.[1])).data ?? null });
+    const text = await readValue(this.options.storage, this.storageKey).catch(() => null);
+    this.store.setState({ openPurchase: openPurchaseSchema.safeParse(parseStoredJson(text)).data ?? null });
   }
 
   private recordPurchase(plan: PaidPlan, status: OpenPurchase['status']): Promise<void> {

@@ -8,7 +8,7 @@ import {
   type Refusals,
 } from '../../domain/sync/queuePartition';
 
-export interface QueueContents extends QueuePartition {
+interface QueueContents extends QueuePartition {
   /** Every operation that the server has not acknowledged, in `clientSeq` order. */
   readonly operations: readonly PendingOp[];
   readonly refusals: Refusals;

@@ -4,11 +4,7 @@ import { createAuthenticatedCallable, type Callable, type Caller } from '../call
 import { resumePurge, settleStoredAccount } from '../settle/settleAccount';
 import type { AccountDependencies } from './accountDependencies';
 
-export type AccountHandler<Reply> = (
-  dependencies: AccountDependencies,
-  caller: Caller,
-  data: unknown,
-) => Promise<Reply>;
+type AccountHandler<Reply> = (dependencies: AccountDependencies, caller: Caller, data: unknown) => Promise<Reply>;
 
 /** Performs the account's due work first, so that `handler` sees the current plan and usage. */
 export function withSettle<Reply>(handler: AccountHandler<Reply>): AccountHandler<Reply> {

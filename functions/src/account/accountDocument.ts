@@ -3,7 +3,7 @@ import type { Account } from '../../../domain/sync/protocol';
 import { FREE_PLAN_FIELDS, type PlanFields } from '../billing/planFields';
 
 /** Covers the user document and every record under it. */
-export const SERVER_FORMAT_VERSION = 1;
+const SERVER_FORMAT_VERSION = 1;
 
 /** The document `users/{uid}`. */
 export interface AccountDocument extends Account, PlanFields {

@@ -13,7 +13,7 @@ export const QUERY_OPERATORS = {
 
 export type QueryField = keyof typeof QUERY_OPERATORS;
 
-export interface AccountSnapshot {
+interface AccountSnapshot {
   readonly account: AccountDocument | null;
   /** The requested records that exist. */
   readonly records: readonly StoredRecord[];

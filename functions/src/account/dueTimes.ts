@@ -1,13 +1,13 @@
-import { getAutoFinishTime } from '../../../domain/games/gameStatus';
+import { getAutoFinishTime, isLiveGame } from '../../../domain/games/gameStatus';
 import { isActiveRecord, type StoredRecord } from '../../../domain/records';
 import { DAY_MS } from '../../../domain/utils/time';
 import type { PlanFields } from '../billing/planFields';
 
-export const UPLOAD_RESERVATION_TIMEOUT_MS = DAY_MS;
+const UPLOAD_RESERVATION_TIMEOUT_MS = DAY_MS;
 
 /** When `record` times out: a live game is auto-finished, and an upload's reservation is released. */
 export function getRecordDueTime(record: StoredRecord): number | null {
-  if (isActiveRecord(record, 'game') && record.status === 'live') return getAutoFinishTime(record);
+  if (isLiveGame(record)) return getAutoFinishTime(record);
   if (isActiveRecord(record, 'media') && record.reservedAt !== null) {
     return record.reservedAt + UPLOAD_RESERVATION_TIMEOUT_MS;
   }

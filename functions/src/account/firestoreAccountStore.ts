@@ -6,9 +6,9 @@ import { deleteUser } from '../signIn/deleteUser';
 import type { AccountDocument } from './accountDocument';
 import { QUERY_OPERATORS, type AccountStore, type StoreTransaction } from './accountStore';
 
-export const USERS_COLLECTION = 'users';
-export const RECORDS_COLLECTION = 'records';
-export const PURCHASES_COLLECTION = 'purchases';
+const USERS_COLLECTION = 'users';
+const RECORDS_COLLECTION = 'records';
+const PURCHASES_COLLECTION = 'purchases';
 /** Firestore's limit on the values of an `in` or `array-contains-any` filter. */
 const MAX_FILTER_VALUES = 30;
 const DELETES_PER_BATCH = 500;

@@ -11,7 +11,7 @@ export interface PushItem {
   readonly operation: PendingOp | undefined;
 }
 
-export interface ParsedSyncRequest {
+interface ParsedSyncRequest {
   readonly cursor: number;
   readonly items: readonly PushItem[];
 }

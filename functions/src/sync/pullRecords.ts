@@ -11,7 +11,7 @@ export interface PullLimits {
 
 export const DEFAULT_PULL_LIMITS: PullLimits = { pageBytes: 1_500_000, recordsPerQuery: 225 };
 
-export interface PullPage {
+interface PullPage {
   readonly records: readonly StoredRecord[];
   readonly cursor: number;
 }

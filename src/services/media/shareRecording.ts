@@ -5,7 +5,7 @@ import { fileSharing } from '../share/fileSharing';
 import type { MediaPlatform } from './platformTypes';
 import { PHOTO_OPTIONS } from './prepareFile';
 
-export interface RecordingShareRequest {
+interface RecordingShareRequest {
   readonly kind: MediaKind;
   readonly uri: string;
   readonly baseName: string;

@@ -10,6 +10,11 @@ async function listKeys(storage: KeyValueStorage, prefix: string): Promise<strin
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+export async function readValue(storage: KeyValueStorage, key: string): Promise<string | null> {
+  const [entry] = await storage.multiGet([key]);
+  return entry?.[1] ?? null;
+}
+
 /** Returns the values under `prefix`, by the rest of their key. */
 export async function readPrefix(storage: KeyValueStorage, prefix: string): Promise<Map<string, string>> {
   const entries = await storage.multiGet(await listKeys(storage, prefix));

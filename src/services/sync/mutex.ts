@@ -1,4 +1,4 @@
-export type Mutex = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type Mutex = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. A failed task does not affect the next. */
 export function createMutex(): Mutex {

@@ -18,7 +18,7 @@ const metadataSchema = z.object({
   refusals: z.array(z.tuple([z.string(), z.enum(REFUSAL_REASONS)])),
 });
 
-export type QueueMetadata = z.infer<typeof metadataSchema>;
+type QueueMetadata = z.infer<typeof metadataSchema>;
 
 export interface StoredQueue {
   readonly operations: readonly PendingOp[];

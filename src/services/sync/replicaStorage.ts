@@ -15,7 +15,7 @@ export interface DeviceStorage {
 
 export type GetReplicaSnapshot = () => { confirmed: ConfirmedState; operations: readonly PendingOp[] };
 
-/** Stores one account's queue and cache. When a write fails, the cache gives up its history so that the queue fits. */
+/** Stores one account's queue and cache. When a write fails, the cache evicts its history so that the queue fits. */
 export class ReplicaStorage {
   readonly queue: QueueStorage;
   private readonly cache: CacheStorage;

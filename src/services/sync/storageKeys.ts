@@ -9,6 +9,12 @@ export function getQueuePrefix(uid: string): string {
   return `${getAccountPrefix(uid)}queue/`;
 }
 
+/** Returns the uid in `key`, or null when it is not a queue's key. */
+export function parseQueueUid(key: string): string | null {
+  const [, , uid] = key.split('/');
+  return uid !== undefined && key.startsWith(getQueuePrefix(uid)) ? uid : null;
+}
+
 export function getCachePrefix(uid: string): string {
   return `${getAccountPrefix(uid)}cache/`;
 }

@@ -3,6 +3,7 @@ import { isActiveRecord, isTombstone, type StoredRecord } from '../../../domain/
 import { mediaFieldsSchema } from '../../../domain/schemas';
 import type { Account } from '../../../domain/sync/protocol';
 import type { LocalFile } from '../../services/media/localFileStorage';
+import { readValue } from '../../services/sync/keyValueStorage';
 import { getAccountPrefix } from '../../services/sync/storageKeys';
 import type { LocalFiles } from './localFiles';
 import type { MediaDependencies } from './mediaState';
@@ -72,7 +73,8 @@ export class Reconciler {
   private async enqueueDeletedFiles(): Promise<void> {
     const { replica, removalList, storage } = this.dependencies;
     const cursorKey = `${getAccountPrefix(replica.uid)}media/removalCursor`;
-    const lastCursor = (this.removalCursor ??= Number((await storage.multiGet([cursorKey]))[0]?.[1]) || 0);
+    this.removalCursor ??= Number(await readValue(storage, cursorKey)) || 0;
+    const lastCursor = this.removalCursor;
     const { records, cursor } = replica.getConfirmed();
     if (cursor <= lastCursor) return;
 
