@@ -1,10 +1,17 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import '@shopify/flash-list/jestSetup';
+import { Animated } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 // The first render of a file also transforms React Native's lazily required modules.
 configure({ asyncUtilTimeout: 10_000 });
+jest.setTimeout(120_000);
+
+// The tab transition and the date picker's slide set state from timers, which can fire outside `act`.
+const idleAnimation = { start: jest.fn(), stop: jest.fn(), reset: jest.fn() };
+jest.spyOn(Animated, 'parallel').mockReturnValue(idleAnimation);
+jest.spyOn(Animated, 'timing').mockReturnValue(idleAnimation);
 
 // React Query notifies from a timer, which can fire between two steps of a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
