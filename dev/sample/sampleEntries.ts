@@ -17,7 +17,7 @@ interface EntryTemplate {
 
 const TEMPLATES: readonly EntryTemplate[] = [
   {
-    findGame: (games, { position }) => (position === 'GK' ? undefined : games.at(position === 'DEF' ? -2 : -1)),
+    findGame: (games, { position }) => games.at(position === 'DEF' ? -2 : -1),
     createText: ({ firstName, position }, { opponent }) =>
       position === 'DEF'
         ? {

@@ -5,7 +5,7 @@ import { buildPlayer } from '../client/changeBuilders';
 import { generateGame, type PlayingProfile } from './generateGame';
 import { createRandom } from './random';
 
-interface SamplePlayer extends PlayingProfile {
+export interface SamplePlayer extends PlayingProfile {
   readonly fields: CreateFields<'player'> & { readonly id: string };
   readonly age: number;
   /** Each player has a seed, so that editing one leaves the games of the others unchanged. */
@@ -86,32 +86,19 @@ const SAMPLE_PLAYERS: readonly SamplePlayer[] = [
       errorLeadingToGoal: 0.2,
     },
   },
-  {
-    fields: {
-      id: 'a2e20693-6481-446a-acf6-f677dc2134e1',
-      firstName: 'Isla',
-      shirtNumber: 1,
-      position: 'GK',
-      teamName: 'Riverside U14',
-    },
-    age: 14,
-    seed: 41,
-    matchDay: 3,
-    opponents: OPPONENTS.slice(5),
-    minutesPlayedChoices: [35, 70, 70],
-    actionsPerHour: { save: 5, passCompleted: 8, passLost: 2, interception: 1, clearance: 3 },
-  },
 ];
 
-/** Three invented players, each with a game a week up to `today`. */
+/** The player, and a game a week up to `today`. */
+export function buildPlayerSeason(sample: SamplePlayer, today: Date): Change[] {
+  const random = createRandom(sample.seed);
+  const player = buildPlayer({ ...sample.fields, birthYear: today.getFullYear() - sample.age });
+  const lastMatchDay = previousDay(today, sample.matchDay);
+  const games = sample.opponents.flatMap((opponent, weekIndex) =>
+    generateGame(random, player.payload.id, sample, toCalendarDate(subWeeks(lastMatchDay, weekIndex)), opponent),
+  );
+  return [player, ...games];
+}
+
 export function buildSampleSeason(today: Date): Change[] {
-  return SAMPLE_PLAYERS.flatMap((sample) => {
-    const random = createRandom(sample.seed);
-    const player = buildPlayer({ ...sample.fields, birthYear: today.getFullYear() - sample.age });
-    const lastMatchDay = previousDay(today, sample.matchDay);
-    const games = sample.opponents.flatMap((opponent, weekIndex) =>
-      generateGame(random, player.payload.id, sample, toCalendarDate(subWeeks(lastMatchDay, weekIndex)), opponent),
-    );
-    return [player, ...games];
-  });
+  return SAMPLE_PLAYERS.flatMap((sample) => buildPlayerSeason(sample, today));
 }

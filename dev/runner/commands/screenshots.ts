@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { seedSampleAccount } from '../../sample/seedSampleAccount';
+import { seedGoalkeeper } from '../../screenshots/seedGoalkeeper';
 import { writeScreenshots } from '../../screenshots/writeScreenshots';
 import { startBackend } from '../backend';
 import { checkPrerequisites } from '../prerequisites';
@@ -14,6 +15,8 @@ void runCommand(async (supervisor) => {
   await checkPrerequisites(ports);
   await serveWebExport(supervisor, ports);
   await Promise.all([startBackend(supervisor, ports), buildWebExport(supervisor)]);
-  await writeScreenshots(ports, await seedSampleAccount(ports), OUTPUT_DIRECTORY);
+  const email = await seedSampleAccount(ports);
+  await seedGoalkeeper(ports, email);
+  await writeScreenshots(ports, email, OUTPUT_DIRECTORY);
   console.log(`Wrote the screenshots to ${path.relative(ROOT_DIRECTORY, OUTPUT_DIRECTORY)}.`);
 });
