@@ -8,6 +8,7 @@ import { buildLiveGame, buildPlayer } from '../../dev/client/changeBuilders';
 import { MINUTE_MS } from '../../domain/utils/time';
 import { buildFileTypeBox, buildVideo } from '../support/data/videoFiles';
 import { createMemoryMediaStore } from '../support/memory/memoryMediaStore';
+import { pressButton } from '../support/native/controls';
 import { createLoadingPlayer, createManipulatorContext, writeCacheFile } from '../support/native/phoneMediaFakes';
 import { renderApp, restartApp } from '../support/native/renderApp';
 
@@ -24,11 +25,6 @@ const picker = jest.mocked(ImagePicker);
 
 function createCameraResult(bytes: Buffer) {
   return { canceled: false as const, assets: [{ uri: writeCacheFile(bytes), width: 0, height: 0 }] };
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
 }
 
 /** Opens Live log from the summary of a game paused at 12 minutes, and starts the video camera. */

@@ -75,7 +75,8 @@ test('a cancelled full copy is deleted and not shared', async () => {
     return open.call(this, mode);
   });
 
-  await pressButton('Export full copy');
+  // Not `pressButton`: the press on Cancel would overlap its `act` scope.
+  fireEvent.press(await screen.findByRole('button', { name: 'Export full copy' }));
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Export full copy' })).toBeEnabled());
   expect(directory.list()).toEqual([]);

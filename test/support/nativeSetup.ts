@@ -1,5 +1,5 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import '@shopify/flash-list/jestSetup';
 import { Animated } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
@@ -13,10 +13,7 @@ const idleAnimation = { start: jest.fn(), stop: jest.fn(), reset: jest.fn() };
 jest.spyOn(Animated, 'parallel').mockReturnValue(idleAnimation);
 jest.spyOn(Animated, 'timing').mockReturnValue(idleAnimation);
 
-// React Query notifies from a timer, which can fire between two steps of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
-
-// Its five-minute cache timers would keep Jest from exiting.
+// React Query's five-minute cache timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => (setTimeout(callback, delayMs) as unknown as NodeJS.Timeout).unref(),
   clearTimeout: (timer) => clearTimeout(timer),

@@ -30,6 +30,8 @@ function createSignedInAuth(uid: string, email: string) {
 }
 
 async function startApp(server: MemoryServer, { path = '', services }: RenderAppOptions) {
+  // Sync, uploads and imports update state on real timers, outside any step that `act` could wrap.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`bootnotes://${path}`);
   const auth = createSignedInAuth(server.uid, server.caller.email);
   render(<App services={{ auth, callFunction: server.callFunction, ...services }} />);
