@@ -7,7 +7,8 @@ const START_TIMEOUT_MS = 300_000;
 /** Waits until `url` answers with a success status. */
 export async function waitForServer({ signal }: Supervisor, url: string, method = 'GET'): Promise<void> {
   async function isServerReady(): Promise<boolean> {
-    const response = await fetch(url, { method, signal });
+    // `fetch` keeps its listener until garbage collection, so each attempt gets a signal of its own.
+    const response = await fetch(url, { method, signal: AbortSignal.any([signal]) });
     await response.arrayBuffer();
     return response.ok;
   }
