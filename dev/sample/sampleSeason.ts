@@ -15,7 +15,7 @@ export interface SamplePlayer extends PlayingProfile {
   readonly opponents: readonly string[];
 }
 
-const OPPONENTS = [
+export const OPPONENTS = [
   'Oakfield',
   'Northgate',
   'Castle Colts',

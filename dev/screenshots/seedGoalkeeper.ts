@@ -1,7 +1,7 @@
 import { sendChanges } from '../client/nodeReplica';
 import { signInByEmail } from '../client/signIn';
 import type { Ports } from '../ports';
-import { buildPlayerSeason, type SamplePlayer } from '../sample/sampleSeason';
+import { buildPlayerSeason, OPPONENTS, type SamplePlayer } from '../sample/sampleSeason';
 
 const GOALKEEPER: SamplePlayer = {
   fields: {
