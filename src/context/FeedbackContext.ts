@@ -19,3 +19,5 @@ export type ShowToast = (message: string, options?: ToastOptions) => void;
 
 export const ConfirmContext = createContext<Confirm | null>(null);
 export const ToastContext = createContext<ShowToast | null>(null);
+/** The message of the error toast that is showing, for an overlay that covers the toast itself. */
+export const ErrorToastContext = createContext<string | null>(null);

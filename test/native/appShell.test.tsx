@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
 import { AppShell } from '../../App';
-import { AppText, Button, FormHeader, HeroBackdrop, PulsingDot, Screen } from '../../src/components/ui';
+import { AppText, BottomSheet, Button, FormHeader, HeroBackdrop, PulsingDot, Screen } from '../../src/components/ui';
 import { useTheme } from '../../src/context/ThemeContext';
 import { useAppNavigation } from '../../src/hooks/useAppNavigation';
 import { useDiscardGuard } from '../../src/hooks/useDiscardGuard';
@@ -121,4 +121,18 @@ test('Retry recovers from a rendering error', async () => {
   getText.mockReturnValue('Recovered');
   await pressButton('Retry');
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
+
+test('a sheet repeats the error toast that it covers', async () => {
+  function FailingSheet() {
+    const showToast = useToast();
+    return (
+      <BottomSheet visible title="Add action" onClose={jest.fn()}>
+        <Button label="Save" onPress={() => showToast('Not saved', { tone: 'error' })} />
+      </BottomSheet>
+    );
+  }
+  render(<FailingSheet />, { wrapper: AppShell });
+  await pressButton('Save');
+  expect(screen.getAllByText('Not saved', { includeHiddenElements: true })).toHaveLength(2);
 });

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorToastContext } from '../../context/FeedbackContext';
 import { createStyles } from '../../hooks/createStyles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -32,6 +33,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const errorMessage = use(ErrorToastContext);
   if (!visible) return null;
 
   return (
@@ -45,6 +47,11 @@ export function BottomSheet({
             </AppText>
             <IconButton icon="close" color="muted" label={t('actions.close')} onPress={onClose} />
           </View>
+          {errorMessage !== null && (
+            <AppText role="alert" color="error" style={styles.error}>
+              {errorMessage}
+            </AppText>
+          )}
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -83,6 +90,7 @@ const useStyles = createStyles(({ borders, colors, radii, sizes, spacing }) => (
     borderBottomColor: colors.line,
   },
   title: { flex: 1 },
+  error: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
   content: { gap: spacing.md, padding: spacing.md },
   footer: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.sm },
 }));

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastContext, type ToastOptions } from '../../context/FeedbackContext';
+import { ErrorToastContext, ToastContext, type ToastOptions } from '../../context/FeedbackContext';
 import { createStyles } from '../../hooks/createStyles';
 import { Toast } from './Toast';
 
@@ -26,7 +26,7 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <ErrorToastContext value={toast?.options?.tone === 'error' ? toast.message : null}>{children}</ErrorToastContext>
       {/* A live region is announced only if it exists before its content does. */}
       <View aria-live="polite" style={[styles.region, { marginBottom: bottom }]}>
         {toast && <Toast key={toast.id} message={toast.message} {...toast.options} onDismiss={() => setToast(null)} />}
