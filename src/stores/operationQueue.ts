@@ -28,11 +28,14 @@ export class OperationQueue {
     return this.lastClientSeq + 1;
   }
 
-  appendOperations(newOperations: readonly PendingOp[]): void {
+  /** Calls `saveQueue` before the store notifies, so that the write does not wait for the render. */
+  appendOperations(newOperations: readonly PendingOp[], saveQueue: () => Promise<boolean>): Promise<boolean> {
     const { operations, refusals } = this.store.getState();
     this.lastClientSeq += newOperations.length;
     this.storage.appendOperations(newOperations);
+    const saved = saveQueue();
     this.store.setState(deriveQueueContents(operations.concat(newOperations), refusals));
+    return saved;
   }
 
   /** Also removes any parked group that one of the operations discarded. */

@@ -86,9 +86,9 @@ export class Replica {
 
     const discardedGroupCount = this.store.getState().discardedGroups.size;
     this.view.putRecords(prepared.records, now);
-    this.queue.appendOperations(prepared.operations);
+    const saved = this.queue.appendOperations(prepared.operations, () => this.saveQueue());
     if (this.store.getState().discardedGroups.size !== discardedGroupCount) this.rebuildView();
-    return { outcome: 'queued', saved: this.saveQueue() };
+    return { outcome: 'queued', saved };
   }
 
   /** One sync is in flight at a time. A call made during it adds one more round, and shares its result. */

@@ -1,5 +1,6 @@
 import { buildAction, buildFinishedGame, buildPlayer } from '../../../dev/client/changeBuilders';
-import { sendChanges } from '../../../dev/client/nodeReplica';
+import { createMemoryStorage } from '../../../dev/client/memoryStorage';
+import { openNodeReplica, sendChanges } from '../../../dev/client/nodeReplica';
 import { createFinishChange } from '../../../domain/games/gameChanges';
 import { MEGABYTE } from '../../../domain/limits';
 import { getCachePrefix, getQueuePrefix } from '../../../src/services/sync/storageKeys';
@@ -26,6 +27,17 @@ describe('a tap', () => {
       expect(phone.storage.writeCount).toBe(1);
       expect(phone.storage.writtenLength).toBeLessThan(7000);
     }
+  });
+
+  test('starts its write before the render that it schedules', async () => {
+    const storage = createMemoryStorage();
+    const replica = await openNodeReplica({ ...createMemoryServer(), storage: { queue: storage, cache: storage } });
+    const setItem = jest.spyOn(storage, 'setItem');
+    const writeCountAtRender = new Promise((resolve) => {
+      replica.store.subscribe(() => queueMicrotask(() => resolve(setItem.mock.calls.length)));
+    });
+    replica.commit([buildPlayer()]);
+    expect(await writeCountAtRender).toBe(1);
   });
 
   test('leaves the list of finished games untouched', async () => {
