@@ -68,6 +68,7 @@ export class Replica {
       return new Replica(options, storage, queue, confirmed);
     } catch {
       // Building the view throws on a cached record that is valid JSON with damaged fields.
+      await storage.removeCache();
       return new Replica(options, storage, queue, EMPTY_CONFIRMED_STATE);
     }
   }
