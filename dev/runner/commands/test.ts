@@ -1,4 +1,5 @@
 import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { getRunDirectory, startBackend } from '../backend';
 import { checkPrerequisites, getChromiumPath } from '../prerequisites';
@@ -6,6 +7,9 @@ import { getTestPorts } from '../settings';
 import { getPackageBinary, runCommand, type ProcessOptions, type Supervisor } from '../Supervisor';
 import { countJestResults, countPlaywrightResults, type TestCounts } from '../testReports';
 import { buildWebExport, serveWebExport } from '../webExport';
+
+/** Leaves a core for the emulators, which more than four workers would saturate. */
+const BROWSER_WORKER_COUNT = Math.min(Math.max(availableParallelism() - 1, 2), 4);
 
 interface TestRun extends ProcessOptions {
   readonly reportPath: string;
@@ -41,7 +45,7 @@ void runCommand(async (supervisor) => {
   const playwrightReportPath = path.join(getRunDirectory(ports), 'playwright.json');
   const playwright = await runTests(supervisor, {
     command: getPackageBinary('playwright'),
-    args: ['test', '--forbid-only', '--workers=2', '--reporter=list,json'],
+    args: ['test', '--forbid-only', `--workers=${BROWSER_WORKER_COUNT}`, '--reporter=list,json'],
     env: { CHROMIUM_PATH: chromiumPath, PLAYWRIGHT_JSON_OUTPUT_FILE: playwrightReportPath },
     reportPath: playwrightReportPath,
     countResults: countPlaywrightResults,
