@@ -67,7 +67,7 @@ async function captureOverview(page: Page): Promise<Screenshot[]> {
   const liveLog = await captureScreen(page, 'Log it from the touchline');
   await pressButton(page, 'Back');
   const players = await captureScreen(page, 'Every player’s season');
-  await pressButton(page, /^Maya, /);
+  await pressButton(page, /^Maya /);
   const playerDetail = await captureScreen(page, 'Watch them improve');
   await pressButton(page, /^Open /);
   const gameSummary = await captureScreen(page, 'A scorecard at full time');
@@ -88,7 +88,7 @@ async function captureMore(page: Page): Promise<Screenshot[]> {
   await pressButton(page, /^Appearance/);
   await page.getByRole('radio', { name: 'Light' }).click();
   await openTab(page, 'Games');
-  await pressButton(page, /^Resume/);
+  await pressButton(page, /Resume$/);
   await page.context().setOffline(true);
   for (const name of ['Interception', 'Dribble won', 'Pass completed', 'Assist']) await pressButton(page, name);
   await page.getByRole('main').getByText('Offline – 4 changes waiting').waitFor();

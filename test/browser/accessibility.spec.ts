@@ -52,7 +52,7 @@ test('every signed-in route and the main sheets pass axe', async ({ page, client
   const routeNames = [...Object.values(TABS).map((tab) => tab.rootName), ...FEATURE_ROUTES.map(([name]) => name)];
   expect(Object.keys(pathsByRoute).sort()).toEqual(routeNames.sort());
   await signIn(page, client.email);
-  await expect(getButton(page, /^Maya, /)).toBeVisible();
+  await expect(getButton(page, /^Maya /)).toBeVisible();
 
   for (const [routeName, path] of Object.entries(pathsByRoute)) {
     if (!page.url().endsWith(path)) await openPath(page, path);

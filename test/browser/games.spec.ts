@@ -44,7 +44,7 @@ test('Games lists live and finished games by date, and filters them by player', 
     buildLiveGame(maya.payload.id, { opponent: 'Mill Lane' }),
   ]);
   await page.reload();
-  const rows = getButton(page, / v .* · League · /);
+  const rows = getButton(page, / · League /);
   await expectRowTexts(rows, [/Mill Lane.*Live/, /Northgate.*−1/, /Oakfield.*W 3–1.*8\.5.*14/]);
 
   await chooseOption(page, /^Player: /, 'Theo');

@@ -80,7 +80,7 @@ test('the chart, a recycled list and the viewer work by keyboard', async ({ page
 
   await test.step('the chart states each game as text, and has the focus again after Back', async () => {
     const chart = page.getByRole('slider', { name: 'Points per game' });
-    await activateControl(page, getButton(page, /^Maya, /));
+    await activateControl(page, getButton(page, /^Maya /));
     await focusByTabKey(page, chart);
     await expect(chart).toHaveAttribute('aria-valuetext', 'Castle, 18 Oct 2025: 14');
     await page.keyboard.press('ArrowLeft');
@@ -91,9 +91,9 @@ test('the chart, a recycled list and the viewer work by keyboard', async ({ page
     await expect(chart).toBeFocused();
   });
 
-  await test.step('a result is stated in words as well as colour', async () => {
+  await test.step('a result is shown by a letter as well as by colour', async () => {
     await activateControl(page, page.getByRole('tab', { name: 'Games' }));
-    await expect(getButton(page, /Ashby/)).toHaveAccessibleName(/Lost 0–1/);
+    await expect(getButton(page, /Ashby/)).toHaveAccessibleName(/L 0–1/);
     await expect(getButton(page, /Ashby/)).toContainText('L 0–1');
   });
 
@@ -132,6 +132,6 @@ test('reduced motion stops the looping animations', async ({ page, client }) => 
   await expect(getButton(page, 'Start')).toBeVisible();
   expect(await countAnimations()).toBe(0);
   await getButton(page, 'Back').click();
-  await expect(getButton(page, /^Resume/)).toBeVisible();
+  await expect(getButton(page, /Resume$/)).toBeVisible();
   expect(await countAnimations()).toBe(0);
 });

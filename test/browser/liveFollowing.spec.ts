@@ -17,7 +17,7 @@ async function openOnTwoPhones(loggerPage: Page, followerPage: Page, client: Sig
   await openLiveGame(loggerPage, client, { game: { clock: { elapsedMs: 30 * MINUTE_MS, runningSince: null } } });
   await pressButtons(loggerPage, 'Goal');
   await signIn(followerPage, client.email);
-  await pressButtons(followerPage, 'Resume Maya v Oakfield');
+  await pressButtons(followerPage, /Maya v Oakfield .* Resume$/);
   await expect(getButton(followerPage, 'Take over logging')).toBeVisible();
 }
 

@@ -119,8 +119,8 @@ test('Back leaves the game live, and the Resume card reopens it', async ({ page,
   await openLiveGame(page, client);
   await pressButtons(page, 'Start', 'Goal', 'Back');
 
-  await expect(getButton(page, 'Resume Maya v Oakfield')).toContainText('Live · 10 Points');
-  await pressButtons(page, 'Resume Maya v Oakfield');
+  await expect(getButton(page, /Maya v Oakfield .* Resume$/)).toContainText('Live · 10 Points');
+  await pressButtons(page, /Maya v Oakfield .* Resume$/);
 
   await expectLivePoints(page, '10 Points');
   await expect(getButton(page, 'Pause')).toBeVisible();

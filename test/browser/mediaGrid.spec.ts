@@ -129,6 +129,7 @@ test('a grid of 5,000 items mounts only what is on screen', async ({ page, email
   await expect(page.getByRole('heading', { name: 'Not on this phone' })).toBeInViewport();
 
   await page.goto('/account/largest-files');
-  await expect(getTiles(page).first()).toHaveAccessibleName(/ 5 MB$/);
-  expect(await getTiles(page).count()).toBeLessThan(60);
+  const rows = getButton(page, / MB · Photo$/);
+  await expect(rows.first()).toHaveAccessibleName(/ 5 MB /);
+  expect(await rows.count()).toBeLessThan(60);
 });

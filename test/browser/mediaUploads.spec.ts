@@ -73,7 +73,7 @@ test('acceptance 11: deleting a player removes their games, entries and media, a
 
   await test.step('upload a portrait', async () => {
     await openTab(page, 'Players');
-    await getButton(page, /^Maya, /).click();
+    await getButton(page, /^Maya /).click();
     await getButton(page, /^Edit/).click();
     await pickFiles(page, 'Add photo', await createPhotoFile(page, 'portrait.jpg'));
     await getButton(page, 'Save').click();

@@ -44,8 +44,8 @@ test('acceptance 5: All games averages 13 and 5 as 9, and one game shows only it
 
   await expectFigure(page, 'Points: 5');
   await expectFigure(page, 'Rating: –');
-  await expect(page.getByRole('button', { name: 'Attacking: 0, 0 Points' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Defending: 1, +1 Point' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Attacking .*\b0 0 pts$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Defending .* 1 \+1 pt$/ })).toBeVisible();
 });
 
 test('the season and competition filters combine', async ({ page, client }) => {
@@ -64,7 +64,7 @@ test('the season and competition filters combine', async ({ page, client }) => {
 test('a category expands to its action types, as totals or per 60 minutes', async ({ page, client }) => {
   await openPlayerDetail(page, client, THREE_GAMES);
 
-  await page.getByRole('button', { name: 'Attacking: 5, +22 Points' }).click();
+  await page.getByRole('button', { name: /^Attacking .* 5 \+22 pts$/ }).click();
   await expectFigure(page, 'Shot on target: 4, +12 Points');
   await expectFigure(page, 'Shooting accuracy: 100%');
 
@@ -128,7 +128,7 @@ test.describe('sample seasons', () => {
     await signIn(page, email);
 
     for (const { player, expected } of SEASON_FILE_NAMES.map(readRawSeason)) {
-      await page.getByRole('button', { name: `${player.firstName}, ` }).click();
+      await page.getByRole('button', { name: `${player.firstName} ${player.position}` }).click();
       await expectFigure(page, `Games: ${expected.games}`);
       await expectFigure(page, `Average Points: ${expected.averagePoints.toFixed(1)}`);
       await page.getByRole('button', { name: 'Back' }).click();

@@ -18,7 +18,7 @@ async function addPlayer(page: Page, firstName: string) {
   await getAddPlayerButton(page).click();
   await page.getByRole('textbox', { name: 'First name' }).fill(firstName);
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('button', { name: `${firstName}, MID, 0 Points` })).toBeVisible();
+  await expect(page.getByRole('button', { name: `${firstName} MID 0 Points` })).toBeVisible();
 }
 
 test('acceptance 1: Bronze saves one player and prompts to upgrade at the second', async ({ page, email, client }) => {

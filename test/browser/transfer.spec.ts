@@ -28,7 +28,7 @@ function chooseSheet(page: Page, text: string, encoding: BufferEncoding = 'utf8'
 async function openSheetPreview(page: Page) {
   await chooseSheet(page, SHEET);
   await expect(getButton(page, 'Preview games')).toBeDisabled();
-  await getButton(page, 'Who we played: Ignored').click();
+  await getButton(page, 'Who we played Ignored').click();
   await page.getByRole('radio', { name: 'Opponent', exact: true }).click();
   await page.getByRole('radio', { name: 'Month' }).click();
   await page
@@ -91,7 +91,7 @@ test('a sheet is imported once, undone except for an edited game, and imported a
     await openSheetPreview(page);
     await getButton(page, 'Import 1 game for Maya').click();
     await getButton(page, 'View games').click();
-    await expect(getButton(page, /Maya v Oakfield.*14 Points/)).toBeVisible();
+    await expect(getButton(page, /Oakfield .*Maya .* 14 Points$/)).toBeVisible();
   });
 });
 

@@ -28,7 +28,7 @@ function recordRenders(runStep: () => void) {
   runStep();
   return {
     texts: jest.mocked(AppText).mock.calls.map(([props]) => props.children),
-    controls: jest.mocked(Touchable).mock.calls.map(([props]) => props['aria-label']),
+    controls: jest.mocked(Touchable).mock.calls.map(([props]) => props.summaryLabel ?? props['aria-label']),
   };
 }
 
@@ -136,7 +136,7 @@ test('a tick renders only the clock', async () => {
 
   expect(recordRenders(() => act(() => jest.advanceTimersByTime(SECOND_MS)))).toEqual({
     texts: ['00:02', 'Minutes played'],
-    controls: ['Clock: 00:02'],
+    controls: ['Clock: 00:02 · Minutes played'],
   });
 });
 

@@ -35,7 +35,7 @@ export function GameRow({ game }: GameRowProps): ReactElement {
   return (
     <DiaryRow
       date={game.date}
-      aria-label={accessibleName}
+      summaryLabel={accessibleName}
       onPress={() => navigation.navigate('GameSummary', { gameId: game.id })}
     >
       {isLive && <View style={styles.liveEdge} />}

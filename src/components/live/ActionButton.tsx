@@ -51,7 +51,13 @@ function CountButton({
     // Phones read `accessibilityValue`, and browsers `aria-describedby`.
     <Touchable accessibilityValue={{ text: String(count) }} aria-describedby={countId} {...touchableProps}>
       {background}
-      <AppText id={countId} variant={countVariant} color={count === 0 ? 'muted' : 'text'} maxFontSizeMultiplier={1}>
+      <AppText
+        aria-hidden
+        id={countId}
+        variant={countVariant}
+        color={count === 0 ? 'muted' : 'text'}
+        maxFontSizeMultiplier={1}
+      >
         {formatInteger(count)}
       </AppText>
       {children}
@@ -91,13 +97,13 @@ export function ActionButton({ gameId, type, density, onLog }: ActionButtonProps
       gameId={gameId}
       type={type}
       countVariant={countVariant}
-      aria-label={label}
+      summaryLabel={label}
       onPress={logAction}
       style={[styles.button, isMistake ? styles.mistake : { borderColor: addAlpha(color, BORDER_ALPHA) }]}
       pressedStyle={styles.pressed}
       background={<Animated.View style={[styles.flash, { backgroundColor: color }, flashStyle]} />}
     >
-      <View style={styles.weight}>
+      <View aria-hidden style={styles.weight}>
         <ActionWeight type={type} variant="figureXs" />
       </View>
       <AppText

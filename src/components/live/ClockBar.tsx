@@ -10,6 +10,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useGamePoints } from '../../hooks/live/useGameFigures';
 import type { FixtureOutline, LineupPlayer } from '../../hooks/live/useLiveFixture';
 import { getPointsColor } from '../../utils/scoreColors';
+import { joinFacts } from '../../utils/format';
 import { AppText, Icon, Row, Touchable } from '../ui';
 import { ClockControls } from './ClockControls';
 import { ClockSheet } from './ClockSheet';
@@ -36,8 +37,7 @@ function ClockButton({ clock, isMatch, onPress }: ClockButtonProps): ReactElemen
   const caption = isRunning ? runningCaption : stoppedCaption;
   return (
     <Touchable
-      aria-label={t('clock.label', { time })}
-      accessibilityValue={{ text: caption }}
+      aria-label={joinFacts([t('clock.label', { time }), caption])}
       accessibilityHint={t('clock.correct')}
       onPress={onPress}
       style={styles.clock}

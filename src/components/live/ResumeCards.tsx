@@ -36,7 +36,7 @@ function ResumeCard({ fixture: { record, participants }, playerId }: ResumeCardP
   return (
     <Card
       accent="primary"
-      aria-label={t('resume.label', { title })}
+      summaryLabel={t('resume.label', { title })}
       accessibilityHint={facts}
       onPress={() => navigation.navigate(...getLiveRoute(record, playerId))}
       style={styles.card}

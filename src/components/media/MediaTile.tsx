@@ -11,6 +11,7 @@ import { useMediaActions } from '../../hooks/media/useMediaActions';
 import { useMediaText } from '../../hooks/media/useMediaText';
 import { useUploadState } from '../../hooks/media/useUploads';
 import { addAlpha } from '../../utils/color';
+import { joinFacts } from '../../utils/format';
 import { Button, ProgressBar, Touchable } from '../ui';
 import { MediaThumbnail } from './MediaThumbnail';
 import { UPLOAD_STATUS_APPEARANCES } from './statusAppearance';
@@ -41,16 +42,22 @@ function RetryButton({ item }: Pick<MediaTileProps, 'item'>): ReactElement {
 export function MediaTile({ item, query }: MediaTileProps): ReactElement {
   const { t } = useTranslation('media');
   const navigation = useAppNavigation();
-  const { formatPercent } = useFormatters();
+  const { formatClock, formatPercent } = useFormatters();
   const styles = useStyles();
   const name = useMediaText().getItemName(item);
   const { status, progress, hasFailed } = useUploadState(item);
   const progressLabel = status === 'uploading' ? formatPercent(progress) : undefined;
+  const label = joinFacts([
+    status === 'ready' ? name : t('item.nameWithStatus', { name, status: t(`status.${status}`) }),
+    progressLabel,
+    item.minute !== null && t('item.minute', { minute: item.minute }),
+    item.durationSec !== null && formatClock(item.durationSec),
+  ]);
 
   return (
     <View>
       <Touchable
-        aria-label={status === 'ready' ? name : t('item.nameWithStatus', { name, status: t(`status.${status}`) })}
+        aria-label={label}
         onPress={() => navigation.navigate('MediaViewer', { ...query, mediaId: item.id })}
         style={styles.target}
       >

@@ -40,7 +40,7 @@ export function PlayerCard({ player, seasonGames, seasonLabel }: PlayerCardProps
   return (
     <View>
       <Card
-        aria-label={t('card.label', { ...text, count: Math.abs(points), season: seasonLabel })}
+        summaryLabel={t('card.label', { ...text, count: Math.abs(points), season: seasonLabel })}
         onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
         style={styles.card}
       >

@@ -7,6 +7,7 @@ import type { ColorName } from '../../config/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinFacts } from '../../utils/format';
 import { AppText, Icon, Row, SectionLabel, Touchable } from '../ui';
 import { ChartLegend } from './ChartLegend';
 import { ChartMetricSwitch } from './ChartMetricSwitch';
@@ -78,7 +79,7 @@ function MetricChart({ games, metric }: MetricChartProps): ReactElement {
   };
   const readout = (
     <Touchable
-      aria-label={t('chart.openGame', sampleText)}
+      aria-label={joinFacts([t('chart.openGame', sampleText), sampleText.value])}
       onPress={() => openGame(selectedIndex)}
       style={styles.readout}
     >

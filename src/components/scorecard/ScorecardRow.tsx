@@ -40,7 +40,6 @@ export function ScorecardRow({
     ? t('scorecard.rowLabel', { label, value, points: formatSignedPoints(points) })
     : t('common:fields.labelWithValue', { label, value });
   const containerProps = {
-    'aria-label': accessibleName,
     accessibilityHint: summary,
     style: [styles.row, accent ? styles.topLevelRow : styles.detailRow],
   };
@@ -75,11 +74,11 @@ export function ScorecardRow({
   );
 
   return onToggle ? (
-    <Touchable aria-expanded={isExpanded} onPress={onToggle} {...containerProps}>
+    <Touchable summaryLabel={accessibleName} aria-expanded={isExpanded} onPress={onToggle} {...containerProps}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" {...containerProps}>
+    <View accessible role="group" aria-label={accessibleName} {...containerProps}>
       {content}
     </View>
   );

@@ -3,9 +3,9 @@ import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'r
 import type { ColorName } from '../../config/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/createStyles';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface CardProps extends AccessibilityProps {
+interface CardProps extends AccessibilityProps, Pick<TouchableProps, 'summaryLabel'> {
   /** Makes the whole card one button. */
   onPress?: () => void;
   /** Colours the left edge. */
@@ -15,7 +15,7 @@ interface CardProps extends AccessibilityProps {
   children: ReactNode;
 }
 
-export function Card({ onPress, accent, padded = true, style, ...viewProps }: CardProps): ReactElement {
+export function Card({ onPress, summaryLabel, accent, padded = true, style, ...viewProps }: CardProps): ReactElement {
   const { borders, colors } = useTheme();
   const styles = useStyles();
   const cardStyle = [
@@ -25,7 +25,7 @@ export function Card({ onPress, accent, padded = true, style, ...viewProps }: Ca
     style,
   ];
   return onPress ? (
-    <Touchable onPress={onPress} style={cardStyle} {...viewProps} />
+    <Touchable onPress={onPress} summaryLabel={summaryLabel} style={cardStyle} {...viewProps} />
   ) : (
     <View style={cardStyle} {...viewProps} />
   );

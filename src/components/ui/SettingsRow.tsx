@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
@@ -31,17 +31,19 @@ export function SettingsRow({
 }: SettingsRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hintId = useId();
   const color = destructive ? 'error' : 'text';
+  const name = value ? t('fields.labelWithValue', { label, value }) : label;
   return (
     <MenuRow
-      aria-label={value ? t('fields.labelWithValue', { label, value }) : label}
+      {...(hint ? { summaryLabel: name, 'aria-describedby': hintId } : { 'aria-label': name })}
       aria-busy={loading}
       accessibilityHint={hint}
       disabled={disabled}
       onPress={loading ? undefined : onPress}
     >
       {icon && <Icon name={icon} color={color} />}
-      <RowLabel label={label} hint={hint} color={color} />
+      <RowLabel label={label} hint={hint} hintId={hintId} color={color} />
       {value ? (
         <AppText
           variant="caption"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../../hooks/createStyles';
 import { getSpaceKeyProps } from './spaceKey';
 
@@ -8,6 +8,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   style?: StyleProp<ViewStyle>;
   /** Replaces the default pressed state, which lowers the opacity. */
   pressedStyle?: StyleProp<ViewStyle>;
+  /**
+   * Replaces `aria-label` on a control with several texts. Phones read it, then the hint. A browser has no hints, and
+   * its voice control matches the visible text, so there the control is named by its content.
+   */
+  summaryLabel?: string;
 }
 
 /** The base of every control: a role, the minimum target size, and pressed, disabled and keyboard-focus states. */
@@ -17,12 +22,14 @@ export function Touchable({
   disabled,
   style,
   pressedStyle,
+  summaryLabel,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const styles = useStyles();
   return (
     <Pressable
       role={role}
+      aria-label={Platform.OS === 'web' ? undefined : summaryLabel}
       disabled={disabled}
       onPress={() => onPress?.()}
       style={({ pressed }) => [

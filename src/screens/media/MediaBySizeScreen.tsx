@@ -36,7 +36,7 @@ export function MediaBySizeScreen({ navigation }: ScreenProps<'MediaBySize'>): R
     return (
       <Row>
         <Touchable
-          aria-label={name}
+          summaryLabel={name}
           onPress={() => navigation.navigate('MediaViewer', { mediaId: item.id, order: 'size' })}
           style={styles.row}
         >

@@ -8,7 +8,7 @@ export function getField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
-export async function pressButtons(page: Page, ...names: string[]) {
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await getButton(page, name).click();
 }
 

@@ -15,7 +15,7 @@ export async function openGames(page: Page, email: string) {
 
 export async function openSummary(page: Page, email: string) {
   await openGames(page, email);
-  await getButton(page, /^Maya v Oakfield · /).click();
+  await getButton(page, /Oakfield .*Maya · /).click();
 }
 
 /** Returns the player's only game, with its actions as the server logged them. */
