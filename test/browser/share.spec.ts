@@ -56,9 +56,10 @@ test('a 60-game book with long notes loses nothing at its page breaks', async ({
   await getButton(page, 'Share').click();
   await getButton(page, 'Season book').click();
 
-  const pages = readPdfPages(await printPdf(page, await createBookHtml(page)));
+  const pages = await readPdfPages(await printPdf(page, await createBookHtml(page)));
 
-  const bookText = pages.map((pageText) => pageText.replace(/ \d+$/, '')).join(' ');
+  // The text of each page starts with its page number.
+  const bookText = pages.map((pageText) => pageText.replace(/^\d+ /, '')).join(' ');
   const countOccurrences = (text: string) => bookText.split(text).length - 1;
   const tablePageCount = pages.filter((pageText) => pageText.includes('League · Home')).length;
   expect(countOccurrences('6 Sep League · Home 1 goal · 12 passes completed 60 23')).toBe(60);

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
+import { extractText } from 'unpdf';
 import { getButton } from './controls';
 
 /** Presses Share PDF, and returns the document that the app hands to the print window. */
@@ -19,10 +19,7 @@ export async function printPdf(page: Page, bookHtml: string) {
 }
 
 /** Returns each page's text, with whitespace collapsed. */
-export function readPdfPages(pdf: Buffer) {
-  const text = execFileSync('pdftotext', ['-layout', '-', '-'], { input: pdf, encoding: 'utf8' });
-  return text
-    .split('\f')
-    .slice(0, -1)
-    .map((pageText) => pageText.replace(/\s+/g, ' ').trim());
+export async function readPdfPages(pdf: Buffer) {
+  const { text: pageTexts } = await extractText(new Uint8Array(pdf));
+  return pageTexts.map((pageText) => pageText.replace(/\s+/g, ' ').trim());
 }
