@@ -27,4 +27,7 @@ export const MAX_VIDEO_SECONDS = 180;
 
 export const MAX_OPERATIONS_PER_PUSH = 500;
 export const MAX_DOCUMENTS_PER_PUSH = 50;
+/** The total length of `laterActions` in the operations of one push. */
+export const MAX_LATER_ACTIONS_PER_PUSH = 5000;
+export const MAX_PULL_PAGE_BYTES = 1.5 * MEGABYTE;
 export const MAX_DOCUMENTS_PER_ACCOUNT = 200_000;

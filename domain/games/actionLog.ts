@@ -4,25 +4,30 @@ import type { GameAction, Stamped } from '../records';
 // An action log is a JSON array of tuples in arrival order, one tuple a line. The line structure lets a tap
 // append and search without parsing, so its cost does not grow with the game.
 
-type ActionTuple = readonly [
+/** An action that was never edited. */
+type NewActionTuple = readonly [
   id: string,
   type: ActionType,
   minute: number | null,
   createdAt: number,
   clientSeq: number,
   deviceId: string | null,
-  stamps?: Stamped['stamps'],
 ];
+type ActionTuple = readonly [...NewActionTuple, stamps?: Stamped['stamps']];
 
 const TUPLE_SEPARATOR = ',\n';
 export const EMPTY_ACTION_LOG = '[]';
 
-function encodeAction({ id, type, minute, createdAt, clientSeq, deviceId, stamps }: GameAction): string {
-  const tuple: ActionTuple = [id, type, minute, createdAt, clientSeq, deviceId];
-  return JSON.stringify(Object.keys(stamps).length === 0 ? tuple : [...tuple, stamps]);
+export function toNewActionTuple({ id, type, minute, createdAt, clientSeq, deviceId }: GameAction): NewActionTuple {
+  return [id, type, minute, createdAt, clientSeq, deviceId];
 }
 
-function decodeAction([id, type, minute, createdAt, clientSeq, deviceId, stamps = {}]: ActionTuple): GameAction {
+function encodeAction(action: GameAction): string {
+  const tuple = toNewActionTuple(action);
+  return JSON.stringify(Object.keys(action.stamps).length === 0 ? tuple : [...tuple, action.stamps]);
+}
+
+export function decodeAction([id, type, minute, createdAt, clientSeq, deviceId, stamps = {}]: ActionTuple): GameAction {
   const updatedAt = Math.max(createdAt, ...Object.values(stamps).map(([time]) => time));
   return { id, type, minute, createdAt, updatedAt, clientSeq, deviceId, stamps };
 }
@@ -36,9 +41,10 @@ export function decodeActionLog(log: string): GameAction[] {
   return (JSON.parse(log) as ActionTuple[]).map(decodeAction);
 }
 
-export function appendAction(log: string, action: GameAction): string {
+/** `actions` must not be empty. */
+export function appendActions(log: string, actions: readonly GameAction[]): string {
   const separator = log === EMPTY_ACTION_LOG ? '' : TUPLE_SEPARATOR;
-  return `${log.slice(0, -1)}${separator}${encodeAction(action)}]`;
+  return `${log.slice(0, -1)}${separator}${encodeActionLog(actions).slice(1)}`;
 }
 
 function findTupleStart(log: string, actionId: string): number {

@@ -1,45 +1,58 @@
-import { appendAction, containsAction, decodeActionLog, encodeActionLog, removeAction } from '../games/actionLog';
+import {
+  appendActions,
+  containsAction,
+  decodeAction,
+  decodeActionLog,
+  encodeActionLog,
+  removeAction,
+} from '../games/actionLog';
 import { deriveGameTotals } from '../games/gameStatus';
 import { MAX_ACTION_IDS_PER_GAME, MAX_ACTIONS_PER_GAME } from '../limits';
 import { isActiveRecord, isTombstone, type Game, type GameAction, type RecordLookup } from '../records';
-import { adjustTally, countActions, createTally } from '../games/tally';
+import { adjustTally, countActions, createTally, sumTallies } from '../games/tally';
 import { acceptRecord, refuseOperation, UNCHANGED, type ApplyResult } from './applyResult';
 import type { PendingOp } from './operations';
 import { CREATE_SCHEMAS, UPDATE_SCHEMAS } from './payloadSchemas';
 import { mergeFields } from './stamps';
 
-function acceptGame(game: Game, operation: PendingOp): ApplyResult {
-  return acceptRecord(deriveGameTotals({ ...game, updatedAt: Math.max(game.updatedAt, operation.payload.updatedAt) }));
+function acceptGame(game: Game, updatedAt: number): ApplyResult {
+  return acceptRecord(deriveGameTotals({ ...game, updatedAt: Math.max(game.updatedAt, updatedAt) }));
 }
 
 function replaceActions(game: Game, actions: readonly GameAction[]): Game {
   return { ...game, actions: encodeActionLog(actions), tally: createTally(actions) };
 }
 
-function hasReachedIdLimit(game: Game): boolean {
-  return countActions(game.tally) + game.removedActionIds.length >= MAX_ACTION_IDS_PER_GAME;
+function isRemoved(game: Game, actionId: string): boolean {
+  return game.removedActionIds.includes(actionId);
 }
 
-function createAction(game: Game, operation: PendingOp): ApplyResult {
-  const { id, updatedAt } = operation.payload;
-  const fields = CREATE_SCHEMAS.action.safeParse(operation.payload).data;
-  if (!fields) return refuseOperation('invalid');
-  if (containsAction(game.actions, id)) return UNCHANGED;
-  if (countActions(game.tally) >= MAX_ACTIONS_PER_GAME || hasReachedIdLimit(game)) return refuseOperation('tooLarge');
+function exceedsIdLimit(game: Game, newIdCount: number): boolean {
+  return countActions(game.tally) + game.removedActionIds.length + newIdCount > MAX_ACTION_IDS_PER_GAME;
+}
 
-  const { type, minute, deviceId } = fields;
-  const action = {
-    id,
-    type,
-    minute,
-    deviceId,
-    clientSeq: operation.clientSeq,
-    createdAt: updatedAt,
-    updatedAt,
-    stamps: {},
-  };
-  const tally = adjustTally(game.tally, type, 1);
-  return acceptGame({ ...game, actions: appendAction(game.actions, action), tally }, operation);
+/** Returns undefined unless `operation` is a valid create of one or more actions. */
+export function parseCreatedActions({ entity, op, clientSeq, payload }: PendingOp): GameAction[] | undefined {
+  if (entity !== 'action' || op !== 'create') return undefined;
+  const fields = CREATE_SCHEMAS.action.safeParse(payload).data;
+  if (!fields) return undefined;
+  const { type, minute, deviceId, laterActions = [] } = fields;
+  const firstAction = decodeAction([payload.id, type, minute, payload.updatedAt, clientSeq, deviceId]);
+  return [firstAction, ...laterActions.map(decodeAction)];
+}
+
+function createActions(game: Game, operation: PendingOp): ApplyResult {
+  const actions = parseCreatedActions(operation);
+  if (!actions || new Set(actions.map(({ id }) => id)).size < actions.length) return refuseOperation('invalid');
+  const newActions = actions.filter(({ id }) => !containsAction(game.actions, id) && !isRemoved(game, id));
+  if (newActions.length === 0) return UNCHANGED;
+  const tally = sumTallies([game.tally, createTally(newActions)]);
+  if (countActions(tally) > MAX_ACTIONS_PER_GAME || exceedsIdLimit(game, newActions.length)) {
+    return refuseOperation('tooLarge');
+  }
+
+  const updatedAt = Math.max(...newActions.map((action) => action.updatedAt));
+  return acceptGame({ ...game, actions: appendActions(game.actions, newActions), tally }, updatedAt);
 }
 
 function updateAction(game: Game, operation: PendingOp): ApplyResult {
@@ -52,15 +65,15 @@ function updateAction(game: Game, operation: PendingOp): ApplyResult {
   const merged = mergeFields(target, fields, operation);
   if (merged === target) return UNCHANGED;
   const updatedActions = actions.map((action) => (action === target ? merged : action));
-  return acceptGame(replaceActions(game, updatedActions), operation);
+  return acceptGame(replaceActions(game, updatedActions), operation.payload.updatedAt);
 }
 
 function deleteAction(game: Game, operation: PendingOp): ApplyResult {
-  const { id } = operation.payload;
+  const { id, updatedAt } = operation.payload;
   const removal = removeAction(game.actions, id);
-  if (!removal && hasReachedIdLimit(game)) return refuseOperation('tooLarge');
+  if (!removal && exceedsIdLimit(game, 1)) return refuseOperation('tooLarge');
   const logFields = removal && { actions: removal.log, tally: adjustTally(game.tally, removal.action.type, -1) };
-  return acceptGame({ ...game, ...logFields, removedActionIds: [...game.removedActionIds, id] }, operation);
+  return acceptGame({ ...game, ...logFields, removedActionIds: [...game.removedActionIds, id] }, updatedAt);
 }
 
 export function applyActionOperation(operation: PendingOp, getRecord: RecordLookup): ApplyResult {
@@ -69,14 +82,8 @@ export function applyActionOperation(operation: PendingOp, getRecord: RecordLook
   const game = getRecord(gameId);
   if (isTombstone(game)) return UNCHANGED;
   if (!isActiveRecord(game, 'game')) return refuseOperation('missingParent');
-  if (game.removedActionIds.includes(id)) return UNCHANGED;
 
-  switch (operation.op) {
-    case 'create':
-      return createAction(game, operation);
-    case 'update':
-      return updateAction(game, operation);
-    case 'delete':
-      return deleteAction(game, operation);
-  }
+  if (operation.op === 'create') return createActions(game, operation);
+  if (isRemoved(game, id)) return UNCHANGED;
+  return operation.op === 'update' ? updateAction(game, operation) : deleteAction(game, operation);
 }

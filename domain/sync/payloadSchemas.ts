@@ -19,8 +19,19 @@ import {
 const player = playerFieldsSchema.shape;
 const game = gameFieldsSchema.shape;
 const match = matchFieldsSchema.shape;
+const action = actionFieldsSchema.shape;
 const entry = entryFieldsSchema.shape;
 const media = mediaFieldsSchema.shape;
+
+const deviceIdSchema = idSchema.nullable();
+const newActionTupleSchema = z.tuple([
+  idSchema,
+  action.type,
+  action.minute,
+  timestampSchema,
+  z.int().min(0),
+  deviceIdSchema,
+]);
 
 /** The editable fields with their defaults, and the fields that are fixed at creation. */
 export const CREATE_SCHEMAS = {
@@ -53,7 +64,15 @@ export const CREATE_SCHEMAS = {
     clock: match.clock.default(UNSTARTED_CLOCK),
     isFinished: match.isFinished.default(false),
   }),
-  action: actionFieldsSchema.extend({ gameId: idSchema, deviceId: idSchema.nullable().default(null) }),
+  // Compiled, because a backlog parses it thousands of times.
+  action: z.compile(
+    actionFieldsSchema.extend({
+      gameId: idSchema,
+      deviceId: deviceIdSchema.default(null),
+      /** Further actions of the same game, which are accepted or refused with this one. See `pushGroups.ts`. */
+      laterActions: z.array(newActionTupleSchema).optional(),
+    }),
+  ),
   entry: entryFieldsSchema.extend({ note: entry.note.default(''), mediaIds: entry.mediaIds.default([]) }),
   media: mediaFieldsSchema.extend({
     playerId: media.playerId.default(null),

@@ -3,7 +3,9 @@ import { PLANS } from '../account/plans';
 import { RECORD_ENTITIES, type StoredRecord } from '../records';
 import { REFUSAL_REASONS, type PendingOp } from './operations';
 
-export const PROTOCOL_VERSION = 1;
+/** Version 2 adds `laterActions`. A server of version 1 would drop them, so it must refuse the request. */
+export const PROTOCOL_VERSION = 2;
+export const MIN_PROTOCOL_VERSION = 1;
 
 export const accountSchema = z.object({
   email: z.string(),
@@ -44,6 +46,8 @@ export interface SyncRequest {
   readonly protocol: number;
   readonly cursor: number;
   readonly ops: readonly PendingOp[];
+  /** Lowers the size of the reply's page of records. */
+  readonly pageBytes?: number;
 }
 
 export const syncReplySchema = accountReplySchema.extend({

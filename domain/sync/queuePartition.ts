@@ -1,5 +1,4 @@
-import { MAX_DOCUMENTS_PER_PUSH, MAX_OPERATIONS_PER_PUSH } from '../limits';
-import { getDependencyIds, getDocumentId, type PendingOp, type RefusalReason } from './operations';
+import { getDependencyIds, type PendingOp, type RefusalReason } from './operations';
 
 /** A refused operation and the later operations that depend on it. */
 export interface ParkedGroup {
@@ -55,16 +54,4 @@ export function partitionQueue(operations: readonly PendingOp[], refusals: Refus
 /** The n of "n changes waiting": distinct records, where an action is a record. */
 export function countChangedRecords(operations: readonly PendingOp[]): number {
   return new Set(operations.map((operation) => operation.payload.id)).size;
-}
-
-/** Returns the longest prefix of `operations` that fits in one push. */
-export function selectPushBatch(operations: readonly PendingOp[]): PendingOp[] {
-  const batch: PendingOp[] = [];
-  const documentIds = new Set<string>();
-  for (const operation of operations) {
-    documentIds.add(getDocumentId(operation));
-    if (batch.length === MAX_OPERATIONS_PER_PUSH || documentIds.size > MAX_DOCUMENTS_PER_PUSH) break;
-    batch.push(operation);
-  }
-  return batch;
 }

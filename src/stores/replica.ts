@@ -4,14 +4,18 @@ import { prepareChanges, type Change } from '../../domain/sync/changes';
 import type { RefusalReason } from '../../domain/sync/operations';
 import { createDiscardChanges, isRetryDue } from '../../domain/sync/parkedGroups';
 import type { Account, SyncReply } from '../../domain/sync/protocol';
-import { selectPushBatch, type ParkedGroup } from '../../domain/sync/queuePartition';
+import type { ParkedGroup } from '../../domain/sync/queuePartition';
 import type { CallFunction } from '../services/callFunction';
 import { EMPTY_CONFIRMED_STATE, mergeSyncReply, type ConfirmedState } from '../services/sync/confirmedState';
 import { RecordView } from '../services/sync/recordView';
 import { ReplicaStorage, type DeviceStorage, type GetReplicaSnapshot } from '../services/sync/replicaStorage';
 import { runSync, type SyncTarget } from '../services/sync/runSync';
+import { TransferLimit } from '../services/sync/transferLimit';
 import { OperationQueue } from './operationQueue';
 import { getVisibleOperations, type QueueStore } from './queueStore';
+
+/** Rebuilding the view replays the queue, so a longer backlog is sent first. */
+const MAX_REPLAYED_OPERATIONS = 50;
 
 export interface ReplicaOptions {
   readonly uid: string;
@@ -37,6 +41,7 @@ export class Replica {
   readonly uid: string;
   readonly deviceId: string;
   readonly queryKey: QueryKey;
+  private readonly transferLimit: TransferLimit;
   private activeSync: Promise<void> | null = null;
   private isSyncRequested = false;
   private isFullPullRequested = false;
@@ -53,6 +58,7 @@ export class Replica {
     this.uid = options.uid;
     this.deviceId = queue.deviceId;
     this.queryKey = ['confirmed', options.uid];
+    this.transferLimit = new TransferLimit(options.getTime);
     options.queryClient.setQueryDefaults(this.queryKey, { gcTime: Infinity, structuralSharing: false });
     this.setConfirmed(confirmed);
     this.view.invalidateRecords(confirmed.records.keys());
@@ -174,7 +180,7 @@ export class Replica {
     try {
       while (this.isSyncRequested) {
         this.isSyncRequested = false;
-        await runSync(this.syncTarget, this.options.callFunction);
+        await runSync(this.syncTarget, this.options.callFunction, this.transferLimit);
       }
     } catch (error) {
       const syncErrorReason = getCallErrorReason(error);
@@ -218,9 +224,7 @@ export class Replica {
       .parkedGroups.filter((group) => account && isRetryDue(group, account, (id) => records.get(id)));
     this.queue.clearRefusals(dueGroups.flatMap((group) => group.operations));
 
-    // Rebuilding replays the queue, so a backlog is replayed once rather than after each of its batches.
-    const { waitingOperations } = this.store.getState();
-    if (selectPushBatch(waitingOperations).length === waitingOperations.length) this.refreshView();
+    if (this.store.getState().waitingOperations.length <= MAX_REPLAYED_OPERATIONS) this.refreshView();
     await this.saveQueue();
   }
 

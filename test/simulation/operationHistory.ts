@@ -24,6 +24,17 @@ export class OperationHistory {
     }
   }
 
+  /** A sent operation also stands for the creates of its `laterActions`. */
+  markApplied(sentOperations: readonly PendingOp[]) {
+    const laterActionIds = sentOperations.flatMap(({ payload }) =>
+      ((payload.laterActions ?? []) as [string][]).map(([actionId]) => actionId),
+    );
+    const mergedOperations = this.getEntries()
+      .map((entry) => entry.operation)
+      .filter(({ op, payload }) => op === 'create' && laterActionIds.includes(payload.id));
+    this.updateEntries([...sentOperations, ...mergedOperations], { isApplied: true });
+  }
+
   updateEntries(operations: readonly { id: string }[], fields: Partial<HistoryEntry>) {
     for (const { id } of operations) Object.assign(this.entriesById.get(id) ?? {}, fields);
   }

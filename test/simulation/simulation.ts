@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { PLANS, type Plan } from '../../domain/account/plans';
 import { createMoveChanges } from '../../domain/sync/parkedGroups';
-import type { SyncReply } from '../../domain/sync/protocol';
+import type { SyncReply, SyncRequest } from '../../domain/sync/protocol';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/utils/time';
 import type { AccountStore } from '../../functions/src/account/accountStore';
 import { runAccountTransaction } from '../../functions/src/account/accountTransaction';
@@ -84,8 +84,8 @@ export class Simulation {
     const reply: SyncReply = copyOverWire(
       await syncHandler(dependencies, caller, copyOverWire(request), this.scenario.pullLimits),
     );
-    const appliedResults = reply.results.filter((result) => result.outcome === 'applied');
-    this.history.updateEntries(appliedResults, { isApplied: true });
+    const appliedIds = reply.results.filter((result) => result.outcome === 'applied').map((result) => result.id);
+    this.history.markApplied((request as SyncRequest).ops.filter((operation) => appliedIds.includes(operation.id)));
     return reply;
   };
 

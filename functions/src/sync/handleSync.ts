@@ -5,7 +5,7 @@ import type { CommitResult } from '../account/accountTransaction';
 import type { Caller } from '../callable';
 import { settleAccount, settleStoredAccount } from '../settle/settleAccount';
 import { parseSyncRequest, type PushItem } from './parseSyncRequest';
-import { DEFAULT_PULL_LIMITS, pullRecords, type PullLimits } from './pullRecords';
+import { DEFAULT_PULL_LIMITS, pullRecords, restrictPullLimits, type PullLimits } from './pullRecords';
 import { pushOperations } from './pushOperations';
 
 /** A call with no operations opens no transaction, so an idle poll costs one document read. */
@@ -24,9 +24,10 @@ export async function handleSync(
   dependencies: AccountDependencies,
   caller: Caller,
   data: unknown,
-  pullLimits: PullLimits = DEFAULT_PULL_LIMITS,
+  maxPullLimits: PullLimits = DEFAULT_PULL_LIMITS,
 ): Promise<SyncReply> {
-  const { cursor, items } = parseSyncRequest(data);
+  const { cursor, pageBytes, items } = parseSyncRequest(data);
+  const pullLimits = restrictPullLimits(maxPullLimits, pageBytes);
   // The player limit depends on the plan, so an expired plan is checked before a player is added.
   const hasNewPlayer = items.some(({ operation }) => operation?.entity === 'player' && operation.op === 'create');
   if (hasNewPlayer) await settleStoredAccount(dependencies, caller.uid);

@@ -1,3 +1,4 @@
+import { MAX_PULL_PAGE_BYTES } from '../../../domain/limits';
 import type { StoredRecord } from '../../../domain/records';
 import { estimateRecordBytes } from '../../../domain/recordSize';
 import type { AccountStore } from '../account/accountStore';
@@ -9,7 +10,13 @@ export interface PullLimits {
   readonly recordsPerQuery: number;
 }
 
-export const DEFAULT_PULL_LIMITS: PullLimits = { pageBytes: 1_500_000, recordsPerQuery: 225 };
+export const DEFAULT_PULL_LIMITS: PullLimits = { pageBytes: MAX_PULL_PAGE_BYTES, recordsPerQuery: 225 };
+
+/** Scales `limits` down to a page of at most `pageBytes`. */
+export function restrictPullLimits(limits: PullLimits, pageBytes: number): PullLimits {
+  if (pageBytes >= limits.pageBytes) return limits;
+  return { pageBytes, recordsPerQuery: Math.ceil((limits.recordsPerQuery * pageBytes) / limits.pageBytes) };
+}
 
 interface PullPage {
   readonly records: readonly StoredRecord[];

@@ -2,6 +2,7 @@ import { autoFinishGames, isLiveGame } from '../../../domain/games/gameStatus';
 import { MAX_DOCUMENTS_PER_ACCOUNT } from '../../../domain/limits';
 import { canAddPlayer } from '../../../domain/account/plans';
 import { isActiveRecord, isTombstone } from '../../../domain/records';
+import { parseCreatedActions } from '../../../domain/sync/applyActionOperation';
 import { applyOperation } from '../../../domain/sync/applyOperation';
 import { getDependencyIds, type PendingOp, type RefusalReason } from '../../../domain/sync/operations';
 import type { OperationResult } from '../../../domain/sync/protocol';
@@ -43,6 +44,7 @@ function applyItems(transaction: AccountTransaction, items: readonly PushItem[],
     const reason = isBlocked ? 'missingParent' : applyWithinLimits(transaction, operation, now);
     if (reason === null) return { id, outcome: 'applied' };
     if (operation.op === 'create') refusedRecordIds.add(operation.payload.id);
+    for (const action of parseCreatedActions(operation) ?? []) refusedRecordIds.add(action.id);
     return { id, outcome: 'refused', reason };
   });
 }
