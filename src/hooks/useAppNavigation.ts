@@ -13,8 +13,7 @@ export function useOpenInTabs(): OpenInTabs {
   const navigation = useAppNavigation();
   const container = use(NavigationContainerRefContext);
   return (name, params) => {
-    const mainState = container?.getRootState()?.routes[0]?.state;
-    const tabsState = mainState?.routes[0]?.state;
+    const tabsState = container?.getRootState()?.routes[0]?.state;
     const tabName = tabsState?.routes[tabsState.index ?? 0]?.name ?? 'PlayersTab';
     navigation.dispatch(
       StackActions.popTo('Tabs', { screen: tabName, params: { screen: name, params, initial: false } }),

@@ -1,16 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { LaunchScreen } from '../components/app/LaunchScreen';
 import type { Theme } from '../config/theme';
 import { useSession } from '../context/SessionContext';
 import { useTheme } from '../context/ThemeContext';
 import { useMediaRemovals } from '../hooks/media/useMediaRemovals';
-import type { RootStackParamList } from '../types/navigation';
+import { AuthStack } from './AuthStack';
 import { linking } from './linking';
 import { MainStack } from './MainStack';
-
-const Stack = createNativeStackNavigator<RootStackParamList>();
 
 function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
   return {
@@ -39,13 +36,8 @@ export function RootNavigator(): ReactElement {
       fallback={<LaunchScreen />}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
-        {status === 'signedIn' ? (
-          <Stack.Screen name="Main" navigationKey={uid} component={MainStack} />
-        ) : (
-          <Stack.Screen name="Auth" getComponent={() => require('./AuthStack').AuthStack} />
-        )}
-      </Stack.Navigator>
+      {/* Not screens of an outer navigator, which would add 40 ancestors that every update traverses. */}
+      {status === 'signedIn' ? <MainStack /> : <AuthStack />}
     </NavigationContainer>
   );
 }

@@ -1,5 +1,5 @@
 import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
-import type { RootStackParamList } from '../types/navigation';
+import type { MainStackParamList } from '../types/navigation';
 import { FEATURE_ROUTES, TAB_STACK_ROUTES } from './routes';
 import { TABS } from './routes/tabs';
 import type { RouteDefinition } from './routes/types';
@@ -17,16 +17,12 @@ const tabPathConfigs = Object.fromEntries(
 );
 
 /** `/games/game/ID` opens a game inside the Games tab, and `/game/ID` opens it above the tabs. */
-export const linking: LinkingOptions<RootStackParamList> = {
+export const linking: LinkingOptions<MainStackParamList> = {
   prefixes: ['bootnotes://'],
   config: {
-    screens: {
-      Main: {
-        initialRouteName: 'Tabs',
-        screens: { Tabs: { screens: tabPathConfigs }, ...createPathConfigs(FEATURE_ROUTES) },
-      },
-    },
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: tabPathConfigs }, ...createPathConfigs(FEATURE_ROUTES) },
   },
   // The sign-in screens' params hold the e-mail address, which must stay out of the browser's history.
-  getPathFromState: (state, config) => (state.routes[0]?.name === 'Auth' ? '/' : getPathFromState(state, config)),
+  getPathFromState: (state, config) => (state.routes[0]?.name === 'Welcome' ? '/' : getPathFromState(state, config)),
 };

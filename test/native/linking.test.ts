@@ -22,11 +22,11 @@ test('every link opens its own screen', () => {
 
 test('every link keeps the tabs at the bottom of the main stack', () => {
   for (const { path } of links) {
-    expect(getLinkedState(path).routes[0]?.state?.routes[0]?.name).toBe('Tabs');
+    expect(getLinkedState(path).routes[0]?.name).toBe('Tabs');
   }
 });
 
 test('the e-mail address stays out of the sign-in link', () => {
-  const authState = { routes: [{ name: 'Code', params: { email: 'parent@example.com' } }] };
-  expect(linking.getPathFromState?.({ routes: [{ name: 'Auth', state: authState }] }, linking.config)).toBe('/');
+  const authState = { routes: [{ name: 'Welcome' }, { name: 'Code', params: { email: 'parent@example.com' } }] };
+  expect(linking.getPathFromState?.(authState, linking.config)).toBe('/');
 });

@@ -29,7 +29,6 @@ export type TabName = `${TabRootName}Tab`;
 export type TabStackParamList = FeatureParamList & Record<TabRootName, undefined>;
 export type TabParamList = Record<TabName, NavigatorScreenParams<TabStackParamList> | undefined>;
 export type MainStackParamList = FeatureParamList & { Tabs: NavigatorScreenParams<TabParamList> | undefined };
-export type RootStackParamList = { Main: NavigatorScreenParams<MainStackParamList> | undefined; Auth: undefined };
 
 /** What a screen can navigate to: its own stack handles the action, or passes it up to the main stack. */
 type AppParamList = MainStackParamList & TabStackParamList;
