@@ -106,7 +106,12 @@ test('a record that breaks rendering shows the error screen, and Retry shows it 
 test('an app too old for the server asks to be updated and keeps its queue', async ({ page, client, consoleGuard }) => {
   consoleGuard.allow(REFUSED_CALL_ERROR);
   await page.route('**/sync', (route) =>
-    route.continue({ postData: route.request().postData()?.replace('"protocol":1', '"protocol":0') }),
+    route.continue({
+      postData: route
+        .request()
+        .postData()
+        ?.replace(/"protocol":\d+/, '"protocol":0'),
+    }),
   );
   await logGoal(page);
   await page.goto('/');
