@@ -2,12 +2,12 @@ import * as z from 'zod';
 import { splitIntoChunks } from '../../../domain/utils/splitIntoChunks';
 import { parseStoredJson, readPrefix, removePrefix, type KeyValueStorage } from '../sync/keyValueStorage';
 import { createMutex } from '../sync/mutex';
-import { DEVICE_FORMAT_VERSION } from '../sync/storageKeys';
+import { KEY_LAYOUT_VERSION } from '../sync/storageKeys';
 import type { MediaStore } from './mediaStore';
 
 // These keys lie outside every account's prefix, so they outlive a sign-out and an account's wipe.
-const DUE_PREFIX = `bootnotes/removals/v${DEVICE_FORMAT_VERSION}/due/`;
-const HELD_PREFIX = `bootnotes/removals/v${DEVICE_FORMAT_VERSION}/held/`;
+const DUE_PREFIX = `bootnotes/removals/v${KEY_LAYOUT_VERSION}/due/`;
+const HELD_PREFIX = `bootnotes/removals/v${KEY_LAYOUT_VERSION}/held/`;
 const IDS_PER_PAGE = 200;
 const CONCURRENT_REMOVALS = 8;
 

@@ -1,9 +1,17 @@
 import * as z from 'zod';
 import type { StoredRecord } from '../../../domain/records';
-import { accountSchema, isStoredRecord } from '../../../domain/sync/protocol';
+import { accountSchema } from '../../../domain/sync/protocol';
+import { decodeCachePage, encodeCachePage } from './cachePageFormat';
 import { CachePages } from './cachePages';
 import type { ConfirmedState } from './confirmedState';
-import { listPages, parseStoredJson, readPrefix, removePrefix, type KeyValueStorage } from './keyValueStorage';
+import {
+  decodePrefix,
+  listPages,
+  parseStoredJson,
+  readValue,
+  removePrefix,
+  type KeyValueStorage,
+} from './keyValueStorage';
 import { getCachePrefix } from './storageKeys';
 
 const ACCOUNT_NAME = 'account';
@@ -12,12 +20,6 @@ const MANIFEST_NAME = 'manifest';
 
 const storedAccountSchema = z.object({ account: accountSchema.nullable(), syncedAt: z.number().nullable() });
 const manifestSchema = z.object({ cursor: z.int().min(0), pageIndexes: z.array(z.int()) });
-
-/** Returns no records for a damaged page. */
-function decodePage(text: string): StoredRecord[] {
-  const value = parseStoredJson(text);
-  return Array.isArray(value) && value.every(isStoredRecord) ? value : [];
-}
 
 /** The stored form of one account's confirmed state. The caller runs one method at a time. */
 export class CacheStorage {
@@ -34,18 +36,22 @@ export class CacheStorage {
 
   /** Returns every readable record. If anything is missing or damaged the cursor is 0, so the next pull repairs it. */
   async load(): Promise<ConfirmedState> {
-    const valuesByName = await readPrefix(this.storage, this.prefix);
+    const [accountText, manifestText, pagesByName] = await Promise.all([
+      readValue(this.storage, this.prefix + ACCOUNT_NAME),
+      readValue(this.storage, this.prefix + MANIFEST_NAME),
+      decodePrefix(this.storage, this.prefix, decodeCachePage),
+    ]);
     const records = new Map<string, StoredRecord>();
     const intactIndexes = new Set<number>();
-    for (const [pageIndex, text] of listPages(valuesByName)) {
-      const pageRecords = decodePage(text);
+    for (const [pageIndex, { records: pageRecords, isOutdated }] of listPages(pagesByName)) {
       if (pageRecords.length > 0) intactIndexes.add(pageIndex);
       for (const record of pageRecords) records.set(record.id, record);
       this.pages.loadPage(pageIndex, pageRecords);
+      if (isOutdated) this.pages.unsavedIndexes.add(pageIndex);
     }
 
-    const stored = storedAccountSchema.safeParse(parseStoredJson(valuesByName.get(ACCOUNT_NAME))).data;
-    const manifest = manifestSchema.safeParse(parseStoredJson(valuesByName.get(MANIFEST_NAME))).data;
+    const stored = storedAccountSchema.safeParse(parseStoredJson(accountText)).data;
+    const manifest = manifestSchema.safeParse(parseStoredJson(manifestText)).data;
     const isComplete = manifest !== undefined && manifest.pageIndexes.every((index) => intactIndexes.has(index));
     // A later save reuses page indexes, which could make this manifest look complete again.
     if (manifest && !isComplete) await this.removeManifest();
@@ -99,7 +105,9 @@ export class CacheStorage {
     for (const pageIndex of pageIndexes) {
       const key = `${this.prefix}${pageIndex}`;
       const records = this.pages.listRecords(pageIndex);
-      await (records.length > 0 ? this.storage.setItem(key, JSON.stringify(records)) : this.storage.multiRemove([key]));
+      await (records.length > 0
+        ? this.storage.setItem(key, encodeCachePage(records))
+        : this.storage.multiRemove([key]));
       this.pages.unsavedIndexes.delete(pageIndex);
     }
   }

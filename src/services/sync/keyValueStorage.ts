@@ -1,3 +1,7 @@
+import { splitIntoChunks } from '../../../domain/utils/splitIntoChunks';
+
+const KEYS_PER_READ = 8;
+
 /** The part of AsyncStorage that sync uses. Only a single `setItem` is atomic on every platform. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -15,10 +19,23 @@ export async function readValue(storage: KeyValueStorage, key: string): Promise<
   return entry?.[1] ?? null;
 }
 
-/** Returns the values under `prefix`, by the rest of their key. */
-export async function readPrefix(storage: KeyValueStorage, prefix: string): Promise<Map<string, string>> {
-  const entries = await storage.multiGet(await listKeys(storage, prefix));
-  return new Map(entries.map(([key, value]) => [key.slice(prefix.length), value ?? '']));
+/** Returns the values under `prefix`, by the rest of their key. One chunk is decoded while the next is being read. */
+export async function decodePrefix<Value>(
+  storage: KeyValueStorage,
+  prefix: string,
+  decodeValue: (text: string) => Value,
+): Promise<Map<string, Value>> {
+  async function decodeChunk(keys: readonly string[]): Promise<[name: string, value: Value][]> {
+    const entries = await storage.multiGet(keys);
+    return entries.map(([key, text]) => [key.slice(prefix.length), decodeValue(text ?? '')]);
+  }
+
+  const keyChunks = splitIntoChunks(await listKeys(storage, prefix), KEYS_PER_READ);
+  return new Map((await Promise.all(keyChunks.map(decodeChunk))).flat());
+}
+
+export function readPrefix(storage: KeyValueStorage, prefix: string): Promise<Map<string, string>> {
+  return decodePrefix(storage, prefix, (text) => text);
 }
 
 export async function removePrefix(storage: KeyValueStorage, prefix: string): Promise<void> {
@@ -26,10 +43,10 @@ export async function removePrefix(storage: KeyValueStorage, prefix: string): Pr
 }
 
 /** Returns the values whose key is a page index, in index order. */
-export function listPages(valuesByName: ReadonlyMap<string, string>): [pageIndex: number, text: string][] {
+export function listPages<Value>(valuesByName: ReadonlyMap<string, Value>): [pageIndex: number, value: Value][] {
   return [...valuesByName]
     .filter(([name]) => /^\d+$/.test(name))
-    .map(([name, text]): [number, string] => [Number(name), text])
+    .map(([name, value]): [number, Value] => [Number(name), value])
     .sort(([leftIndex], [rightIndex]) => leftIndex - rightIndex);
 }
 

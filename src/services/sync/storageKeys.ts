@@ -1,8 +1,9 @@
-export const DEVICE_FORMAT_VERSION = 1;
+/** Formats 1 and 2 share this layout, and differ only in their cache pages. */
+export const KEY_LAYOUT_VERSION = 1;
 
 /** Every key that belongs to an account starts with this prefix; deleting the account removes them all. */
 export function getAccountPrefix(uid: string): string {
-  return `bootnotes/v${DEVICE_FORMAT_VERSION}/${uid}/`;
+  return `bootnotes/v${KEY_LAYOUT_VERSION}/${uid}/`;
 }
 
 export function getQueuePrefix(uid: string): string {
