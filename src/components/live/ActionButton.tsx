@@ -12,6 +12,7 @@ import { playHaptic } from '../../services/haptics';
 import { addAlpha } from '../../utils/color';
 import { AppText, Touchable } from '../ui';
 import type { TouchableProps } from '../ui/Touchable';
+import { usePressOnRelease } from '../ui/usePressOnRelease';
 import { getActionColor } from './actionColors';
 import { ActionWeight } from './ActionWeight';
 
@@ -92,6 +93,8 @@ export function ActionButton({ gameId, type, density, onLog }: ActionButtonProps
     flashOpacity.set(withTiming(0, { duration: durations.flash }));
   }
 
+  const releaseProps = usePressOnRelease(logAction);
+
   return (
     <CountButton
       gameId={gameId}
@@ -99,6 +102,7 @@ export function ActionButton({ gameId, type, density, onLog }: ActionButtonProps
       countVariant={countVariant}
       summaryLabel={label}
       onPress={logAction}
+      {...releaseProps}
       style={[styles.button, isMistake ? styles.mistake : { borderColor: addAlpha(color, BORDER_ALPHA) }]}
       pressedStyle={styles.pressed}
       background={<Animated.View style={[styles.flash, { backgroundColor: color }, flashStyle]} />}
@@ -134,6 +138,7 @@ const useStyles = createStyles(({ borders, colors, radii, spacing, typography })
     backgroundColor: colors.card,
     overflow: 'hidden',
     userSelect: 'none',
+    touchAction: 'pinch-zoom',
   },
   mistake: { borderColor: colors.lineStrong, backgroundColor: colors.page },
   pressed: { backgroundColor: colors.fill },
