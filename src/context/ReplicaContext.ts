@@ -1,8 +1,11 @@
 import { createContext, use } from 'react';
+import type { QueueStore } from '../stores/queueStore';
 import type { Replica } from '../stores/replica';
 
 export interface ReplicaSession {
   readonly replica: Replica;
+  /** Notifies one task after `replica.store`. */
+  readonly deferredStore: QueueStore;
   /** Syncs now, and retries with backoff until it succeeds. */
   readonly requestSync: () => void;
 }

@@ -48,9 +48,15 @@ function formatClock(totalSeconds: number): string {
 }
 
 export function createNumberFormatters(language: Language): NumberFormatters {
-  const formatInteger = createFormatter(language, { maximumFractionDigits: 0 });
+  const formatAnyInteger = createFormatter(language, { maximumFractionDigits: 0 });
   const formatNumber = createFormatter(language, { maximumFractionDigits: 1 });
   const formatUnitCount = createFormatter(language, { maximumFractionDigits: 2 });
+
+  function formatInteger(value: number | null): string {
+    // Intl is slow, and every supported language writes these as plain digits.
+    const digits = String(value);
+    return /^\d{1,3}$/.test(digits) ? digits : formatAnyInteger(value);
+  }
 
   function formatSigned(value: number | null): string {
     const text = formatNumber(value);

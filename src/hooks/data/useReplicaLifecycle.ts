@@ -6,6 +6,7 @@ import { connectAppLifecycle } from '../../services/appLifecycle';
 import type { CallFunction } from '../../services/callFunction';
 import { deviceStorage } from '../../services/sync/deviceStorage';
 import { acquireStorageLock } from '../../services/sync/storageLock';
+import { createDeferredStore } from '../../stores/deferredStore';
 import { Replica } from '../../stores/replica';
 import { startSyncScheduler } from '../../stores/syncScheduler';
 import { createId } from '../../utils/createId';
@@ -44,7 +45,8 @@ function startReplica(uid: string, callFunction: CallFunction, setState: (state:
 
     const { requestSync, stop: stopScheduler } = startSyncScheduler(replica, queryClient);
     cleanups.push(stopScheduler);
-    setState({ status: 'open', session: { replica, requestSync }, queryClient });
+    const session = { replica, deferredStore: createDeferredStore(replica.store), requestSync };
+    setState({ status: 'open', session, queryClient });
   }
 
   openReplica().catch(() => setState({ status: 'failed' }));

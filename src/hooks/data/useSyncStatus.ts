@@ -31,8 +31,8 @@ function getStatusCount(queue: QueueState): number {
 
 export function useSyncStatus(): SyncStatus {
   const { t } = useTranslation('sync');
-  const kind = useReplicaSelector((_view, queue) => getStatusKind(queue));
-  const count = useReplicaSelector((_view, queue) => getStatusCount(queue));
+  const kind = useReplicaSelector((_view, queue) => getStatusKind(queue), 'deferred');
+  const count = useReplicaSelector((_view, queue) => getStatusCount(queue), 'deferred');
   return { kind, label: t(`status.${kind}`, { count }) };
 }
 

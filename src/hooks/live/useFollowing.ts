@@ -23,7 +23,7 @@ function useLoggingDevices(fixtureId: string): LoggingDevices {
       cacheRef.current = { version, devices: getLoggingDevices(fixture, deviceId) };
     }
     return cacheRef.current.devices;
-  });
+  }, 'deferred');
 }
 
 interface Following {

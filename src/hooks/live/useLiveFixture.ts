@@ -62,7 +62,7 @@ export function useFixtureOutline(id: string): FixtureOutline | undefined {
       clock: record.clock,
       lineup: participants.map((participant) => toLineupPlayer(participant, view.getRecord)),
     };
-  });
+  }, 'deferred');
 }
 
 function selectUndoTarget(view: RecordView, fixtureId: string, deviceId: string): FixtureAction | undefined {
@@ -72,12 +72,12 @@ function selectUndoTarget(view: RecordView, fixtureId: string, deviceId: string)
 
 export function useUndoTarget(fixtureId: string): FixtureAction | undefined {
   const { deviceId } = useReplicaSession().replica;
-  return useDerivedSelector((view) => selectUndoTarget(view, fixtureId, deviceId));
+  return useDerivedSelector((view) => selectUndoTarget(view, fixtureId, deviceId), 'deferred');
 }
 
 export function useCanUndo(fixtureId: string): boolean {
   const { deviceId } = useReplicaSession().replica;
-  return useReplicaSelector((view) => selectUndoTarget(view, fixtureId, deviceId) !== undefined);
+  return useReplicaSelector((view) => selectUndoTarget(view, fixtureId, deviceId) !== undefined, 'deferred');
 }
 
 /** The newest actions of all players and devices, newest first. */
