@@ -14,21 +14,28 @@ interface MediaThumbnailProps {
   corner?: ReactNode;
 }
 
-/** A square picture with the item's minute and duration. Its parent gives it a width and a name. */
-export function MediaThumbnail({ item, corner }: MediaThumbnailProps): ReactElement {
+function TimeBadges({ item }: Pick<MediaThumbnailProps, 'item'>): ReactElement {
   const { t } = useTranslation('media');
   const { formatClock } = useFormatters();
   const styles = useStyles();
   return (
+    <Row justify="space-between" gap="xxs" style={styles.timeBadges}>
+      <View>{item.minute !== null && <TileBadge label={t('item.minute', { minute: item.minute })} />}</View>
+      {item.kind === 'video' && (
+        <TileBadge icon="play" label={item.durationSec === null ? undefined : formatClock(item.durationSec)} />
+      )}
+    </Row>
+  );
+}
+
+/** A square picture with the item's minute and duration. Its parent gives it a width and a name. */
+export function MediaThumbnail({ item, corner }: MediaThumbnailProps): ReactElement {
+  const styles = useStyles();
+  return (
     <View aria-hidden style={styles.square}>
       <MediaImage mediaId={item.id} style={StyleSheet.absoluteFill} />
-      <Row justify="flex-end">{corner}</Row>
-      <Row justify="space-between" gap="xxs">
-        <View>{item.minute !== null && <TileBadge label={t('item.minute', { minute: item.minute })} />}</View>
-        {item.kind === 'video' && (
-          <TileBadge icon="play" label={item.durationSec === null ? undefined : formatClock(item.durationSec)} />
-        )}
-      </Row>
+      {corner ? <Row justify="flex-end">{corner}</Row> : null}
+      {(item.minute !== null || item.kind === 'video') && <TimeBadges item={item} />}
     </View>
   );
 }
@@ -36,9 +43,9 @@ export function MediaThumbnail({ item, corner }: MediaThumbnailProps): ReactElem
 const useStyles = createStyles(({ radii, spacing }) => ({
   square: {
     aspectRatio: 1,
-    justifyContent: 'space-between',
     padding: spacing.xs,
     borderRadius: radii.picture,
     overflow: 'hidden',
   },
+  timeBadges: { marginTop: 'auto' },
 }));

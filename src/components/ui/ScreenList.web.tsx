@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { Activity, useLayoutEffect, useState, type ReactElement, type RefObject } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Activity, startTransition, useLayoutEffect, useState, type ReactElement, type RefObject } from 'react';
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 
 interface OrderedCellProps extends ViewProps {
   ref: RefObject<(View & HTMLElement) | null>;
@@ -15,6 +15,17 @@ function OrderedCell({ ref, index, ...viewProps }: OrderedCellProps): ReactEleme
     ref.current?.style.setProperty('reading-order', String(index));
   }, [ref, index]);
   return <View ref={ref} {...viewProps} />;
+}
+
+/** A transition renders the rows that a scroll reveals in slices, between which the page can handle input. */
+function renderTransitionScrollView({ onScroll, ...scrollViewProps }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      scrollEventThrottle={1}
+      onScroll={(event) => startTransition(() => onScroll?.(event))}
+      {...scrollViewProps}
+    />
+  );
 }
 
 /** FlashList's default on phones. Its default in browsers is twice that. */
@@ -37,7 +48,12 @@ export function ScreenList<Item>(props: FlashListProps<Item>): ReactElement {
 
   return (
     <Activity mode={isFocused ? 'visible' : 'hidden'}>
-      <FlashList drawDistance={DRAW_DISTANCE} CellRendererComponent={OrderedCell} {...renderedProps} />
+      <FlashList
+        drawDistance={DRAW_DISTANCE}
+        CellRendererComponent={OrderedCell}
+        renderScrollComponent={renderTransitionScrollView}
+        {...renderedProps}
+      />
     </Activity>
   );
 }
