@@ -58,14 +58,9 @@ function createPlayerLabels(players: readonly Player[]): Map<string, string> {
   );
 }
 
-function formatRows(rows: readonly CellValue[][], usesDecimalComma: boolean): string {
-  function formatCell(value: CellValue): string {
-    if (typeof value !== 'number') return escapeFormulas(value ?? '');
-    return usesDecimalComma ? String(value).replace('.', ',') : String(value);
-  }
-
-  const cells = rows.map((row) => row.map(formatCell));
-  return Papa.unparse(cells, { delimiter: usesDecimalComma ? ';' : ',', newline: LINE_END }) + LINE_END;
+function formatCell(value: CellValue, usesDecimalComma: boolean): string {
+  if (typeof value !== 'number') return escapeFormulas(value ?? '');
+  return usesDecimalComma ? String(value).replace('.', ',') : String(value);
 }
 
 /** Yields the file in chunks, oldest game first. */
@@ -75,14 +70,22 @@ export function* generateCsv(
 ): Generator<TextChunk> {
   const { headers, createRows } = TABLES[table];
   const playerLabels = createPlayerLabels(players);
-  const headerRow = [...FIXTURE_HEADERS, ...headers, GAME_ID_HEADER];
-  yield { text: BYTE_ORDER_MARK + formatRows([headerRow], usesDecimalComma), progress: 0 };
+  const formatCells = (values: CellValue[]): string[] => values.map((value) => formatCell(value, usesDecimalComma));
+  const joinRows = (rows: string[][]): string =>
+    Papa.unparse(rows, { delimiter: usesDecimalComma ? ';' : ',', newline: LINE_END }) + LINE_END;
+
+  function formatGameRows(game: Game): string[][] {
+    const fixtureCells = formatCells([playerLabels.get(game.playerId) ?? '', game.date, game.opponent]);
+    const idCell = formatCell(game.id, usesDecimalComma);
+    return createRows(game).map((row) => [...fixtureCells, ...formatCells(row), idCell]);
+  }
+
+  const headerRow = formatCells([...FIXTURE_HEADERS, ...headers, GAME_ID_HEADER]);
+  yield { text: BYTE_ORDER_MARK + joinRows([headerRow]), progress: 0 };
 
   const chunks = splitIntoChunks([...finishedGames].sort(compareNewestFirst).reverse(), GAMES_PER_CHUNK);
   for (const [index, games] of chunks.entries()) {
-    const rows = games.flatMap((game) =>
-      createRows(game).map((row) => [playerLabels.get(game.playerId) ?? '', game.date, game.opponent, ...row, game.id]),
-    );
-    if (rows.length > 0) yield { text: formatRows(rows, usesDecimalComma), progress: (index + 1) / chunks.length };
+    const rows = games.flatMap(formatGameRows);
+    if (rows.length > 0) yield { text: joinRows(rows), progress: (index + 1) / chunks.length };
   }
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { TaskCancelledError, yieldUnlessAborted, type ReportProgress } from '../utils/longTask';
+import { createProgressReporter, TaskCancelledError, type ReportProgress } from '../utils/longTask';
 
 export interface TaskControls {
   /** From 0 to 1; null while no task is running. */
@@ -23,11 +23,7 @@ export function useLongTask(): LongTask {
     const controller = new AbortController();
     controllerRef.current = controller;
 
-    const reportProgress: ReportProgress = (fraction) => {
-      // Whole percentages, so that most chunks cause no render.
-      setProgress(Math.floor(fraction * 100) / 100);
-      return yieldUnlessAborted(controller.signal);
-    };
+    const reportProgress = createProgressReporter(controller.signal, setProgress);
     await reportProgress(0)
       .then(() => task(reportProgress))
       .catch((error: unknown) => {

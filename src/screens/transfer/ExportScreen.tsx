@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countActions } from '../../../domain/games/tally';
 import { calculateSum } from '../../../domain/utils/numbers';
@@ -18,7 +18,8 @@ export function ExportScreen(): ReactElement {
   const [playerId, setPlayerId] = useState<string | null>(null);
   const player = players.find(({ id }) => id === playerId);
   const games = useFinishedGames(player?.id);
-  const actionCount = calculateSum(games.map((game) => countActions(game.tally)));
+  // The React Compiler does not memoise this, and the screen renders at each step of the progress bar.
+  const actionCount = useMemo(() => calculateSum(games.map((game) => countActions(game.tally))), [games]);
   const { progress, cancelTask, hasFailed, archiveParts, exportCsv, exportArchive } = useExport();
   const isBusy = progress !== null;
   const isSplit = archiveParts.length > 1;
