@@ -17,10 +17,18 @@ interface MediaImageProps {
   /** Drawn in place of the grey placeholder while there is no picture. Null draws nothing. */
   fallback?: ReactNode;
   style?: StyleProp<ViewStyle>;
+  /** Drawn over the picture. */
+  children?: ReactNode;
 }
 
 /** A decorative picture that covers the box that `style` gives it. */
-export function MediaImage({ mediaId, variant = 'thumbnail', fallback, style }: MediaImageProps): ReactElement {
+export function MediaImage({
+  mediaId,
+  variant = 'thumbnail',
+  fallback,
+  style,
+  children,
+}: MediaImageProps): ReactElement {
   const styles = useStyles();
   const uri = useMediaUri(mediaId, variant);
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -42,6 +50,7 @@ export function MediaImage({ mediaId, variant = 'thumbnail', fallback, style }: 
       ) : (
         fallback
       )}
+      {children}
     </View>
   );
 }

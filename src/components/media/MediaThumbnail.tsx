@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MediaItem } from '../../../domain/records';
 import { createStyles } from '../../hooks/createStyles';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -32,20 +32,15 @@ function TimeBadges({ item }: Pick<MediaThumbnailProps, 'item'>): ReactElement {
 export function MediaThumbnail({ item, corner }: MediaThumbnailProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.square}>
-      <MediaImage mediaId={item.id} style={StyleSheet.absoluteFill} />
-      {corner ? <Row justify="flex-end">{corner}</Row> : null}
+    <MediaImage mediaId={item.id} style={styles.square}>
+      {corner ? <View style={styles.corner}>{corner}</View> : null}
       {(item.minute !== null || item.kind === 'video') && <TimeBadges item={item} />}
-    </View>
+    </MediaImage>
   );
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  square: {
-    aspectRatio: 1,
-    padding: spacing.xs,
-    borderRadius: radii.picture,
-    overflow: 'hidden',
-  },
-  timeBadges: { marginTop: 'auto' },
+  square: { aspectRatio: 1, borderRadius: radii.picture },
+  corner: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  timeBadges: { position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: spacing.xs },
 }));
