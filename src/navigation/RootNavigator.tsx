@@ -25,7 +25,7 @@ function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
 
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
-  const { status, uid } = useSession();
+  const { status } = useSession();
   useMediaRemovals();
   if (status === 'loading') return <LaunchScreen />;
 
