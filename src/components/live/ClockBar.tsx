@@ -57,12 +57,16 @@ function ClockButton({ clock, isMatch, onPress }: ClockButtonProps): ReactElemen
 
 interface PointsFigureProps {
   gameId: string;
+  /** "Points" */
+  pluralUnit: string;
 }
 
-function PointsFigure({ gameId }: PointsFigureProps): ReactElement {
+function PointsFigure({ gameId, pluralUnit }: PointsFigureProps): ReactElement {
   const { formatInteger, formatPoints } = useFormatters();
   const points = useGamePoints(gameId);
-  const label = formatPoints(points);
+  const figure = formatInteger(points);
+  // Choosing a plural form is slow, and the supported languages use a singular only below 2.
+  const label = Math.abs(points) < 2 ? formatPoints(points) : `${figure} ${pluralUnit}`;
   useAnnouncement(label);
   return (
     <AppText
@@ -74,7 +78,7 @@ function PointsFigure({ gameId }: PointsFigureProps): ReactElement {
       align="right"
       maxFontSizeMultiplier={1}
     >
-      {formatInteger(points)}
+      {figure}
     </AppText>
   );
 }
@@ -94,7 +98,7 @@ export function ClockBar({ fixture, player, hasControls }: ClockBarProps): React
       <ClockButton clock={fixture.clock} isMatch={fixture.isMatch} onPress={() => setIsCorrecting(true)} />
       {hasControls && <ClockControls fixtureId={fixture.id} clock={fixture.clock} />}
       <View style={styles.points}>
-        <PointsFigure gameId={player.gameId} />
+        <PointsFigure gameId={player.gameId} pluralUnit={t('games:points')} />
         <AppText {...CAPTION_PROPS} color="muted" align="right" style={styles.caption}>
           {fixture.isMatch ? t('log.playerPoints', { name: player.name }) : t('games:points')}
         </AppText>

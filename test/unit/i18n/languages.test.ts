@@ -80,3 +80,18 @@ test.each(LANGUAGE_CODES)('the import recognises the action names in %s as colum
 test('the phone builds declare every language', () => {
   expect(Object.keys(appConfig.locales ?? {})).toEqual(LANGUAGE_CODES);
 });
+
+// `formatInteger` and the Points label of Live log rely on these two.
+describe.each(LANGUAGE_CODES)('%s', (language) => {
+  const integers = Array.from({ length: 1000 }, (_, integer) => integer);
+
+  test('writes the integers below 1,000 as plain digits', () => {
+    expect(integers.map(getFormatters(language).formatNumber)).toEqual(integers.map(String));
+  });
+
+  test('has one plural of Points from 2 upwards', () => {
+    const { formatPoints } = getFormatters(language);
+    const units = integers.slice(2).map((points) => formatPoints(points).replace(`${points} `, '').toLowerCase());
+    expect(new Set(units)).toEqual(new Set([i18n.t('points', { ns: 'games', lng: language }).toLowerCase()]));
+  });
+});
