@@ -13,7 +13,7 @@ module.exports = {
   name: 'Bootnotes',
   slug: 'bootnotes',
   description: 'Log a young footballer’s games from the touchline, and keep a journal of the season.',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'bootnotes',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
