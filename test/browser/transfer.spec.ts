@@ -113,6 +113,11 @@ test('a 5,000-row import shows progress and can be stopped part of the way', asy
 
   // The import yields through timers, so a paused clock holds it between two chunks on a machine of any speed.
   await page.clock.pauseAt(Date.now() + 60_000);
+  // The import yields by elapsed time, which the paused clock would hold at zero.
+  await page.evaluate(() => {
+    let elapsedMs = performance.now();
+    performance.now = () => (elapsedMs += 10);
+  });
   await importButton.click();
   await page.clock.runFor(5);
   await expect(page.getByRole('progressbar', { name: 'Importing games' })).not.toHaveAttribute('aria-valuenow', '0');
