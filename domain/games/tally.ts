@@ -13,8 +13,8 @@ export function createTally(actions: readonly { readonly type: ActionType }[]): 
   return tally;
 }
 
-export function adjustTally(tally: Tally, type: ActionType, difference: number): Tally {
-  const count = (tally[type] ?? 0) + difference;
+export function decrementTally(tally: Tally, type: ActionType): Tally {
+  const count = (tally[type] ?? 0) - 1;
   if (count > 0) return { ...tally, [type]: count };
   const { [type]: _removedCount, ...otherCounts } = tally;
   return otherCounts;

@@ -9,7 +9,7 @@ import {
 import { deriveGameTotals } from '../games/gameStatus';
 import { MAX_ACTION_IDS_PER_GAME, MAX_ACTIONS_PER_GAME } from '../limits';
 import { isActiveRecord, isTombstone, type Game, type GameAction, type RecordLookup } from '../records';
-import { adjustTally, countActions, createTally, sumTallies } from '../games/tally';
+import { countActions, createTally, decrementTally, sumTallies } from '../games/tally';
 import { acceptRecord, refuseOperation, UNCHANGED, type ApplyResult } from './applyResult';
 import type { PendingOp } from './operations';
 import { CREATE_SCHEMAS, UPDATE_SCHEMAS } from './payloadSchemas';
@@ -21,10 +21,6 @@ function acceptGame(game: Game, updatedAt: number): ApplyResult {
 
 function replaceActions(game: Game, actions: readonly GameAction[]): Game {
   return { ...game, actions: encodeActionLog(actions), tally: createTally(actions) };
-}
-
-function isRemoved(game: Game, actionId: string): boolean {
-  return game.removedActionIds.includes(actionId);
 }
 
 function exceedsIdLimit(game: Game, newIdCount: number): boolean {
@@ -41,10 +37,21 @@ export function parseCreatedActions({ entity, op, clientSeq, payload }: PendingO
   return [firstAction, ...laterActions.map(decodeAction)];
 }
 
+/** Of several actions with one id, the first counts, as it does when they arrive separately. */
+function selectNewActions(game: Game, actions: readonly GameAction[]): GameAction[] {
+  const seenIds = new Set(game.removedActionIds);
+  const newActions: GameAction[] = [];
+  for (const action of actions) {
+    if (!seenIds.has(action.id) && !containsAction(game.actions, action.id)) newActions.push(action);
+    seenIds.add(action.id);
+  }
+  return newActions;
+}
+
 function createActions(game: Game, operation: PendingOp): ApplyResult {
   const actions = parseCreatedActions(operation);
-  if (!actions || new Set(actions.map(({ id }) => id)).size < actions.length) return refuseOperation('invalid');
-  const newActions = actions.filter(({ id }) => !containsAction(game.actions, id) && !isRemoved(game, id));
+  if (!actions) return refuseOperation('invalid');
+  const newActions = selectNewActions(game, actions);
   if (newActions.length === 0) return UNCHANGED;
   const tally = sumTallies([game.tally, createTally(newActions)]);
   if (countActions(tally) > MAX_ACTIONS_PER_GAME || exceedsIdLimit(game, newActions.length)) {
@@ -72,7 +79,7 @@ function deleteAction(game: Game, operation: PendingOp): ApplyResult {
   const { id, updatedAt } = operation.payload;
   const removal = removeAction(game.actions, id);
   if (!removal && exceedsIdLimit(game, 1)) return refuseOperation('tooLarge');
-  const logFields = removal && { actions: removal.log, tally: adjustTally(game.tally, removal.action.type, -1) };
+  const logFields = removal && { actions: removal.log, tally: decrementTally(game.tally, removal.action.type) };
   return acceptGame({ ...game, ...logFields, removedActionIds: [...game.removedActionIds, id] }, updatedAt);
 }
 
@@ -84,6 +91,6 @@ export function applyActionOperation(operation: PendingOp, getRecord: RecordLook
   if (!isActiveRecord(game, 'game')) return refuseOperation('missingParent');
 
   if (operation.op === 'create') return createActions(game, operation);
-  if (isRemoved(game, id)) return UNCHANGED;
+  if (game.removedActionIds.includes(id)) return UNCHANGED;
   return operation.op === 'update' ? updateAction(game, operation) : deleteAction(game, operation);
 }
